@@ -1,0 +1,78 @@
+import { z } from 'zod';
+
+import { roles } from '../../route.ts';
+import { billingId, email, text, vatNumber, type SchemasFor } from '../../schema.ts';
+import type { accountRoutes } from './routes.ts';
+import { CODE_PATTERN, offerFamilies, PASSWORD_MAX_LENGTH } from './rules.ts';
+
+const phone = text(40).describe('An Italian mobile number, in any usual spelling.');
+const code = z.string().regex(CODE_PATTERN, 'must be the digits from the SMS');
+const password = text(PASSWORD_MAX_LENGTH);
+
+const user = z.object({
+  id: z.uuid(),
+  role: z.enum(roles),
+  offerFamily: z.enum(offerFamilies),
+  companyId: billingId,
+  companyName: z.string(),
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+  primaryLineId: billingId.nullable(),
+});
+export type User = z.output<typeof user>;
+
+const session = z.object({
+  token: z.string(),
+  user,
+  deviceKey: z.string().describe('For the `Device-Key` header of later sign-ins.'),
+});
+export type Session = z.output<typeof session>;
+
+export const accountSchemas = {
+  sendCode: {
+    summary: "Send a one-time code by SMS. The reply is the same if the number is no customer's",
+    body: z.object({ phone, purpose: z.enum(['register', 'signIn', 'reset']) }),
+    output: z.object({ expiresInSeconds: z.int() }),
+    example: { body: { phone: '347 000 0000', purpose: 'register' } },
+  },
+  register: {
+    summary: 'Register an employee with the code sent to their number',
+    body: z.object({ phone, code, password, consent: z.boolean() }),
+    output: session,
+    example: {
+      body: { phone: '347 000 0000', code: '482913', password: 'tramontana27', consent: true },
+    },
+  },
+  signInWithCode: {
+    summary: 'Sign in with an SMS code. A number with no login gets one, with `consent`',
+    body: z.object({ phone, code, consent: z.boolean().default(false) }),
+    output: session,
+    example: { body: { phone: '347 000 0000', code: '482913' } },
+  },
+  signInWithPassword: {
+    summary: 'Sign in with a password: employees by phone, managers by e-mail',
+    body: z.union([z.object({ phone, password }), z.object({ email, password })], {
+      error: 'must hold a password, with a phone or a valid email',
+    }),
+    headers: z.object({
+      'device-key': text(100)
+        .optional()
+        .describe(
+          "From an earlier sign-in. With it, other people's wrong guesses never block you.",
+        ),
+    }),
+    output: session,
+    example: { body: { phone: '347 000 0000', password: 'tramontana27' } },
+  },
+  signOut: {
+    summary: 'End this session',
+  },
+  createManager: {
+    summary: "Create a manager's login, once the portal has proved their authority",
+    body: z.object({ vatNumber, billingAccount: text(64).optional(), email, password }),
+    output: user,
+    example: {
+      body: { vatNumber: '01234567897', email: 'anna@example.com', password: 'tramontana27' },
+    },
+  },
+} satisfies SchemasFor<typeof accountRoutes>;

@@ -1,0 +1,5 @@
+import type { Routes } from '../../route.ts';
+
+export const feedRoutes = {
+  listRejectedRecords: { method: 'GET', path: '/internal/rejected-records', access: 'internal' },
+} as const satisfies Routes;

@@ -1,0 +1,8 @@
+export const lineKinds = ['mobile', 'fixed'] as const;
+export type LineKind = (typeof lineKinds)[number];
+
+export const simTypes = ['standard', 'prepaidBusiness'] as const;
+export type SimType = (typeof simTypes)[number];
+
+export const lineStatuses = ['active', 'suspended', 'pendingActivation', 'ceased'] as const;
+export type LineStatus = (typeof lineStatuses)[number];

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+import {
+  billingId,
+  cents,
+  day,
+  instant,
+  pageOf,
+  pageQuery,
+  text,
+  type SchemasFor,
+} from '../../schema.ts';
+import type { lineRoutes } from './routes.ts';
+import { lineKinds, lineStatuses, simTypes } from './rules.ts';
+
+const lineParams = z.object({ lineId: billingId });
+
+const lineRow = z.object({
+  id: z.string(),
+  number: z.string().describe('E.164'),
+  kind: z.enum(lineKinds),
+  simType: z.enum(simTypes).nullable(),
+  status: z.enum(lineStatuses),
+  offerName: z.string(),
+});
+export type LineRow = z.output<typeof lineRow>;
+
+const allowance = z.object({
+  used: z.int(),
+  total: z.int().nullable().describe('Offer plus options: null is unlimited, 0 is not included.'),
+});
+export type Allowance = z.output<typeof allowance>;
+
+const lineSummary = lineRow.extend({
+  creditCents: cents.nullable().describe('Null unless the SIM is prepaid.'),
+  monthlyFeeCents: cents.describe('The offer and its active options.'),
+  today: day.describe("The server's day in Rome."),
+  cycleStartsOn: day,
+  renewsOn: day,
+  usage: z.object({
+    data: allowance.describe('In MB, data abroad included.'),
+    roamingData: allowance.describe('In MB: the part of the data that was used abroad.'),
+    minutes: allowance,
+    sms: allowance,
+  }),
+  lastUsageOn: day.nullable().describe('The latest day of this cycle that billing has reported.'),
+  syncedAt: instant.nullable().describe('When the server last had all of billing’s changes.'),
+});
+export type LineSummary = z.output<typeof lineSummary>;
+
+export const lineSchemas = {
+  listLines: {
+    summary: "List an employee's SIMs or a manager's company lines, by number",
+    query: pageQuery.extend({ q: text(100).default('').describe('Any part of the number.') }),
+    output: pageOf(lineRow),
+  },
+  getLine: {
+    summary: "Give a line's credit, offer and usage in the current cycle",
+    params: lineParams,
+    output: lineSummary,
+  },
+} satisfies SchemasFor<typeof lineRoutes>;
