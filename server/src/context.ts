@@ -1,0 +1,23 @@
+import type pg from 'pg';
+import type { PgBoss } from 'pg-boss';
+import type { Logger } from 'pino';
+
+import type { Clock } from './clock.ts';
+import type { Db } from './db/database.ts';
+import type { Limiter } from './http/limiter.ts';
+import type { Tokens } from './http/tokens.ts';
+import type { Operator } from './operator.ts';
+import type { Settings } from './settings.ts';
+
+export interface Context {
+  settings: Settings;
+  operator: Operator;
+  clock: Clock;
+  db: Db;
+  /** The connections under `db`, for prepared statements and `COPY`. */
+  pool: pg.Pool;
+  queue: PgBoss;
+  limiter: Limiter;
+  tokens: Tokens;
+  log: Logger;
+}

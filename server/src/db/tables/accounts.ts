@@ -1,0 +1,32 @@
+import type { Role } from '@telecom/contract/route';
+import type { Generated } from 'kysely';
+
+export interface AccountTables {
+  users: {
+    id: Generated<string>;
+    role: Role;
+    companyId: string;
+    email: string | null;
+    passwordHash: string | null;
+    consentVersion: string | null;
+    consentedAt: Date | null;
+    createdAt: Date;
+  };
+  simLinks: {
+    userId: string;
+    lineId: string;
+    isPrimary: boolean;
+    historyFrom: string | null;
+    linkedAt: Date;
+  };
+  sessions: { id: Generated<string>; userId: string; expiresAt: Date };
+  codes: {
+    id: Generated<number>;
+    recipient: string;
+    purpose: string;
+    hash: string;
+    wrongTries: number;
+    isSpent: Generated<boolean>;
+    expiresAt: Date;
+  };
+}

@@ -1,0 +1,59 @@
+import { toE164 } from '@telecom/contract/phone';
+
+import type { Context } from '../../context.ts';
+import type { Db } from '../../db/database.ts';
+import type { Request } from '../../http/handler.ts';
+import { Refusal } from '../../http/refusal.ts';
+import { isSameSecret } from '../../secrets.ts';
+import { mobileLineWithNumber } from '../lines/numbers.ts';
+import { isRightPassword } from './passwords.ts';
+import { deviceKeyOf, startSession } from './sessions.ts';
+
+export async function signInWithPassword(
+  context: Context,
+  { body, headers, client }: Request<'signInWithPassword'>,
+) {
+  const { db, limiter } = context;
+  const [name, findLogin] =
+    'email' in body ? [body.email, findManager] : [toE164(body.phone) ?? '', findEmployee];
+  const login = await findLogin(db, name);
+
+  // Guesses are counted for each guesser, never for the login alone, so a stranger cannot lock
+  // its owner out. The owner's devices are told apart even behind the stranger's own address.
+  const isOwnDevice =
+    login && isSameSecret(headers['device-key'] ?? '', deviceKeyOf(context, login.id));
+  const guessAs = (guesser: string) =>
+    limiter.guess('wrongPasswordsPerGuesser', `${name} ${guesser}`, () =>
+      isRightPassword(body.password, login?.passwordHash),
+    );
+  const isRight = await (isOwnDevice
+    ? guessAs('own device')
+    : limiter.guess('wrongPasswordsPerAddress', client.address, () => guessAs(client.address)));
+  if (!login || !isRight) throw new Refusal('wrongCredentials');
+
+  return db.transaction().execute(async (tx) => {
+    // Read again under lock: the password may have changed, or the line ceased, while hashing.
+    const current = await findLogin(tx, name);
+    if (current?.passwordHash !== login.passwordHash) throw new Refusal('wrongCredentials');
+    return startSession(context, tx, login.id);
+  });
+}
+
+function findManager(db: Db, email: string) {
+  return db
+    .selectFrom('users')
+    .where('email', '=', email)
+    .select(['id', 'passwordHash'])
+    .forShare()
+    .executeTakeFirst();
+}
+
+function findEmployee(db: Db, number: string) {
+  return mobileLineWithNumber(db, number)
+    .innerJoin('simLinks', 'simLinks.lineId', 'lines.id')
+    .innerJoin('users', 'users.id', 'simLinks.userId')
+    .where('simLinks.isPrimary', '=', true)
+    .select(['users.id', 'users.passwordHash'])
+    .forShare(['lines', 'users'])
+    .executeTakeFirst();
+}

@@ -1,0 +1,56 @@
+import { DAY_MS } from '@telecom/contract/calendar';
+import type { Session } from '@telecom/contract/features/accounts/schemas';
+import type { Role } from '@telecom/contract/route';
+import { sql, type Expression } from 'kysely';
+
+import { fromNow } from '../../clock.ts';
+import type { Context } from '../../context.ts';
+import type { Db, Tx } from '../../db/database.ts';
+import type { Caller, Request } from '../../http/handler.ts';
+import { sign } from '../../secrets.ts';
+import { describeUser } from './users.ts';
+
+const SESSION_MS = 30 * DAY_MS;
+
+export async function startSession(context: Context, tx: Tx, userId: string): Promise<Session> {
+  const session = await tx
+    .insertInto('sessions')
+    .values({ userId, expiresAt: fromNow(context.clock, SESSION_MS) })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return {
+    token: context.tokens.issue(session),
+    user: await describeUser(tx, userId),
+    deviceKey: deviceKeyOf(context, userId),
+  };
+}
+
+/** Shows that a device has signed in to this login before. It grants no access by itself. */
+export function deviceKeyOf({ settings }: Context, userId: string): string {
+  return sign(settings.sessionSecret, 'device', userId);
+}
+
+export function liveSession(db: Db, id: string | Expression<string>, now: Date | Expression<Date>) {
+  return db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .where('sessions.id', '=', id)
+    .where('sessions.expiresAt', '>', now);
+}
+
+/** The caller, for a subquery of `liveSession`. */
+export const sessionUser = {
+  userId: sql<string>`users.id`,
+  role: sql<Role>`users.role`,
+  companyId: sql<string>`users.company_id`,
+};
+
+export function findCaller({ db, clock }: Context, sessionId: string): Promise<Caller | undefined> {
+  return liveSession(db, sessionId, clock.now())
+    .select(['sessions.id as sessionId', 'users.id as userId', 'users.role', 'users.companyId'])
+    .executeTakeFirst();
+}
+
+export async function signOut({ db }: Context, { caller }: Request<'signOut'>): Promise<void> {
+  await db.deleteFrom('sessions').where('id', '=', caller.sessionId).execute();
+}

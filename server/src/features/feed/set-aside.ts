@@ -1,0 +1,45 @@
+import { feedKinds } from '../feed-kinds.ts';
+import { isObject, type Rejection } from './batch.ts';
+import type { Load } from './load.ts';
+
+const LONGEST_RECORD = 2000;
+
+/** Keeps rejected records where the operator can see them. A replay adds none twice. */
+export async function setAside(
+  { tx, clock }: Load,
+  origin: { source: string; kind: string },
+  rejections: Rejection[],
+): Promise<void> {
+  if (rejections.length === 0) return;
+
+  // Only the kind's own fields are kept, so a PIN stays out even if its file went to another kind.
+  const kind = feedKinds.get(origin.kind);
+  const fields = Object.keys(kind?.record.shape ?? {}).filter(
+    (field) => !kind?.secrets?.includes(field),
+  );
+  const describe = (record: unknown) =>
+    JSON.stringify(
+      Object.fromEntries(
+        isObject(record) ? fields.map((field) => [field, flat(record[field])]) : [],
+      ),
+    );
+
+  await tx
+    .insertInto('rejectedRecords')
+    .values(
+      rejections.map(({ position, reason, record }) => ({
+        ...origin,
+        position: String(position),
+        reason,
+        record: describe(record).slice(0, LONGEST_RECORD),
+        rejectedAt: clock.now(),
+      })),
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** A nested value may be of any depth, and hold anything. */
+function flat(value: unknown): unknown {
+  return typeof value === 'object' && value !== null ? '…' : value;
+}

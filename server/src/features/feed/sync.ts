@@ -1,0 +1,72 @@
+import type { Context } from '../../context.ts';
+import type { Db } from '../../db/database.ts';
+import type { Sweep } from '../../jobs/sweep.ts';
+import type { BillingChange } from '../../operator.ts';
+import { feedKinds } from '../feed-kinds.ts';
+import { BATCH_SIZE, validateBatch, type Entry } from './batch.ts';
+import { inLoad, storeBatch } from './load.ts';
+import { setAside } from './set-aside.ts';
+
+/** Consecutive changes of one kind, and the cursors on either side of them. */
+interface Run {
+  kind: string;
+  entries: Entry[];
+  after: string | null;
+  through: string;
+}
+
+export const syncBilling: Sweep = {
+  name: 'sync-billing',
+  every: '10 seconds',
+  async run(context) {
+    const { db, clock, operator } = context;
+    for (;;) {
+      const cursor = await storedCursor(db);
+      const syncedAt = clock.now();
+      const changes = await operator.backOffice.changesSince(cursor, BATCH_SIZE);
+      if (changes.length === 0) {
+        await db.updateTable('feedState').set({ syncedAt }).execute();
+        return;
+      }
+      for (const run of toRuns(cursor, changes.slice(0, BATCH_SIZE))) await loadRun(context, run);
+    }
+  },
+};
+
+/** The records and the cursor commit together, so a crash neither skips nor repeats a change. */
+function loadRun(context: Context, { kind: kindName, entries, after, through }: Run) {
+  return inLoad(context, async (load) => {
+    // Another process got here first, and may have loaded later changes that these would undo.
+    if ((await storedCursor(load.tx)) !== after) return;
+
+    const kind = feedKinds.get(kindName);
+    const { rejections } = kind
+      ? await storeBatch(load, kind, validateBatch(load, kind, entries))
+      : { rejections: entries.map((entry) => ({ ...entry, reason: 'not a known kind' })) };
+    await setAside(load, { source: 'billing', kind: kindName }, rejections);
+    await load.tx.updateTable('feedState').set({ cursor: through }).execute();
+
+    if (rejections.length > 0) {
+      context.log.warn({ kind: kindName, count: rejections.length }, 'billing records rejected');
+    }
+  });
+}
+
+async function storedCursor(db: Db): Promise<string | null> {
+  const { cursor } = await db.selectFrom('feedState').select('cursor').executeTakeFirstOrThrow();
+  return cursor;
+}
+
+function toRuns(start: string | null, changes: BillingChange[]): Run[] {
+  const runs: Run[] = [];
+  for (const { kind, cursor, record } of changes) {
+    let run = runs.at(-1);
+    if (run?.kind !== kind) {
+      run = { kind, entries: [], after: run?.through ?? start, through: cursor };
+      runs.push(run);
+    }
+    run.entries.push({ position: cursor, record });
+    run.through = cursor;
+  }
+  return runs;
+}

@@ -1,0 +1,83 @@
+// A line is billing's id. Its number can move to another line, so each has it for a period.
+import { sql } from 'kysely';
+
+import type { Db, Tx } from '../../db/database.ts';
+
+/** The mobile line that has this number now, if one does. */
+export function mobileLineWithNumber(db: Db, number: string) {
+  return db
+    .selectFrom('lineNumbers')
+    .innerJoin('lines', 'lines.id', 'lineNumbers.lineId')
+    .where('lineNumbers.number', '=', number)
+    .where(sql<boolean>`upper_inf(line_numbers.period)`)
+    .where('lines.number', '=', number)
+    .where('lines.kind', '=', 'mobile')
+    .where('lines.status', '<>', 'ceased');
+}
+
+export async function trackStagedNumbers(tx: Tx): Promise<void> {
+  await recordFirstDays(tx);
+  await divideIntoPeriods(tx);
+}
+
+/**
+ * Billing may state a line's first day with a number. Otherwise it is the first `cycleStart` seen,
+ * or the day after an earlier line last used the number, if that is later.
+ */
+async function recordFirstDays(tx: Tx) {
+  await sql`
+    insert into line_numbers as known (number, line_id, since, since_is_stated)
+    select
+      number,
+      id,
+      coalesce(number_since, last_use.date + 1, cycle_start),
+      number_since is not null
+    from (select distinct on (number, id) * from staged order by number, id, ordinal desc) as line
+    left join lateral (
+      select max(daily_usage.date) as date
+      from line_numbers as earlier
+      join daily_usage using (line_id)
+      where earlier.number = line.number
+        and earlier.line_id <> line.id
+        and earlier.period @> daily_usage.date
+        and daily_usage.date > line.cycle_start
+        and line.status <> 'ceased'
+    ) as last_use on true
+    order by ordinal
+    on conflict (number, line_id) do update set since = excluded.since, since_is_stated = true
+      where excluded.since_is_stated and not (known.since_is_stated and known.since = excluded.since)
+  `.execute(tx);
+}
+
+/**
+ * Each line has a number until the next one takes it, and a line still in service comes last.
+ * The first also takes any earlier day, unless billing stated when it began.
+ */
+async function divideIntoPeriods(tx: Tx) {
+  await sql`
+    with turns as (
+      select
+        held.number,
+        held.line_id,
+        case when since_is_stated or row_number() over in_turn > 1 then since end as first_day,
+        min(since) over (in_turn rows between 1 following and unbounded following) as taken_on
+      from line_numbers as held
+      join lines on lines.id = held.line_id
+      where held.number in (select number from staged)
+      window in_turn as (
+        partition by held.number
+        order by lines.status <> 'ceased' and lines.number = held.number, since, arrival
+      )
+    ), periods as (
+      select
+        number,
+        line_id,
+        case when first_day > taken_on then 'empty' else daterange(first_day, taken_on) end as period
+      from turns
+    )
+    update line_numbers as held set period = periods.period
+    from periods
+    where (held.number, held.line_id) = (periods.number, periods.line_id)
+      and held.period <> periods.period
+  `.execute(tx);
+}

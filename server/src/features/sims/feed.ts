@@ -1,0 +1,29 @@
+import { billingId } from '@telecom/contract/schema';
+import { z } from 'zod';
+
+import { date, digits } from '../feed/fields.ts';
+import { defineKind, known } from '../feed/kind.ts';
+import { requireSimKey, sealSimCode } from './secrets.ts';
+
+export const sims = defineKind({
+  table: 'sims',
+  key: ['lineId'],
+  record: z.object({
+    lineId: billingId,
+    iccid: digits(19, 20),
+    pin: digits(4, 8),
+    puk: digits(8),
+    activatedAt: date,
+  }),
+  secrets: ['pin', 'puk'],
+  checks: [known('lineId', 'lines')],
+  toRow: ({ pin, puk, ...sim }, { settings }) => ({
+    ...sim,
+    pinEnc: sealSimCode(settings.simKey, sim.iccid, pin),
+    pukEnc: sealSimCode(settings.simKey, sim.iccid, puk),
+  }),
+  async store({ tx, settings, replaceByKey }) {
+    await requireSimKey(tx, settings.simKey);
+    return replaceByKey();
+  },
+});

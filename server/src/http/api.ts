@@ -1,0 +1,72 @@
+import { API_BASE, fillPath, type Role, type Route } from '@telecom/contract/route';
+import { endpointNames, routes, type EndpointName } from '@telecom/contract/routes';
+import type { EndpointSchema } from '@telecom/contract/schema';
+import { schemas } from '@telecom/contract/schemas';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+
+import type { Context } from '../context.ts';
+import { requireInternalToken, requireRole, requireSessionId } from './access.ts';
+import type { Caller, HandlersFor } from './handler.ts';
+import { clientOf, inputReader } from './input.ts';
+
+export interface Api {
+  handlers: HandlersFor<typeof routes>;
+  findCaller: (context: Context, sessionId: string) => Promise<Caller | undefined>;
+}
+
+/** Each handler is typed by its own endpoint; here, its schemas vouch for the request instead. */
+type AnyHandler = (context: Context, request: object) => Promise<unknown>;
+
+const apiHeaders = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'x-content-type-options': 'nosniff',
+};
+
+/** Serves every endpoint of the contract. */
+export function serveApi(app: FastifyInstance, context: Context, api: Api): void {
+  for (const name of endpointNames) {
+    const { method, path }: Route = routes[name];
+    const { output }: EndpointSchema = schemas[name];
+    const outputSchema = output && z.compile(output);
+    const handle = guardedHandler(context, api, name);
+
+    app.route({
+      method,
+      url: API_BASE + fillPath(path, (parameter) => `:${parameter}`),
+      async handler(request, reply) {
+        reply.headers(apiHeaders);
+        const result = await handle(request);
+        // Parsing drops whatever the schema does not name, so a stray column cannot leak.
+        return outputSchema ? outputSchema.parse(result) : reply.code(204).send();
+      },
+    });
+  }
+}
+
+/** The endpoint's handler, behind its access rule and its input schemas. */
+function guardedHandler(context: Context, { handlers, findCaller }: Api, name: EndpointName) {
+  const { access }: Route = routes[name];
+  const handler = handlers[name] as AnyHandler | { inOneTrip: AnyHandler };
+  const readInput = inputReader(schemas[name]);
+  const admit = (role?: Role) => requireRole(typeof access === 'string' ? [] : access, role);
+
+  if ('inOneTrip' in handler) {
+    return (request: FastifyRequest) => {
+      const sessionId = requireSessionId(context, request);
+      return handler.inOneTrip(context, { sessionId, admit, ...readInput(request) });
+    };
+  }
+
+  return async (request: FastifyRequest) => {
+    let caller: Caller | undefined;
+    if (access === 'internal') {
+      requireInternalToken(context, request);
+    } else if (access !== 'public') {
+      caller = await findCaller(context, requireSessionId(context, request));
+      admit(caller?.role);
+    }
+    return handler(context, { caller, client: clientOf(request), ...readInput(request) });
+  };
+}

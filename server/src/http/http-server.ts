@@ -1,0 +1,47 @@
+import helmet from '@fastify/helmet';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+
+import type { Context } from '../context.ts';
+import { serveApiPage } from './api-page.ts';
+import { serveApi, type Api } from './api.ts';
+import { sendProblem } from './problems.ts';
+import { Refusal } from './refusal.ts';
+import { RequestLog } from './request-log.ts';
+import { isScreenAddress, serveWebApp } from './web-app.ts';
+
+const BODY_LIMIT_BYTES = 64 * 1024;
+
+export async function createHttpServer(context: Context, api: Api): Promise<FastifyInstance> {
+  const { webRoot, trustedProxies } = context.settings;
+  const app = Fastify({
+    loggerInstance: context.log as FastifyBaseLogger,
+    logController: new RequestLog(),
+    trustProxy: trustedProxies ?? false,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: 60_000,
+    frameworkErrors: sendProblem,
+  });
+  app.setErrorHandler(sendProblem);
+  serveApi(app, context, api);
+
+  await app.register(async (pages) => {
+    await pages.register(helmet, {
+      contentSecurityPolicy: {
+        // The app calls no host but its own. TLS is the business of the proxy in front.
+        directives: {
+          fontSrc: ["'self'"],
+          styleSrc: ["'self'", "'unsafe-inline'"],
+          upgradeInsecureRequests: null,
+        },
+      },
+    });
+    await serveApiPage(pages);
+    if (webRoot) await serveWebApp(pages, webRoot);
+
+    pages.setNotFoundHandler((request, reply) => {
+      if (webRoot && isScreenAddress(request)) return reply.sendFile('index.html');
+      throw new Refusal('notFound');
+    });
+  });
+  return app;
+}

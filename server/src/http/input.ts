@@ -1,0 +1,35 @@
+import { chooseLanguage } from '@telecom/contract/language';
+import type { EndpointSchema } from '@telecom/contract/schema';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+
+import { describeIssues, plainWords } from '../describe-issues.ts';
+import type { Client } from './handler.ts';
+import { Refusal } from './refusal.ts';
+
+const inputParts = ['params', 'query', 'headers', 'body'] as const;
+
+/** Gives a function that validates the parts of a request that this endpoint declares. */
+export function inputReader(endpoint: EndpointSchema) {
+  const parsers = inputParts.flatMap((part) => {
+    const schema = endpoint[part];
+    return schema ? [{ part, schema: z.compile(schema) }] : [];
+  });
+
+  return (request: FastifyRequest) => {
+    const input: Record<string, unknown> = {};
+    for (const { part, schema } of parsers) {
+      const { data, error } = schema.safeParse(request[part], plainWords);
+      // An id of the wrong shape names nothing.
+      if (error && part === 'params') throw new Refusal('notFound');
+      if (error) throw new Refusal('invalidInput', { detail: describeIssues(error) });
+      input[part] = data;
+    }
+    return input;
+  };
+}
+
+export function clientOf(request: FastifyRequest): Client {
+  const tags = request.headers['accept-language']?.split(',') ?? [];
+  return { address: request.ip, language: chooseLanguage(tags) };
+}

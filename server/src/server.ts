@@ -1,0 +1,58 @@
+import type { DestinationStream } from 'pino';
+
+import type { Clock } from './clock.ts';
+import type { Context } from './context.ts';
+import { openDatabase } from './db/database.ts';
+import { migrate } from './db/migrate.ts';
+import { findCaller } from './features/accounts/sessions.ts';
+import { handlers } from './features/handlers.ts';
+import { sweeps } from './features/jobs.ts';
+import { adoptSimKey } from './features/sims/secrets.ts';
+import { createHttpServer } from './http/http-server.ts';
+import { createLimiter } from './http/limiter.ts';
+import { createTokens } from './http/tokens.ts';
+import { createQueue } from './jobs/queue.ts';
+import { scheduleSweep } from './jobs/sweep.ts';
+import { createLog } from './log.ts';
+import type { Operator } from './operator.ts';
+import type { Settings } from './settings.ts';
+import { explainBusyPort, explainDatabaseFailure } from './setup-error.ts';
+
+interface ServerParts {
+  settings: Settings;
+  operator: Operator;
+  clock: Clock;
+  /** Standard output, unless given. */
+  logStream?: DestinationStream;
+}
+
+export async function startServer({ settings, operator, clock, logStream }: ServerParts) {
+  // Closes what has started, in reverse order: at once if a later step fails, or else in `close`.
+  await using starting = new AsyncDisposableStack();
+  const log = createLog(settings.logLevel, logStream);
+
+  const { db, pool } = openDatabase(settings.databaseUrl, (err) =>
+    log.warn({ err }, 'database connection lost'),
+  );
+  starting.defer(() => pool.end());
+  await migrate(db).catch(explainDatabaseFailure(settings.databaseUrl));
+  await adoptSimKey(db, settings.simKey);
+
+  const queue = createQueue(settings.databaseUrl, log);
+  starting.defer(() => queue.stop({ timeout: 20_000 }));
+  await queue.start();
+
+  const limiter = createLimiter(pool, settings.limits);
+  const tokens = createTokens(settings.sessionSecret);
+  const context: Context = { settings, operator, clock, db, pool, queue, limiter, tokens, log };
+  for (const sweep of sweeps) await scheduleSweep(context, sweep);
+
+  const http = await createHttpServer(context, { handlers, findCaller });
+  starting.defer(() => http.close());
+  const url = await http
+    .listen({ host: settings.host, port: settings.port })
+    .catch(explainBusyPort(settings.port, 'PORT'));
+
+  const running = starting.move();
+  return { url, context, close: () => running.disposeAsync() };
+}

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+import { defaultLimits, type Limits } from './limits.ts';
+import { SetupError } from './setup-error.ts';
+
+const secret = z.string().min(32, 'must have at least 32 characters');
+
+export const variables = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
+  SESSION_SECRET: secret,
+  SIM_KEY: secret,
+  INTERNAL_TOKEN: secret,
+  TRUSTED_PROXIES: z.string().optional(),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export type Settings = ReturnType<typeof toSettings> & {
+  /** The folder of the built web app. Without it, only the API is served. */
+  webRoot?: string;
+};
+
+export function toSettings(values: z.output<typeof variables>, limits: Limits = defaultLimits) {
+  return {
+    databaseUrl: values.DATABASE_URL,
+    host: values.HOST,
+    port: values.PORT,
+    sessionSecret: values.SESSION_SECRET,
+    simKey: values.SIM_KEY,
+    internalToken: values.INTERNAL_TOKEN,
+    trustedProxies: values.TRUSTED_PROXIES,
+    logLevel: values.LOG_LEVEL,
+    limits,
+  };
+}
+
+/** Validates environment variables, naming all that are missing or wrong. An empty one is unset. */
+export function readVariables<Schema extends z.ZodObject>(schema: Schema, env: NodeJS.ProcessEnv) {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
+  const { data, error } = schema.safeParse(given);
+  if (!error) return data;
+
+  const faults = error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return name in given ? `${name} is wrong (${message})` : `${name} is missing`;
+  });
+  throw new SetupError(`Correct these settings, as .env.example describes: ${faults.join('; ')}.`);
+}
