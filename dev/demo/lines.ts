@@ -1,0 +1,51 @@
+import { seededRandom } from '../random.ts';
+import { offers, options } from './catalogue.ts';
+import { companies, type DemoLine } from './fleet.ts';
+import type { DemoPart } from './part.ts';
+
+export const demoLines: DemoPart = {
+  atStart: ({ fleet }) => ({
+    companies: Object.values(companies),
+    offers: Object.values(offers),
+    options: Object.values(options),
+    lines: fleet.map(lineRecord),
+    lineOptions: fleet.flatMap((line) =>
+      line.options.map(({ id }) => ({
+        lineId: line.id,
+        optionId: id,
+        activeFrom: line.activatedOn,
+      })),
+    ),
+    sims: fleet.filter(isMobile).map(simRecord),
+  }),
+};
+
+export function isMobile(line: DemoLine): boolean {
+  return line.offer.eligibleSimTypes.length > 0;
+}
+
+function lineRecord(line: DemoLine) {
+  const { id, companyId, number, status, offer, creditCents, activatedOn } = line;
+  return {
+    id,
+    companyId,
+    kind: isMobile(line) ? 'mobile' : 'fixed',
+    number,
+    simType: offer.eligibleSimTypes[0],
+    status,
+    offerId: offer.id,
+    creditCents,
+    cycleStart: activatedOn,
+  };
+}
+
+function simRecord({ id, activatedOn }: DemoLine) {
+  const random = seededRandom('sim', id);
+  return {
+    lineId: id,
+    iccid: `893999${random.digits(13)}`,
+    pin: random.digits(4),
+    puk: random.digits(8),
+    activatedAt: activatedOn,
+  };
+}
