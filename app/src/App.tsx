@@ -1,0 +1,53 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { QueryProvider } from './api/QueryProvider';
+import { restoreSession, useSession } from './api/session';
+import { loadFonts } from './device/fonts';
+import { usePreferences } from './device/preferences';
+import { screens } from './features/screens';
+import { LanguageProvider } from './i18n/LanguageProvider';
+import { rememberOpeningLink } from './navigation/linking';
+import { Navigator } from './navigation/Navigator';
+import type { Audience } from './navigation/screen';
+import { ErrorBoundary } from './ui/ErrorBoundary';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App() {
+  const [isReady, setReady] = useState(false);
+  const audience = useAudience();
+  const token = useSession((state) => state.session?.token);
+
+  useEffect(() => {
+    // The app is usable without any of these, so a failure of one does not stop it.
+    void Promise.allSettled([restoreSession(), loadFonts(), rememberOpeningLink()]).then(() => {
+      setReady(true);
+      SplashScreen.hide();
+    });
+  }, []);
+
+  if (!isReady) return null;
+  return (
+    <SafeAreaProvider>
+      <StatusBar />
+      <LanguageProvider>
+        <ErrorBoundary>
+          {/* A cache for each session, so a late reply to one user can never reach the next. */}
+          <QueryProvider key={token}>
+            <Navigator key={audience} audience={audience} screens={screens} />
+          </QueryProvider>
+        </ErrorBoundary>
+      </LanguageProvider>
+    </SafeAreaProvider>
+  );
+}
+
+function useAudience(): Audience {
+  const user = useSession((state) => state.session?.user);
+  const offerFamily = usePreferences((state) => state.offerFamily);
+  if (!user) return offerFamily ? 'signedOut' : 'newcomer';
+  return user.offerFamily === offerFamily ? user.role : 'otherFamily';
+}

@@ -1,0 +1,58 @@
+import type { Problem } from '@telecom/contract/errors';
+import { API_BASE, fillPath } from '@telecom/contract/route';
+import { routes, type EndpointName } from '@telecom/contract/routes';
+import type { Input, Output } from '@telecom/contract/schemas';
+import axios, { isAxiosError } from 'axios';
+import { ResultAsync } from 'neverthrow';
+
+import { serverOrigin } from '../device/host';
+import { currentLanguage } from '../i18n/language';
+import { ApiError } from './api-error';
+import { endSession, useSession } from './session';
+
+const TIMEOUT_MS = 30_000;
+
+interface AnyInput {
+  params?: Record<string, string>;
+  query?: object;
+  headers?: Record<string, string | undefined>;
+  body?: unknown;
+}
+
+/** An endpoint that declares no input takes no argument. */
+export type InputArgument<Name extends EndpointName> = keyof Input<Name> extends never
+  ? []
+  : [input: Input<Name>];
+
+/** Calls an endpoint of the contract. */
+export function call<Name extends EndpointName>(
+  name: Name,
+  ...[input]: InputArgument<Name>
+): ResultAsync<Output<Name>, ApiError> {
+  const { params, query, headers, body } = (input ?? {}) as AnyInput;
+  const { method, path } = routes[name];
+  const token = useSession.getState().session?.token;
+
+  const request = axios.request<Output<Name>>({
+    method,
+    baseURL: serverOrigin() + API_BASE,
+    url: fillPath(path, (parameter) => encodeURIComponent(params?.[parameter] ?? '')),
+    params: query,
+    data: body,
+    headers: {
+      ...headers,
+      'Accept-Language': currentLanguage(),
+      Authorization: token && `Bearer ${token}`,
+    },
+    timeout: TIMEOUT_MS,
+  });
+
+  return ResultAsync.fromPromise(request, (error) => {
+    const code = (isAxiosError<Problem>(error) && error.response?.data?.code) || 'unreachable';
+    // A refusal that was meant for an earlier session must not end this one.
+    if (code === 'unauthenticated' && token && token === useSession.getState().session?.token) {
+      endSession({ hasExpired: true });
+    }
+    return new ApiError(code);
+  }).map((response) => response.data);
+}

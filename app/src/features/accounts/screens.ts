@@ -1,0 +1,55 @@
+import { msg } from '@lingui/core/macro';
+import { roles } from '@telecom/contract/route';
+import Settings from 'lucide-react-native/icons/settings';
+import { lazy } from 'react';
+
+import type { ScreenDefinition } from '../../navigation/screen';
+import FamilyPickerScreen from './FamilyPickerScreen';
+
+declare module '../../navigation/screen' {
+  interface StackParams {
+    FamilyPicker: undefined;
+    SignIn: undefined;
+    CodeSignIn: undefined;
+    Register: undefined;
+    OtherFamily: undefined;
+  }
+  interface TabParams {
+    Settings: undefined;
+  }
+}
+
+export const accountScreens: ScreenDefinition[] = [
+  { name: 'FamilyPicker', path: 'welcome', audiences: ['newcomer'], component: FamilyPickerScreen },
+  {
+    name: 'SignIn',
+    path: 'sign-in',
+    audiences: ['signedOut'],
+    component: lazy(() => import('./SignInScreen')),
+  },
+  {
+    name: 'CodeSignIn',
+    path: 'sign-in/code',
+    audiences: ['signedOut'],
+    component: lazy(() => import('./CodeSignInScreen')),
+  },
+  {
+    name: 'Register',
+    path: 'register',
+    audiences: ['signedOut'],
+    component: lazy(() => import('./RegisterScreen')),
+  },
+  {
+    name: 'OtherFamily',
+    path: 'other-family',
+    audiences: ['otherFamily'],
+    component: lazy(() => import('./OtherFamilyScreen')),
+  },
+  {
+    name: 'Settings',
+    path: 'settings',
+    audiences: roles,
+    tab: { label: msg`Settings`, icon: Settings },
+    component: lazy(() => import('./SettingsScreen')),
+  },
+];

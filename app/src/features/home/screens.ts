@@ -1,0 +1,21 @@
+import { msg } from '@lingui/core/macro';
+import House from 'lucide-react-native/icons/house';
+import { lazy } from 'react';
+
+import type { ScreenDefinition } from '../../navigation/screen';
+
+declare module '../../navigation/screen' {
+  interface TabParams {
+    Home: undefined;
+  }
+}
+
+export const homeScreens: ScreenDefinition[] = [
+  {
+    name: 'Home',
+    path: '',
+    audiences: ['employee'],
+    tab: { label: msg`Home`, icon: House },
+    component: lazy(() => import('./HomeScreen')),
+  },
+];

@@ -1,0 +1,31 @@
+import { msg } from '@lingui/core/macro';
+import { customers } from '@telecom/contract/route';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { lazy } from 'react';
+
+import type { ScreenDefinition } from '../../navigation/screen';
+
+declare module '../../navigation/screen' {
+  interface TabParams {
+    Lines: undefined;
+  }
+  interface StackParams {
+    Line: { lineId: string };
+  }
+}
+
+export const lineScreens: ScreenDefinition[] = [
+  {
+    name: 'Lines',
+    path: 'lines',
+    audiences: ['manager'],
+    tab: { label: msg`Lines`, icon: Smartphone },
+    component: lazy(() => import('./LinesScreen')),
+  },
+  {
+    name: 'Line',
+    path: 'lines/:lineId',
+    audiences: customers,
+    component: lazy(() => import('./LineScreen')),
+  },
+];

@@ -1,0 +1,27 @@
+import { i18n } from '@lingui/core';
+import { I18nProvider } from '@lingui/react';
+import type { Language } from '@telecom/contract/language';
+import { useEffect, type ReactNode } from 'react';
+
+import { declareLanguage } from '../device/host';
+import { currentLanguage, useLanguage } from './language';
+
+const catalogues = {
+  en: () => import('./compiled/en'),
+  it: () => import('./compiled/it'),
+};
+
+async function loadLanguage(language: Language): Promise<void> {
+  const { messages } = await catalogues[language]();
+  // The choice may have changed while the catalogue was on its way.
+  if (language !== currentLanguage() || language === i18n.locale) return;
+  i18n.loadAndActivate({ locale: language, messages });
+  declareLanguage(language);
+}
+
+/** Draws nothing until the first catalogue has loaded. */
+export function LanguageProvider({ children }: { children: ReactNode }) {
+  const language = useLanguage();
+  useEffect(() => void loadLanguage(language), [language]);
+  return <I18nProvider i18n={i18n}>{children}</I18nProvider>;
+}

@@ -1,0 +1,113 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { NavigationContainer, type NavigationState, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Suspense, useState, type ComponentType, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { fontFamilies } from '../device/fonts';
+import { APP_NAME } from '../ui/Brand';
+import { ErrorBoundary } from '../ui/ErrorBoundary';
+import { Spinner } from '../ui/Spinner';
+import { Stack } from '../ui/Stack';
+import { useColors, useIsWide } from '../ui/theme';
+import { linkingFor, takeOpeningState } from './linking';
+import type { Audience, ScreenDefinition, TabDefinition } from './screen';
+import { Sidebar, TabBar } from './TabMenu';
+
+const RootStack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+/** Tabs at the bottom of one stack: any screen opens any other, and Back returns to it. */
+export function Navigator({
+  audience,
+  screens,
+}: {
+  audience: Audience;
+  screens: ScreenDefinition[];
+}) {
+  const ownScreens = screens.filter(({ audiences }) => audiences.includes(audience));
+  const tabs = ownScreens.filter((screen) => screen.tab !== undefined);
+  const stack = ownScreens.filter((screen) => screen.tab === undefined);
+  const linking = linkingFor(tabs, stack);
+  const [initialState] = useState(() => takeOpeningState(linking));
+  const hasSidebar = useIsWide() && tabs.length > 0;
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      initialState={initialState}
+      theme={useNavigationTheme()}
+      documentTitle={{
+        formatter: (options) => [options?.title, APP_NAME].filter(Boolean).join(' · '),
+      }}
+    >
+      <RootStack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={guardScreen}
+        layout={({ children, state }) => (
+          <Stack row grow align="stretch">
+            {hasSidebar && <Sidebar tabs={tabs} activeName={activeTabName(state)} />}
+            <Stack grow>{children}</Stack>
+          </Stack>
+        )}
+      >
+        {tabs.length > 0 && (
+          <RootStack.Screen name="Tabs">{() => <TabNavigator tabs={tabs} />}</RootStack.Screen>
+        )}
+        {stack.map(({ name, component }) => (
+          <RootStack.Screen key={name} name={name} component={component as ComponentType} />
+        ))}
+      </RootStack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function TabNavigator({ tabs }: { tabs: TabDefinition[] }) {
+  const isWide = useIsWide();
+  return (
+    <Tabs.Navigator
+      backBehavior="fullHistory"
+      screenOptions={{ headerShown: false }}
+      screenLayout={guardScreen}
+      tabBar={({ state }) =>
+        !isWide && <TabBar tabs={tabs} activeName={state.routes[state.index]?.name} />
+      }
+    >
+      {tabs.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component as ComponentType} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+/** Most screens load on first use, which can take a moment or fail. */
+function guardScreen({ children }: { children: ReactNode }) {
+  return (
+    <ErrorBoundary>
+      <Suspense fallback={<Spinner fill />}>{children}</Suspense>
+    </ErrorBoundary>
+  );
+}
+
+function activeTabName({ routes: [tabsRoute] }: NavigationState): string | undefined {
+  const tabs = tabsRoute?.state;
+  return tabs?.routes[tabs.index ?? 0]?.name;
+}
+
+function useNavigationTheme(): Theme {
+  const colors = useColors();
+  const regular = { fontFamily: fontFamilies.regular, fontWeight: 'normal' } as const;
+  const bold = { ...regular, fontFamily: fontFamilies.semibold };
+  return {
+    dark: useColorScheme() === 'dark',
+    colors: {
+      primary: colors.accent,
+      background: colors.ground,
+      card: colors.surface,
+      text: colors.ink,
+      border: colors.line,
+      notification: colors.danger,
+    },
+    fonts: { regular, medium: bold, bold, heavy: bold },
+  };
+}

@@ -1,0 +1,62 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, IconDisc } from './Icon';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { radius, space, type Mood } from './theme';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  mood?: Mood;
+  /** An amount or a status. */
+  trailing?: ReactNode;
+  /** Adds a chevron, and makes the whole row a button. */
+  onPress?: () => void;
+}
+
+/** A row of a section or a list. */
+export function Row({ title, subtitle, icon, mood, trailing, onPress }: Props) {
+  const content = (
+    <>
+      {icon && <IconDisc icon={icon} mood={mood} />}
+      <Stack row wrap grow gap="sm">
+        <View style={styles.words}>
+          <Text variant="strong">{title}</Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" tone="muted">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {trailing}
+      </Stack>
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+      <Icon icon={ChevronRight} tone="muted" size={20} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin lets the hover reach past the text, which stays in line with the title.
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    marginHorizontal: -space.sm,
+    padding: space.sm,
+    borderRadius: radius.section,
+  },
+  words: { flexGrow: 1, flexBasis: 110 },
+});

@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './Text';
+import { radius, space, useColors } from './theme';
+import { Touchable } from './Touchable';
+
+export interface ChoiceProps<Value> {
+  /** What is being chosen, for screen readers. */
+  label: string;
+  choices: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** One of two or three choices, side by side. */
+export function Segmented<Value>({ label, choices, value, onChange }: ChoiceProps<Value>) {
+  const colors = useColors();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.mutedSoft }]}
+    >
+      {choices.map((choice) => {
+        const isChosen = choice.value === value;
+        return (
+          <Touchable
+            key={choice.label}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChange(choice.value)}
+            style={[
+              styles.segment,
+              isChosen && { backgroundColor: colors.surface, borderColor: colors.accent },
+            ]}
+          >
+            <Text variant="strong" tone={isChosen ? 'accent' : 'muted'} align="center">
+              {choice.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: radius.pill },
+  segment: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+});

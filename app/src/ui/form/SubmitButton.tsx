@@ -1,0 +1,32 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ComponentProps } from 'react';
+
+import type { FailureCode } from '../../api/api-error';
+import { failureMessage } from '../../i18n/failures';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+
+interface Props extends Omit<ComponentProps<typeof Button>, 'onPress' | 'busy'> {
+  form: { submit: () => unknown; isBusy: boolean; failure?: FailureCode };
+}
+
+/** The end of a form: why it failed, if it did, and the button that sends it or tries again. */
+export function SubmitButton({ form: { submit, isBusy, failure }, label, ...props }: Props) {
+  const { t } = useLingui();
+  return (
+    <>
+      <FailureNotice failure={failure} />
+      <Button
+        {...props}
+        label={failure === 'unreachable' ? t`Try again` : label}
+        busy={isBusy}
+        onPress={submit}
+      />
+    </>
+  );
+}
+
+export function FailureNotice({ failure }: { failure: FailureCode | undefined }) {
+  const { t } = useLingui();
+  return failure ? <Notice mood="danger" text={t(failureMessage(failure))} /> : null;
+}
