@@ -1,0 +1,35 @@
+import { createRequire } from 'node:module';
+
+const require = createRequire(import.meta.url);
+
+process.env.LINGUI_CONFIG = require.resolve('./app/lingui.config.ts');
+
+const babel = [
+  'babel-jest',
+  { extends: './app/babel.config.js', plugins: ['dynamic-import-node'] },
+];
+
+export default {
+  testTimeout: 120_000,
+  maxWorkers: 2,
+  projects: ['ios', 'android'].map((platform) => {
+    const preset = require(`jest-expo/${platform}/jest-preset`);
+    const caller = { name: 'metro', bundler: 'metro', platform };
+    return {
+      preset: `jest-expo/${platform}`,
+      roots: ['<rootDir>/test/phone'],
+      testMatch: ['**/*.test.tsx'],
+      setupFiles: ['<rootDir>/test/phone/native-modules.ts'],
+      globalSetup: '<rootDir>/test/phone/start-server.mjs',
+      globalTeardown: '<rootDir>/test/phone/stop-server.mjs',
+      transform: { '\\.m?[jt]sx?$': [babel[0], { ...babel[1], caller }] },
+      // These are published only as ES modules, which Jest must transform.
+      transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace(
+          '(?!(',
+          '(?!(@lingui|@messageformat|dinero.js|lucide-react-native|@shopify/flash-list|',
+        ),
+      ),
+    };
+  }),
+};

@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+
+import { chromiumOptions } from './dev/chromium.ts';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  workers: 2,
+  forbidOnly: true,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions: chromiumOptions(),
+    actionTimeout: 20_000,
+    viewport: { width: 360, height: 740 },
+    locale: 'en-GB',
+    timezoneId: 'America/Los_Angeles',
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,120 @@
+import { addDays } from '@telecom/contract/calendar';
+import { expect, test } from 'vitest';
+
+import { worldForFile } from '../../support/api-world.ts';
+import { jsonLines, runImport } from '../../support/commands.ts';
+import { aCompany, aLine, anOffer, aSim, aUsage } from '../../support/records.ts';
+
+const world = await worldForFile();
+const { given } = world;
+
+const dataUsed = async (employee) =>
+  (await employee.read(`/lines/${employee.line.id}`)).usage.data.used;
+
+test('files load a line that its holder can register, and loading them again changes nothing', async () => {
+  const [company, offer] = [aCompany(), anOffer()];
+  const line = aLine({ companyId: company.id, offerId: offer.id });
+  const files = {
+    companies: company,
+    offers: offer,
+    lines: line,
+    sims: aSim(line),
+    usage: aUsage(line, { dataMb: 880 }),
+  };
+
+  for (const changed of [1, 0]) {
+    for (const [kind, record] of Object.entries(files)) {
+      expect(await runImport(world, kind, jsonLines(record))).toMatchObject({
+        exitCode: 0,
+        output: expect.stringContaining(`${kind}: 1 loaded, 0 rejected, ${changed} changed`),
+      });
+    }
+  }
+  expect(await dataUsed(await given.holderOf(line))).toBe(880);
+});
+
+test('a file with broken rows loads the good ones, names each bad one and exits with 1', async () => {
+  const employee = await given.employee();
+  const good = (date) => jsonLines(aUsage(employee.line, { date, dataMb: 10 }));
+  const broken = `{"line":\n\n${jsonLines(aUsage({ number: '3399999999' }), aUsage(employee.line, { sms: undefined }))}`;
+
+  const { exitCode, output } = await runImport(
+    world,
+    'usage',
+    good('2027-01-02') + broken + good('2027-01-03'),
+  );
+  expect(exitCode).toBe(1);
+  expect(output).toContain('line 2: not a JSON object');
+  expect(output).toContain('line 4: line: +393399999999 is not the number of any known line');
+  expect(output).toContain('line 5: sms: is missing');
+  expect(output).toContain('2 loaded, 3 rejected');
+  expect(await dataUsed(employee)).toBe(20);
+});
+
+test('a file as Windows saves it, with other spellings, gives the same result', async () => {
+  const line = await given.line({ cycleStart: '2024-05-31' });
+  const { creditCents, ...rest } = line;
+  const spellings = ['31/05/2024', '2024/5/31', '05-31-2024', '2024-05-31T00:00:00'].map(
+    (cycleStart, index) =>
+      index === 0
+        ? { ...rest, cycleStart, Credit_Cents: creditCents, status: 'ACTIVE' }
+        : { ...line, cycleStart },
+  );
+  for (const record of spellings) {
+    const { output } = await runImport(
+      world,
+      'lines',
+      `\ufeff\r\n${JSON.stringify(record)}\r\n  \r\n`,
+    );
+    expect(output).toContain('1 loaded, 0 rejected, 0 changed');
+  }
+});
+
+test('a date that could be read two ways is named, never guessed', async () => {
+  const line = await given.line();
+  const { output } = await runImport(
+    world,
+    'usage',
+    jsonLines(aUsage(line, { date: '05/01/2027' })),
+  );
+  expect(output).toContain('line 1: date: must be a real date with the year first');
+});
+
+test('two imports at once, each of several batches, count every day once', async () => {
+  const employee = await given.employee();
+  const days = Array.from({ length: 30_000 }, (_, back) => addDays('2027-01-08', -back));
+  const file = days
+    .flatMap((date) =>
+      [true, false].map((roaming) =>
+        jsonLines(aUsage(employee.line, { date, roaming, dataMb: 3 })),
+      ),
+    )
+    .join('');
+
+  const results = await Promise.all([
+    runImport(world, 'usage', file),
+    runImport(world, 'usage', file),
+  ]);
+  for (const { output } of results) expect(output).toContain('60000 loaded, 0 rejected');
+  expect(await dataUsed(employee)).toBe(8 * 2 * 3);
+});
+
+test('text in another encoding is refused, not garbled', async () => {
+  const latin1 = Buffer.from(jsonLines(aCompany({ name: 'Caffè' })), 'latin1');
+  expect(await runImport(world, 'companies', latin1)).toMatchObject({
+    exitCode: 1,
+    output: expect.stringContaining('is not UTF-8'),
+  });
+});
+
+test("PINs are never encrypted with a key other than the server's", async () => {
+  const file = jsonLines(aSim(await given.line()));
+  expect(await runImport(world, 'sims', file, { SIM_KEY: 'k'.repeat(32) })).toMatchObject({
+    exitCode: 1,
+    output: expect.stringContaining('Set SIM_KEY to the key'),
+  });
+});
+
+test('an unknown kind gets the list of kinds', async () => {
+  expect((await runImport(world, 'faxes', '')).output).toMatch(/KIND is one of: companies, offers/);
+});

@@ -1,0 +1,62 @@
+import { expect, test } from 'vitest';
+
+import { worldForFile } from '../../support/api-world.ts';
+import { PASSWORD } from '../../support/given.ts';
+import { aUsage } from '../../support/records.ts';
+
+const { api, internal, given } = await worldForFile();
+
+const dataUsed = async (client, line) => (await client.read(`/lines/${line.id}`)).usage.data.used;
+
+test.each([
+  ['a stated first day', { numberSince: '2027-01-06' }],
+  ['a cycle that starts with it', { cycleStart: '2027-01-06' }],
+  ['no hint of its first day', {}],
+])('a number reissued with %s carries over no login and no history', async (_, hint) => {
+  const former = await given.employee();
+  const formerManager = await given.managerOf(former.line.companyId);
+  const oldUsage = aUsage(former.line, { date: '2027-01-05', dataMb: 700 });
+  await given.feed('usage', oldUsage);
+  await given.feed('lines', { ...former.line, status: 'ceased' });
+  const line = await given.line({ number: former.line.number, ...hint });
+
+  expect((await former.get(`/lines/${line.id}`)).status).toBe(401);
+  expect((await api.post('/auth/login', { phone: line.number, password: PASSWORD })).status).toBe(
+    401,
+  );
+  const holder = await given.holderOf(line);
+  expect(holder.user.id).not.toBe(former.user.id);
+  expect((await holder.get(`/lines/${former.line.id}`)).status).toBe(404);
+
+  const late = aUsage(line, { date: '2027-01-03', dataMb: 30 });
+  await given.feed('usage', oldUsage, late, aUsage(line, { date: '2027-01-07', dataMb: 5 }));
+  expect(await dataUsed(holder, line)).toBe(5);
+  expect(await dataUsed(formerManager, former.line)).toBe(730);
+});
+
+test('the line in service has the number, even when its ceased forerunner arrives later', async () => {
+  const line = await given.line({ cycleStart: '2026-06-01' });
+  await given.line({ number: line.number, status: 'ceased', cycleStart: '2026-09-01' });
+  await given.feed('usage', aUsage(line, { dataMb: 9 }));
+  expect(await dataUsed(await given.holderOf(line), line)).toBe(9);
+});
+
+test('a line that changes number keeps its login and its usage', async () => {
+  const employee = await given.employee();
+  const renumbered = { ...employee.line, number: '+393667778899', numberSince: '2027-01-06' };
+  await given.feed('lines', renumbered);
+  await given.feed(
+    'usage',
+    aUsage(employee.line, { date: '2027-01-04', dataMb: 10 }),
+    aUsage(renumbered, { date: '2027-01-07', dataMb: 1 }),
+    aUsage(renumbered, { date: '2027-01-02', dataMb: 500 }),
+  );
+
+  expect(await dataUsed(await given.signIn({ phone: renumbered.number }), renumbered)).toBe(11);
+  expect(
+    (await api.post('/auth/login', { phone: employee.line.number, password: PASSWORD })).status,
+  ).toBe(401);
+  expect((await internal.read('/internal/rejected-records')).items).toMatchObject([
+    { reason: 'line: +393667778899 is not the number of any known line on that date' },
+  ]);
+});

@@ -1,0 +1,107 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+
+import getPort from 'get-port';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { createScratchDatabase } from '../../../dev/databases.ts';
+import { DEMO_PASSWORD, demoLogins } from '../../../dev/demo/logins.ts';
+import { readDevVariables } from '../../../dev/variables.ts';
+import { bodyOf, createClient } from '../../support/client.ts';
+import { startCommand } from '../../support/commands.ts';
+
+const { DATABASE_URL } = readDevVariables();
+const startDev = (env) => startCommand(['dev/main.ts', '--server-only'], env);
+const oneSentence = (pattern) => ({
+  exitCode: 1,
+  output: expect.stringMatching(new RegExp(`^.*${pattern}.*\\.\n$`)),
+});
+
+async function missingDatabase() {
+  const database = await createScratchDatabase(DATABASE_URL);
+  await database.drop();
+  onTestFinished(() => database.drop());
+  return database.url;
+}
+
+test(
+  'creates its database, keeps the demo current, stops on Ctrl-C and keeps its data',
+  { timeout: 180_000 },
+  async () => {
+    const env = {
+      DATABASE_URL: await missingDatabase(),
+      PORT: await getPort(),
+      PANEL_PORT: await getPort(),
+    };
+    const origin = `http://127.0.0.1:${env.PORT}`;
+    const panel = (path, fields) =>
+      fetch(`http://127.0.0.1:${env.PANEL_PORT}${path}`, {
+        method: 'POST',
+        body: new URLSearchParams(fields),
+      });
+
+    async function whileRunning(work) {
+      const dev = startDev(env);
+      await expect.poll(dev.output, { timeout: 80_000 }).toContain(DEMO_PASSWORD);
+      const result = await work();
+      dev.child.kill('SIGINT');
+      expect((await dev.result).exitCode).toBe(0);
+      return result;
+    }
+
+    async function demoLine() {
+      const login = { phone: demoLogins[0].name, password: DEMO_PASSWORD };
+      const { token, user } = bodyOf(await createClient(origin).post('/auth/login', login));
+      const { today, lastUsageOn, usage } = await createClient(origin, token).read(
+        `/lines/${user.primaryLineId}`,
+      );
+      expect(lastUsageOn).toBe(today);
+      return { today, usage };
+    }
+
+    const nextYear = new Date().getFullYear() + 1;
+    const before = await whileRunning(async () => {
+      await panel('/clock', { now: `${nextYear}-02-10T10:00Z` });
+      await panel('/settle');
+      return demoLine();
+    });
+    expect(before.today).toBe(`${nextYear}-02-10`);
+    expect(await whileRunning(demoLine)).toEqual(before);
+  },
+);
+
+test('a missing PostgreSQL gets one sentence', async () => {
+  const { result } = startDev({
+    DATABASE_URL: `postgres://postgres@localhost:${await getPort()}/telecom`,
+  });
+  expect(await result).toEqual(oneSentence('does not answer .* set DATABASE_URL'));
+});
+
+test('a refused login gets one sentence', async () => {
+  const url = Object.assign(new URL(DATABASE_URL), {
+    username: 'nobody_at_all',
+    password: 'wrong',
+  });
+  expect(await startDev({ DATABASE_URL: url.href }).result).toEqual(
+    oneSentence('refused the login'),
+  );
+});
+
+test('a busy port gets one sentence', async () => {
+  const squatter = createServer().listen(0, '127.0.0.1');
+  onTestFinished(() => squatter.close());
+  await once(squatter, 'listening');
+  const { result } = startDev({
+    DATABASE_URL: await missingDatabase(),
+    PORT: squatter.address().port,
+    PANEL_PORT: 0,
+  });
+  expect(await result).toEqual(oneSentence('is busy: .* set PORT'));
+});
+
+test('a missing Chromium gets one sentence', async () => {
+  const { result } = startCommand(['test/support/preflight.ts'], {
+    CHROMIUM_PATH: 'no-such-browser',
+  });
+  expect(await result).toEqual(oneSentence('Chromium was not found'));
+});

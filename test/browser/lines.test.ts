@@ -1,0 +1,77 @@
+import {
+  button,
+  expect,
+  expectAccessible,
+  heading,
+  signIn,
+  test,
+  text,
+} from '../support/browser.ts';
+import { aUsage } from '../support/records.ts';
+
+test('acceptance 12: line visibility', async ({ page, given }) => {
+  const theirs = await given.line({ number: '3479990012', offer: { name: 'Offerta Altrui' } });
+  await signIn(page, await given.employee());
+
+  const reply = page.waitForResponse(`**/api/lines/${theirs.id}`);
+  await page.goto(`/lines/${theirs.id}`);
+  expect((await reply).status()).toBe(404);
+  await expect(heading(page, 'Not available')).toBeVisible();
+  await expect(page.locator('body')).not.toContainText(/999 0012|Offerta Altrui/);
+
+  await button(page, 'Back').click();
+  await expect(text(page, 'Data left')).toBeVisible();
+});
+
+test('a standard SIM shows no credit, and no bar for what is unlimited or not included', async ({
+  page,
+  given,
+}) => {
+  const employee = await given.employee({
+    simType: 'standard',
+    status: 'suspended',
+    offer: { minutes: null, sms: 0 },
+  });
+  await given.feed('usage', aUsage(employee.line, { dataMb: 11_000, minutes: 740, sms: 1 }));
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await signIn(page, employee);
+
+  for (const words of [
+    'Unlimited',
+    'Used: 740',
+    'Not included',
+    'Used up',
+    'This line is suspended',
+  ]) {
+    await expect(text(page, words)).toBeVisible();
+  }
+  await expect(page.getByRole('progressbar', { name: /Minutes|SMS/ })).toHaveCount(0);
+  await expect(page.getByRole('group', { name: /^Credit/ })).toHaveCount(0);
+});
+
+test('a line that does not load offers a retry', async ({ page, given }) => {
+  const employee = await given.employee();
+  await page.route(`**/api/lines/${employee.line.id}`, (route) =>
+    route.abort('internetdisconnected'),
+  );
+  await signIn(page, employee);
+  await expect(heading(page, 'This did not load')).toBeVisible();
+
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(text(page, 'Data left')).toBeVisible();
+});
+
+test('a manager at a desk finds a line and opens it', async ({ page, given }) => {
+  const { companyId } = await given.line({ number: '3475550001' });
+  await given.line({ companyId, number: '3475550002' });
+  await page.setViewportSize({ width: 1300, height: 800 });
+  await signIn(page, await given.managerOf(companyId), '/lines');
+
+  await expect(text(page, '347 555 0001')).toBeVisible();
+  await page.getByRole('searchbox').fill('555 0002');
+  await expect(text(page, '347 555 0001')).toBeHidden();
+  await expectAccessible(page);
+  await text(page, '347 555 0002').click();
+  await expect(heading(page, '347 555 0002')).toBeVisible();
+});

@@ -1,0 +1,89 @@
+import { join } from 'node:path';
+
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+
+import { startPanel } from '../../dev/panel/panel.ts';
+import { PASSWORD } from './given.ts';
+import { NOW, startTestWorld } from './test-world.ts';
+
+export { expect };
+
+const webRoot = join(import.meta.dirname, '../../app/dist/web');
+
+/** Chromium itself logs each refusal from the API, and each request made while offline. */
+const EXPECTED_BY_BROWSER =
+  /^Failed to load resource: .*(status of 4\d\d|ERR_INTERNET_DISCONNECTED)/;
+
+export const test = base.extend({
+  world: [
+    // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, provide) => {
+      const world = await startTestWorld({ webRoot });
+      const panel = await startPanel(world, { host: '127.0.0.1', port: 0 });
+      await provide({ ...world, panelUrl: panel.url });
+      await panel.close();
+      await world.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  given: ({ world }, provide) => provide(world.given),
+  baseURL: ({ world }, provide) => provide(world.url),
+
+  /** Fails its test on a console error, a request to another host or an axe violation. */
+  page: async ({ page, world }, provide) => {
+    await world.clock.moveTo(NOW);
+    const faults = watchForFaults(page);
+    await provide(page);
+    expect(faults).toEqual([]);
+    await expectAccessible(page);
+  },
+});
+
+export function watchForFaults(page) {
+  const faults = [];
+  page.on('pageerror', (error) => faults.push(error.message));
+  page.on('console', (message) => {
+    const isExpected =
+      message.location().url.includes('/api/') && EXPECTED_BY_BROWSER.test(message.text());
+    if (message.type() === 'error' && !isExpected)
+      faults.push(`${message.text()} ${message.location().url}`);
+  });
+  page.on('request', (request) => {
+    const { origin, protocol } = new URL(request.url());
+    const isElsewhere = protocol.startsWith('http') && origin !== new URL(page.url()).origin;
+    if (isElsewhere && !request.isNavigationRequest()) faults.push(`A request to ${origin}`);
+  });
+  return faults;
+}
+
+/** Runs by itself on a test's last screen. Call it on the screens along the way. */
+export async function expectAccessible(page) {
+  const tags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+  const { violations } = await new AxeBuilder({ page }).withTags(tags).analyze();
+  expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual(
+    [],
+  );
+}
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+/** Screens beneath the top one stay in the page, hidden. */
+export const text = (page, content) => page.getByText(content).filter({ visible: true });
+
+/** Signs in through the screens, as `given.employee()` or `given.managerOf()`, to reach `path`. */
+export async function signIn(page, { user }, path = '/') {
+  await page.goto(path);
+  await button(page, `Offer family ${user.offerFamily}`).click();
+  await enterPassword(page, user);
+  await expect(heading(page, 'Sign in')).toBeHidden();
+}
+
+export async function enterPassword(page, { email, phone }, password = PASSWORD) {
+  if (email) await page.getByRole('radio', { name: 'Manager' }).click();
+  await field(page, email ? 'E-mail' : 'Mobile number').fill(email ?? phone);
+  await field(page, 'Password').fill(password);
+  await page.keyboard.press('Enter');
+}

@@ -1,0 +1,15 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{contract,server,app}/src/**/*.test.ts', 'test/api/**/*.test.ts'],
+    setupFiles: ['test/support/seed.ts'],
+    // Each file runs a server with its own pools, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 2,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000 } },
+    // Far from Rome, so that nothing passes by depending on the machine's zone.
+    env: { TZ: 'America/Los_Angeles' },
+  },
+});
