@@ -15,6 +15,8 @@ export async function createHttpServer(context: Context, api: Api): Promise<Fast
   const { webRoot, trustedProxies } = context.settings;
   const app = Fastify({
     loggerInstance: context.log as FastifyBaseLogger,
+    // A logger for each request costs more than naming the request in the two lines that need it.
+    childLoggerFactory: (logger) => logger,
     logController: new RequestLog(),
     trustProxy: trustedProxies ?? false,
     bodyLimit: BODY_LIMIT_BYTES,

@@ -9,10 +9,10 @@ export function sendProblem(
   reply: FastifyReply,
 ) {
   const { code, options } = error instanceof Refusal ? error : toRefusal(error);
-  if (code === 'internal') request.log.error({ err: error }, 'request failed');
+  if (code === 'internal') request.log.error({ reqId: request.id, err: error }, 'request failed');
   if (options.retryAfterSeconds) reply.header('retry-after', options.retryAfterSeconds);
 
-  const [status, title] = errors[code];
+  const { status, en: title } = errors[code];
   const problem: Problem = { status, code, title, detail: options.detail };
   reply.code(status).type('application/problem+json').send(problem);
 }

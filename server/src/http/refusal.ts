@@ -11,7 +11,7 @@ export class Refusal extends Error {
   readonly options: RefusalOptions;
 
   constructor(code: ErrorCode, options: RefusalOptions = {}) {
-    super(errors[code][1]);
+    super(errors[code].en);
     this.code = code;
     this.options = options;
   }

@@ -11,6 +11,7 @@ export class RequestLog extends LogController {
   ): void {
     request.log.info(
       {
+        reqId: request.id,
         method: request.method,
         route: request.routeOptions.url,
         status: reply.statusCode,

@@ -2,7 +2,7 @@ import { toCopyText } from '../../db/copy.ts';
 import { describeIssues, plainWords } from '../../describe-issues.ts';
 import type { FeedKind, LoadContext } from './kind.ts';
 
-export const BATCH_SIZE = 10_000;
+export const BATCH_SIZE = 50_000;
 
 /** A record as it arrived, and where: billing's cursor, or the line in a file. */
 export interface Entry {

@@ -24,6 +24,8 @@ export interface Storing extends LoadContext {
   tx: Tx;
   /** Replaces the table's rows by key with those of `staged`, and counts the ones that changed. */
   replaceByKey: () => Promise<number>;
+  /** Takes the rows that fail the check out of `staged`, and reports them. */
+  reject: (check: Check) => Promise<void>;
 }
 
 interface KindDefinition<Table extends keyof Tables, Schema extends z.ZodObject> {

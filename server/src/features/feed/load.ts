@@ -15,8 +15,8 @@ export interface Load extends LoadContext {
 export function inLoad<Result>(context: LoadContext, work: (load: Load) => Promise<Result>) {
   return transactionWithCopy(context.pool, async (tx, copy) => {
     await lock(tx, 'feed');
-    // Compiling these statements to machine code takes longer than running them.
-    await sql`set local jit = off`.execute(tx);
+    // Compiling these statements takes longer than running them, and a batch sorts best in memory.
+    await sql`set local jit = off; set local work_mem = '64MB'`.execute(tx);
     return work({ ...context, tx, copy });
   });
 }
@@ -26,12 +26,13 @@ export async function storeBatch(load: Load, kind: FeedKind, batch: Batch) {
 
   await stage(load, kind, batch);
   let { rejections } = batch;
-  for (const check of kind.checks ?? []) {
+  async function reject(check: Check) {
     rejections = rejections.concat(await rejectFailing(load.tx, check, batch));
   }
+  for (const check of kind.checks ?? []) await reject(check);
 
   const replaceByKey = () => replace(load.tx, kind, batch.columns);
-  const changed = await (kind.store?.({ ...load, replaceByKey }) ?? replaceByKey());
+  const changed = await (kind.store?.({ ...load, replaceByKey, reject }) ?? replaceByKey());
   return { changed, rejections };
 }
 

@@ -3,6 +3,7 @@ import { isObject, type Rejection } from './batch.ts';
 import type { Load } from './load.ts';
 
 const LONGEST_RECORD = 2000;
+const ROWS_PER_INSERT = 1000;
 
 /** Keeps rejected records where the operator can see them. A replay adds none twice. */
 export async function setAside(
@@ -24,19 +25,20 @@ export async function setAside(
       ),
     );
 
-  await tx
-    .insertInto('rejectedRecords')
-    .values(
-      rejections.map(({ position, reason, record }) => ({
-        ...origin,
-        position: String(position),
-        reason,
-        record: describe(record).slice(0, LONGEST_RECORD),
-        rejectedAt: clock.now(),
-      })),
-    )
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  const rows = rejections.map(({ position, reason, record }) => ({
+    ...origin,
+    position: String(position),
+    reason,
+    record: describe(record).slice(0, LONGEST_RECORD),
+    rejectedAt: clock.now(),
+  }));
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    await tx
+      .insertInto('rejectedRecords')
+      .values(rows.slice(start, start + ROWS_PER_INSERT))
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
 }
 
 /** A nested value may be of any depth, and hold anything. */

@@ -3,10 +3,16 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 
 import { date, quantity } from '../feed/fields.ts';
-import { defineKind, type Storing } from '../feed/kind.ts';
+import { defineKind, type Check, type Storing } from '../feed/kind.ts';
 import { addToCycleTotals } from './totals.ts';
 
 const heldThatDay = sql`line_numbers.number = staged.line and line_numbers.period @> staged.date`;
+
+const unknownNumber: Check = {
+  field: 'line',
+  reason: 'is not the number of any known line on that date',
+  rejects: sql`not exists (select from line_numbers where ${heldThatDay})`,
+};
 
 export const usage = defineKind({
   table: 'dailyUsage',
@@ -20,23 +26,18 @@ export const usage = defineKind({
     sms: quantity,
   }),
   stagedOnly: ['line'],
-  checks: [
-    {
-      field: 'line',
-      reason: 'is not the number of any known line on that date',
-      rejects: sql`not exists (select from line_numbers where ${heldThatDay})`,
-    },
-  ],
   store,
 });
 
 /** Stores the days that are new or different, and moves each cycle's totals by the difference. */
-async function store({ tx }: Storing): Promise<number> {
-  const { rows } = await sql<{ count: number }>`
-    with incoming as (
+async function store({ tx, reject }: Storing): Promise<number> {
+  const { rows } = await sql<{ changed: number; unmatched: number }>`
+    with matched as (
+      select staged.*, line_id from staged join line_numbers on ${heldThatDay}
+    ), incoming as (
       select distinct on (line_id, date, roaming)
         line_id, date, roaming, data_mb, minutes, sms
-      from staged join line_numbers on ${heldThatDay}
+      from matched
       order by line_id, date, roaming, ordinal desc
     ), changed as (
       select
@@ -67,7 +68,13 @@ async function store({ tx }: Storing): Promise<number> {
         from changed join lines on lines.id = changed.line_id
       `)}
     )
-    select count(*) from changed
+    select
+      (select count(*) from changed) as changed,
+      (select count(*) from staged) - (select count(*) from matched) as unmatched
   `.execute(tx);
-  return rows[0]!.count;
+
+  // Checking beforehand would look every number up twice.
+  const { changed, unmatched } = rows[0]!;
+  if (unmatched > 0) await reject(unknownNumber);
+  return changed;
 }
