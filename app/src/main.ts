@@ -1,3 +1,4 @@
+import './i18n/catalogues';
 import { registerRootComponent } from 'expo';
 
 import { App } from './App';

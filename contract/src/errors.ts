@@ -1,18 +1,54 @@
 import { accountErrors } from './features/accounts/errors.ts';
 
-/** Each stable error code, with its HTTP status and its English sentence. */
+/** Each stable error code, with its HTTP status and the sentence that the API and the app give. */
 export const errors = {
-  invalidInput: [400, 'The request is not valid.'],
-  unauthenticated: [401, 'Sign in to continue.'],
-  forbidden: [403, 'Your account cannot do this.'],
-  notFound: [404, 'Not found.'],
-  tooLarge: [413, 'The request is too large.'],
-  unsupportedMediaType: [415, 'This content type is not accepted.'],
-  tooManyAttempts: [429, 'Too many attempts. Try again later.'],
-  internal: [500, 'Something went wrong on our side.'],
-  unavailable: [503, 'The service is not available. Try again shortly.'],
+  invalidInput: {
+    status: 400,
+    en: 'Some of the details are not valid. Check them and try again.',
+    it: 'Alcuni dati non sono validi. Controllali e riprova.',
+  },
+  unauthenticated: {
+    status: 401,
+    en: 'Your session has ended. Sign in again.',
+    it: 'La sessione è terminata. Accedi di nuovo.',
+  },
+  forbidden: {
+    status: 403,
+    en: 'Your account cannot do this.',
+    it: 'Il tuo account non può eseguire questa operazione.',
+  },
+  notFound: {
+    status: 404,
+    en: 'It does not exist, or it is not part of your account.',
+    it: 'Non esiste, oppure non fa parte del tuo account.',
+  },
+  tooLarge: {
+    status: 413,
+    en: 'This is too large to send.',
+    it: 'È troppo grande per essere inviato.',
+  },
+  unsupportedMediaType: {
+    status: 415,
+    en: 'This kind of content is not accepted.',
+    it: 'Questo tipo di contenuto non è accettato.',
+  },
+  tooManyAttempts: {
+    status: 429,
+    en: 'Too many attempts. Try again later.',
+    it: 'Troppi tentativi. Riprova più tardi.',
+  },
+  internal: {
+    status: 500,
+    en: 'Something went wrong on our side.',
+    it: 'Si è verificato un problema da parte nostra.',
+  },
+  unavailable: {
+    status: 503,
+    en: 'The service is not available. Try again shortly.',
+    it: 'Il servizio non è disponibile. Riprova tra poco.',
+  },
   ...accountErrors,
-} as const satisfies Record<string, readonly [status: number, title: string]>;
+} satisfies Record<string, { status: number; en: string; it: string }>;
 
 export type ErrorCode = keyof typeof errors;
 

@@ -10,9 +10,9 @@ test.each([
   [100000000, '€1.000.000,00'],
 ])('%i cents read %s', (cents, shown) => expect(formatEuros(cents)).toBe(shown));
 
-test('no cent is lost in formatting', () => {
-  fc.assert(
-    fc.property(fc.integer(), (cents) => {
+test('no cent is lost in formatting', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.integer(), (cents) => {
       expect(Number(formatEuros(cents).replace(/[€.,]/g, ''))).toBe(cents);
     }),
   );

@@ -20,11 +20,11 @@ test.each([
   ['+390511234567', '051 123 4567'],
 ])('%s reads %s', (number, shown) => expect(formatPhone(number)).toBe(shown));
 
-test('a number survives being shown and typed again, with or without its country code', () => {
+test('a number survives being shown and typed again, with or without its country code', async () => {
   const national = fc.stringMatching(/^(3\d{8,9}|0\d{8,10})$/);
   const prefix = fc.constantFrom('', '39', '+39 ', '0039 ');
-  fc.assert(
-    fc.property(national, prefix, (digits, countryCode) => {
+  await fc.assert(
+    fc.asyncProperty(national, prefix, (digits, countryCode) => {
       expect(toE164(countryCode + formatPhone(`+39${digits}`))).toBe(`+39${digits}`);
     }),
   );

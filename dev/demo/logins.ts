@@ -1,3 +1,4 @@
+import type { Session } from '@telecom/contract/features/accounts/schemas';
 import { API_BASE } from '@telecom/contract/route';
 import { routes, type EndpointName } from '@telecom/contract/routes';
 
@@ -38,6 +39,11 @@ export async function createDemoLogins(world: World): Promise<void> {
   }
 }
 
+export function demoSession(world: World, name: string): Promise<Session> {
+  const login = name.includes('@') ? { email: name } : { phone: name };
+  return post(world, 'signInWithPassword', { ...login, password: DEMO_PASSWORD });
+}
+
 async function post({ url, context }: World, name: EndpointName, body: object) {
   const response = await fetch(url + API_BASE + routes[name].path, {
     method: 'POST',
@@ -49,4 +55,5 @@ async function post({ url, context }: World, name: EndpointName, body: object) {
   });
   // A conflict means that an interrupted first start already made this login.
   if (!response.ok && response.status !== 409) throw new Error(`${name}: ${await response.text()}`);
+  return response.json();
 }

@@ -2,8 +2,6 @@ import type { BillingChange } from '@telecom/server/operator';
 
 import type { Store } from './store.ts';
 
-export type Billing = Awaited<ReturnType<typeof createBilling>>;
-
 /** Stands in for the billing system's feed: a log of records, in the order they were published. */
 export async function createBilling({ pool }: Store) {
   await pool.query(`

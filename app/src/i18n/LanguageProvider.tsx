@@ -4,12 +4,8 @@ import type { Language } from '@telecom/contract/language';
 import { useEffect, type ReactNode } from 'react';
 
 import { declareLanguage } from '../device/host';
+import { catalogues } from './catalogues';
 import { currentLanguage, useLanguage } from './language';
-
-const catalogues = {
-  en: () => import('./compiled/en'),
-  it: () => import('./compiled/it'),
-};
 
 async function loadLanguage(language: Language): Promise<void> {
   const { messages } = await catalogues[language]();

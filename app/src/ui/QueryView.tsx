@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
 import { failureCode, isPassing } from '../api/api-error';
-import { failureMessage } from '../i18n/failures';
+import { useDescribeFailure } from '../i18n/use-describe-failure';
 import { useFormatDate } from '../i18n/use-format-date';
 import { Button } from './Button';
 import { Message } from './Message';
@@ -26,6 +26,7 @@ interface Props<Data> {
 /** Draws every state of a query, so that a screen describes only its content. */
 export function QueryView<Data>({ query, loading, empty, children }: Props<Data>) {
   const { t } = useLingui();
+  const describeFailure = useDescribeFailure();
   const formatDate = useFormatDate();
   const { data, error, dataUpdatedAt, isFetching, refetch } = query;
   const code = error && failureCode(error);
@@ -34,12 +35,7 @@ export function QueryView<Data>({ query, loading, empty, children }: Props<Data>
   // A refusal takes stored data off the screen too: the right to see it may have ended.
   if (code && !isPassing(code)) {
     return (
-      <Message
-        icon={SearchX}
-        mood="muted"
-        title={t`Not available`}
-        text={t(failureMessage(code))}
-      />
+      <Message icon={SearchX} mood="muted" title={t`Not available`} text={describeFailure(code)} />
     );
   }
   if (data === undefined) {
@@ -49,7 +45,7 @@ export function QueryView<Data>({ query, loading, empty, children }: Props<Data>
         icon={CloudOff}
         mood="warning"
         title={t`This did not load`}
-        text={t(failureMessage(code))}
+        text={describeFailure(code)}
       >
         <Button {...retry} />
       </Message>

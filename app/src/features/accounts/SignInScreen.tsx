@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { call } from '../../api/call';
 import { beginSession, useSession } from '../../api/session';
 import { chooseOfferFamily, usePreferences } from '../../device/preferences';
-import { failureMessage } from '../../i18n/failures';
+import { useDescribeFailure } from '../../i18n/use-describe-failure';
 import { Button } from '../../ui/Button';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { useForm } from '../../ui/form/use-form';
@@ -19,13 +19,14 @@ import { EmailField, PasswordField, PhoneField } from './fields';
 
 export default function SignInScreen() {
   const { t } = useLingui();
+  const describeFailure = useDescribeFailure();
   const [role, setRole] = useState('employee');
   const family = usePreferences((state) => state.offerFamily ?? '');
   const hasExpired = useSession((state) => state.hasExpired);
 
   return (
     <EntryScreen title={t`Sign in`}>
-      {hasExpired && <Notice mood="accent" text={t(failureMessage('unauthenticated'))} />}
+      {hasExpired && <Notice mood="accent" text={describeFailure('unauthenticated')} />}
       <Segmented
         label={t`Sign in as`}
         choices={[

@@ -10,7 +10,7 @@ import {
 import { looksMobile } from '@telecom/contract/phone';
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { failureMessage } from '../../i18n/failures';
+import { useDescribeFailure } from '../../i18n/use-describe-failure';
 import { Checkbox } from '../../ui/form/Checkbox';
 import { FieldNote } from '../../ui/form/Input';
 import { SecretField, TextField, type FieldProps } from '../../ui/form/TextField';
@@ -18,6 +18,7 @@ import { Stack } from '../../ui/Stack';
 
 export function PhoneField<Values extends FieldValues>(props: FieldProps<Values>) {
   const { t } = useLingui();
+  const describeFailure = useDescribeFailure();
   return (
     <TextField
       {...props}
@@ -25,7 +26,7 @@ export function PhoneField<Values extends FieldValues>(props: FieldProps<Values>
       inputMode="tel"
       autoComplete="tel"
       maxLength={24}
-      validate={(phone) => looksMobile(phone) || t(failureMessage('notMobileNumber'))}
+      validate={(phone) => looksMobile(phone) || describeFailure('notMobileNumber')}
     />
   );
 }
@@ -75,7 +76,8 @@ export function PasswordField<Values extends FieldValues>(props: FieldProps<Valu
 
 export function NewPasswordField<Values extends FieldValues>(props: FieldProps<Values>) {
   const { t } = useLingui();
-  const rule = t(failureMessage('weakPassword'));
+  const describeFailure = useDescribeFailure();
+  const rule = describeFailure('weakPassword');
   return (
     <SecretField
       {...props}
@@ -91,10 +93,11 @@ export function NewPasswordField<Values extends FieldValues>(props: FieldProps<V
 /** A change to this wording needs a new `CONSENT_VERSION`. */
 export function ConsentField<Values extends FieldValues>({ form, name }: FieldProps<Values>) {
   const { t } = useLingui();
+  const describeFailure = useDescribeFailure();
   const { field, fieldState } = useController({
     control: form.control,
     name,
-    rules: { required: t(failureMessage('consentRequired')) },
+    rules: { required: describeFailure('consentRequired') },
   });
   return (
     <Stack gap="xs">

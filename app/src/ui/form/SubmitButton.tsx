@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ComponentProps } from 'react';
 
 import type { FailureCode } from '../../api/api-error';
-import { failureMessage } from '../../i18n/failures';
+import { useDescribeFailure } from '../../i18n/use-describe-failure';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 
@@ -27,6 +27,6 @@ export function SubmitButton({ form: { submit, isBusy, failure }, label, ...prop
 }
 
 export function FailureNotice({ failure }: { failure: FailureCode | undefined }) {
-  const { t } = useLingui();
-  return failure ? <Notice mood="danger" text={t(failureMessage(failure))} /> : null;
+  const describeFailure = useDescribeFailure();
+  return failure ? <Notice mood="danger" text={describeFailure(failure)} /> : null;
 }

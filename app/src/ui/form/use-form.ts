@@ -1,4 +1,3 @@
-import { useLingui } from '@lingui/react/macro';
 import {
   useForm as useHookForm,
   type DefaultValues,
@@ -8,7 +7,7 @@ import {
 
 import type { FailureCode } from '../../api/api-error';
 import { useAction, type Attempt } from '../../api/use-action';
-import { failureMessage } from '../../i18n/failures';
+import { useDescribeFailure } from '../../i18n/use-describe-failure';
 
 interface Options<Values extends FieldValues> {
   defaultValues: Values;
@@ -25,7 +24,7 @@ export function useForm<Values extends FieldValues>({
   send,
   fieldOf,
 }: Options<Values>) {
-  const { t } = useLingui();
+  const describeFailure = useDescribeFailure();
   const { control, handleSubmit, setError, getValues } = useHookForm<Values>({
     defaultValues: defaultValues as DefaultValues<Values>,
   });
@@ -33,7 +32,7 @@ export function useForm<Values extends FieldValues>({
   const { run, isBusy, failure } = useAction((values: Values) =>
     send(values).orTee(({ code }) => {
       const field = fieldOf?.[code];
-      if (field) setError(field, { message: t(failureMessage(code)) }, { shouldFocus: true });
+      if (field) setError(field, { message: describeFailure(code) }, { shouldFocus: true });
     }),
   );
 

@@ -23,7 +23,6 @@ const lineRow = z.object({
   status: z.enum(lineStatuses),
   offerName: z.string(),
 });
-export type LineRow = z.output<typeof lineRow>;
 
 const allowance = z.object({
   used: z.int(),
