@@ -5,11 +5,13 @@ import { parseEnv } from 'node:util';
 import { readVariables, variables } from '@telecom/server/settings';
 import { z } from 'zod';
 
-const devVariables = variables.extend({
-  PANEL_PORT: variables.shape.PORT.unwrap().default(3001),
-  INTERNAL_TOKEN: z.string(),
-  LOG_LEVEL: variables.shape.LOG_LEVEL.unwrap().default('warn'),
-});
+const devVariables = variables
+  .partial({ SMTP_URL: true, PORTAL_URL_A: true, PORTAL_URL_B: true })
+  .extend({
+    PANEL_PORT: variables.shape.PORT.unwrap().default(3001),
+    INTERNAL_TOKEN: z.string(),
+    LOG_LEVEL: variables.shape.LOG_LEVEL.unwrap().default('warn'),
+  });
 
 export type DevVariables = z.output<typeof devVariables>;
 

@@ -13,6 +13,7 @@ import { rememberOpeningLink } from './navigation/linking';
 import { Navigator } from './navigation/Navigator';
 import type { Audience } from './navigation/screen';
 import { ErrorBoundary } from './ui/ErrorBoundary';
+import { ToastHost } from './ui/Toast';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -38,6 +39,7 @@ export function App() {
           {/* A cache for each session, so a late reply to one user can never reach the next. */}
           <QueryProvider key={token}>
             <Navigator key={audience} audience={audience} screens={screens} />
+            <ToastHost />
           </QueryProvider>
         </ErrorBoundary>
       </LanguageProvider>

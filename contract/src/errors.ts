@@ -1,4 +1,11 @@
 import { accountErrors } from './features/accounts/errors.ts';
+import { coverageErrors } from './features/coverage/errors.ts';
+import { invoiceErrors } from './features/invoices/errors.ts';
+import { lineErrors } from './features/lines/errors.ts';
+import { offerErrors } from './features/offers/errors.ts';
+import { orderErrors } from './features/orders/errors.ts';
+import { simErrors } from './features/sims/errors.ts';
+import { topUpErrors } from './features/top-ups/errors.ts';
 
 /** Each stable error code, with its HTTP status and the sentence that the API and the app give. */
 export const errors = {
@@ -48,6 +55,13 @@ export const errors = {
     it: 'Il servizio non è disponibile. Riprova tra poco.',
   },
   ...accountErrors,
+  ...lineErrors,
+  ...coverageErrors,
+  ...invoiceErrors,
+  ...simErrors,
+  ...topUpErrors,
+  ...offerErrors,
+  ...orderErrors,
 } satisfies Record<string, { status: number; en: string; it: string }>;
 
 export type ErrorCode = keyof typeof errors;

@@ -41,7 +41,8 @@ export function openApiDocument() {
 
 function operation(name: EndpointName) {
   const { path, access }: Route = routes[name];
-  const { summary, params, query, headers, body, output, example }: EndpointSchema = schemas[name];
+  const schema: EndpointSchema = schemas[name];
+  const { summary, params, query, headers } = schema;
   return {
     operationId: name,
     summary,
@@ -52,17 +53,20 @@ function operation(name: EndpointName) {
       ...parameters(query, 'query'),
       ...parameters(headers, 'header'),
     ],
-    requestBody: body && {
-      required: true,
-      content: {
-        'application/json': { schema: jsonSchema(body, 'input'), example: example?.body },
-      },
-    },
-    responses: { ...success(output), default: { $ref: '#/components/responses/Problem' } },
+    requestBody: requestBody(schema),
+    responses: { ...success(schema), default: { $ref: '#/components/responses/Problem' } },
   };
 }
 
-function success(output: z.ZodType | undefined) {
+function requestBody({ body, rawBody, example }: EndpointSchema) {
+  if (rawBody) return { required: true, content: { '*/*': {} } };
+  if (!body) return undefined;
+  const json = { schema: jsonSchema(body, 'input'), example: example?.body };
+  return { required: true, content: { 'application/json': json } };
+}
+
+function success({ output, produces }: EndpointSchema) {
+  if (produces) return { 200: { description: 'The file', content: { [produces]: {} } } };
   if (!output) return { 204: { description: 'Done' } };
   const content = { 'application/json': { schema: jsonSchema(output, 'output') } };
   return { 200: { description: 'Done', content } };

@@ -1,13 +1,37 @@
-// The app imports this module at run time, so nothing that it reaches may import Zod.
+import { abroadRoutes } from './features/abroad/routes.ts';
 import { accountRoutes } from './features/accounts/routes.ts';
+import { companyRoutes } from './features/company/routes.ts';
+import { coverageRoutes } from './features/coverage/routes.ts';
+import { deviceRoutes } from './features/devices/routes.ts';
 import { feedRoutes } from './features/feed/routes.ts';
+import { fixedLineRoutes } from './features/fixed-lines/routes.ts';
+// The app imports this module at run time, so nothing that it reaches may import Zod.
+import { helpRoutes } from './features/help/routes.ts';
+import { invoiceRoutes } from './features/invoices/routes.ts';
 import { lineRoutes } from './features/lines/routes.ts';
+import { offerRoutes } from './features/offers/routes.ts';
+import { orderRoutes } from './features/orders/routes.ts';
+import { simRoutes } from './features/sims/routes.ts';
 import { systemRoutes } from './features/system/routes.ts';
+import { topUpRoutes } from './features/top-ups/routes.ts';
+import { usageRoutes } from './features/usage/routes.ts';
 
 export const routes = {
   ...accountRoutes,
   ...feedRoutes,
   ...lineRoutes,
+  ...usageRoutes,
+  ...orderRoutes,
+  ...offerRoutes,
+  ...topUpRoutes,
+  ...simRoutes,
+  ...companyRoutes,
+  ...invoiceRoutes,
+  ...fixedLineRoutes,
+  ...deviceRoutes,
+  ...coverageRoutes,
+  ...abroadRoutes,
+  ...helpRoutes,
   ...systemRoutes,
 };
 

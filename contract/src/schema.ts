@@ -9,8 +9,12 @@ export interface EndpointSchema {
   query?: z.ZodObject;
   headers?: z.ZodObject;
   body?: z.ZodType;
-  /** Left out where the reply is 204 No Content. */
+  /** In place of `body`: the handler gets the `bytes` as they came, whatever their type. */
+  rawBody?: { maxBytes: number };
+  /** Without this or `produces`, the reply is 204 No Content. */
   output?: z.ZodType;
+  /** In place of `output`: the media type of the file that the reply is. */
+  produces?: string;
   /** Valid input, shown on the API page and sent by the test that walks every endpoint. */
   example?: { query?: object; headers?: object; body?: object };
 }

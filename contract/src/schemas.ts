@@ -1,15 +1,39 @@
 import type { z } from 'zod';
 
+import { abroadSchemas } from './features/abroad/schemas.ts';
 import { accountSchemas } from './features/accounts/schemas.ts';
+import { companySchemas } from './features/company/schemas.ts';
+import { coverageSchemas } from './features/coverage/schemas.ts';
+import { deviceSchemas } from './features/devices/schemas.ts';
 import { feedSchemas } from './features/feed/schemas.ts';
+import { fixedLineSchemas } from './features/fixed-lines/schemas.ts';
+import { helpSchemas } from './features/help/schemas.ts';
+import { invoiceSchemas } from './features/invoices/schemas.ts';
 import { lineSchemas } from './features/lines/schemas.ts';
+import { offerSchemas } from './features/offers/schemas.ts';
+import { orderSchemas } from './features/orders/schemas.ts';
+import { simSchemas } from './features/sims/schemas.ts';
 import { systemSchemas } from './features/system/schemas.ts';
+import { topUpSchemas } from './features/top-ups/schemas.ts';
+import { usageSchemas } from './features/usage/schemas.ts';
 import type { EndpointName } from './routes.ts';
 
 export const schemas = {
   ...accountSchemas,
   ...feedSchemas,
   ...lineSchemas,
+  ...usageSchemas,
+  ...orderSchemas,
+  ...offerSchemas,
+  ...topUpSchemas,
+  ...simSchemas,
+  ...companySchemas,
+  ...invoiceSchemas,
+  ...fixedLineSchemas,
+  ...deviceSchemas,
+  ...coverageSchemas,
+  ...abroadSchemas,
+  ...helpSchemas,
   ...systemSchemas,
 };
 
@@ -25,12 +49,19 @@ export type Input<Name extends EndpointName> = {
 /** What a handler receives, once validated. */
 export type ParsedInput<Name extends EndpointName> = {
   [Part in InputPart<Name>]: z.output<Schemas[Name][Part]>;
-};
+} & (Schemas[Name] extends { rawBody: object } ? { bytes: Uint8Array } : unknown);
+
+export interface FileReply {
+  content: Uint8Array;
+  headers?: Record<string, string>;
+}
 
 /** What a handler returns. */
 export type Reply<Name extends EndpointName> = Schemas[Name] extends { output: infer Schema }
   ? z.input<Schema>
-  : void;
+  : Schemas[Name] extends { produces: string }
+    ? FileReply
+    : void;
 
 /** What a client receives. */
 export type Output<Name extends EndpointName> = Schemas[Name] extends { output: infer Schema }

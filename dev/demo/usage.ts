@@ -32,7 +32,7 @@ function usageOn(line: DemoLine, date: string) {
 }
 
 /** A trip starts on a Tuesday and lasts two to four days. */
-function isAbroad(line: DemoLine, date: string): boolean {
+export function isAbroad(line: DemoLine, date: string): boolean {
   const weekday = new Date(date).getUTCDay();
   const week = seededRandom('trip', line.id, addDays(date, -weekday));
   return week.chance(line.travels) && weekday >= 2 && weekday <= week.int(3, 5);

@@ -28,5 +28,6 @@ export async function startPanel(world: World, address: { host: string; port: nu
   for (const section of sections) section.routes?.(app, world);
 
   const url = await app.listen(address).catch(explainBusyPort(address.port, 'PANEL_PORT'));
+  world.addresses.panel = url;
   return { url, close: () => app.close() };
 }

@@ -1,4 +1,4 @@
-import type { BillingChange } from '@telecom/server/operator';
+import type { BillingChange } from '@telecom/server/operator/billing-feed';
 
 import type { Store } from './store.ts';
 

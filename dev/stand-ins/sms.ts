@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 
 import { toE164 } from '@telecom/contract/phone';
-import type { Sms } from '@telecom/server/operator';
+import type { Sms } from '@telecom/server/operator/sms-sender';
 
 /** Stands in for the SMS gateway: messages wait here to be read. */
 export function createSmsOutbox() {

@@ -1,12 +1,11 @@
-import pg from 'pg';
+import { openDatabase } from '@telecom/server/db/database';
 
 export type Store = Awaited<ReturnType<typeof openStore>>;
 
 /** Where the stand-ins keep their state over a restart: a schema that the product never reads. */
 export async function openStore(databaseUrl: string) {
-  const pool = new pg.Pool({ connectionString: databaseUrl, max: 3 });
   // The pool replaces a dropped connection by itself.
-  pool.on('error', () => {});
+  const { pool } = openDatabase(databaseUrl, () => {});
   await pool.query(`
     create schema if not exists stand_in;
     create table if not exists stand_in.state (key text primary key, value jsonb not null);

@@ -6,6 +6,7 @@ import type { Clock } from './clock.ts';
 import type { Db } from './db/database.ts';
 import type { Limiter } from './http/limiter.ts';
 import type { Tokens } from './http/tokens.ts';
+import type { Mailer } from './mail.ts';
 import type { Operator } from './operator.ts';
 import type { Settings } from './settings.ts';
 
@@ -17,6 +18,7 @@ export interface Context {
   /** The connections under `db`, for prepared statements and `COPY`. */
   pool: pg.Pool;
   queue: PgBoss;
+  mailer: Mailer;
   limiter: Limiter;
   tokens: Tokens;
   log: Logger;

@@ -6,7 +6,8 @@ import { SetupError } from './setup-error.ts';
 
 const requiredMethods: { [Part in keyof Operator]: (keyof Operator[Part])[] } = {
   sms: ['send'],
-  backOffice: ['changesSince'],
+  backOffice: ['changesSince', 'submitOrder', 'invoiceFiles'],
+  payments: ['createSession', 'charge', 'statusOf', 'verifyCallback', 'refund'],
 };
 
 /** Imports the operator's module, and checks that its default export has every method. */

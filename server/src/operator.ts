@@ -1,33 +1,17 @@
+import type { BillingFeed } from './operator/billing-feed.ts';
+import type { InvoiceArchive } from './operator/invoice-archive.ts';
+import type { NetworkIdentity } from './operator/network-identity.ts';
+import type { OrderDesk } from './operator/order-desk.ts';
+import type { PaymentProvider } from './operator/payment-provider.ts';
+import type { SmsSender } from './operator/sms-sender.ts';
+
+export type BackOffice = BillingFeed & OrderDesk & InvoiceArchive;
+
 /** What the telecom operator supplies: the default export of `OPERATOR_MODULE`. */
 export interface Operator {
   sms: SmsSender;
   backOffice: BackOffice;
-}
-
-export interface Sms {
-  /** E.164. */
-  to: string;
-  text: string;
-}
-
-export interface SmsSender {
-  /** Resolves once the gateway has taken the message. */
-  send(sms: Sms): Promise<void>;
-}
-
-export interface BillingChange {
-  /** Names this change. `changesSince` with it gives the changes that follow. */
-  cursor: string;
-  /** A feed kind, such as `lines` or `usage`. */
-  kind: string;
-  /** The whole record, which replaces any earlier one with the same key. */
-  record: unknown;
-}
-
-export interface BackOffice {
-  /**
-   * Up to `limit` changes after `cursor` (from the first, if it is null), in an order that never
-   * changes. No change may later appear before one already given. An empty list means "up to date".
-   */
-  changesSince(cursor: string | null, limit: number): Promise<BillingChange[]>;
+  payments: PaymentProvider;
+  /** Without it there is no automatic login. */
+  network?: NetworkIdentity;
 }

@@ -6,14 +6,16 @@ import { openDatabase } from './db/database.ts';
 import { migrate } from './db/migrate.ts';
 import { findCaller } from './features/accounts/sessions.ts';
 import { handlers } from './features/handlers.ts';
-import { sweeps } from './features/jobs.ts';
+import { jobs, sweeps } from './features/jobs.ts';
 import { adoptSimKey } from './features/sims/secrets.ts';
 import { createHttpServer } from './http/http-server.ts';
 import { createLimiter } from './http/limiter.ts';
 import { createTokens } from './http/tokens.ts';
+import { startWorker } from './jobs/job.ts';
 import { createQueue } from './jobs/queue.ts';
 import { scheduleSweep } from './jobs/sweep.ts';
 import { createLog } from './log.ts';
+import { createMailer } from './mail.ts';
 import type { Operator } from './operator.ts';
 import type { Settings } from './settings.ts';
 import { explainBusyPort, explainDatabaseFailure } from './setup-error.ts';
@@ -44,7 +46,19 @@ export async function startServer({ settings, operator, clock, logStream }: Serv
 
   const limiter = createLimiter(pool, settings.limits);
   const tokens = createTokens(settings.sessionSecret);
-  const context: Context = { settings, operator, clock, db, pool, queue, limiter, tokens, log };
+  const context: Context = {
+    settings,
+    operator,
+    clock,
+    db,
+    pool,
+    queue,
+    mailer: createMailer(settings),
+    limiter,
+    tokens,
+    log,
+  };
+  for (const job of jobs) await startWorker(context, job);
   for (const sweep of sweeps) await scheduleSweep(context, sweep);
 
   const http = await createHttpServer(context, { handlers, findCaller });

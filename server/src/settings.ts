@@ -5,6 +5,8 @@ import { SetupError } from './setup-error.ts';
 
 const secret = z.string().min(32, 'must have at least 32 characters');
 
+const webAddress = z.url({ protocol: /^https?$/, error: 'must start with https:// or http://' });
+
 export const variables = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   HOST: z.string().default('0.0.0.0'),
@@ -12,6 +14,10 @@ export const variables = z.object({
   SESSION_SECRET: secret,
   SIM_KEY: secret,
   INTERNAL_TOKEN: secret,
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }),
+  MAIL_FROM: z.string().optional(),
+  PORTAL_URL_A: webAddress,
+  PORTAL_URL_B: webAddress,
   TRUSTED_PROXIES: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
@@ -29,6 +35,11 @@ export function toSettings(values: z.output<typeof variables>, limits: Limits = 
     sessionSecret: values.SESSION_SECRET,
     simKey: values.SIM_KEY,
     internalToken: values.INTERNAL_TOKEN,
+    smtpUrl: values.SMTP_URL,
+    mailFrom:
+      values.MAIL_FROM ??
+      `Area Business <noreply@${URL.parse(values.PORTAL_URL_A)?.hostname ?? 'localhost'}>`,
+    portalUrls: { A: values.PORTAL_URL_A, B: values.PORTAL_URL_B },
     trustedProxies: values.TRUSTED_PROXIES,
     logLevel: values.LOG_LEVEL,
     limits,

@@ -17,9 +17,10 @@ beforeEach(() => {
 });
 
 export const launch = () => render(<App />);
-const press = async (name, role = 'button') =>
+export const press = async (name, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 /** From a fresh install to Home, with one of the demo's logins of family A. */
 export async function signIn(login) {

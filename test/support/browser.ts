@@ -3,7 +3,6 @@ import { join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 
-import { startPanel } from '../../dev/panel/panel.ts';
 import { PASSWORD } from './given.ts';
 import { NOW, startTestWorld } from './test-world.ts';
 
@@ -20,9 +19,7 @@ export const test = base.extend({
     // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const world = await startTestWorld({ webRoot });
-      const panel = await startPanel(world, { host: '127.0.0.1', port: 0 });
-      await provide({ ...world, panelUrl: panel.url });
-      await panel.close();
+      await provide(world);
       await world.close();
     },
     { scope: 'worker' },

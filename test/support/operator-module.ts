@@ -6,7 +6,16 @@ const unused = () => Promise.reject(new Error('This test operator only gives its
 
 export default {
   sms: { send: unused },
+  payments: {
+    createSession: unused,
+    charge: unused,
+    statusOf: unused,
+    verifyCallback: unused,
+    refund: unused,
+  },
   backOffice: {
+    submitOrder: unused,
+    invoiceFiles: unused,
     changesSince: async (cursor) =>
       cursor ? [] : [{ cursor: '1', kind: 'companies', record: company }],
   },

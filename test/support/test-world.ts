@@ -2,6 +2,7 @@ import { sweeps } from '@telecom/server/features/jobs';
 import { defaultLimits } from '@telecom/server/limits';
 
 import { createScratchDatabase } from '../../dev/databases.ts';
+import { startPanel } from '../../dev/panel/panel.ts';
 import { readDevVariables } from '../../dev/variables.ts';
 import { startWorld } from '../../dev/world.ts';
 import { createClient } from './client.ts';
@@ -25,17 +26,21 @@ export async function startTestWorld({ limits, ...settings } = {}) {
   );
   for (const { name } of sweeps) await world.context.queue.offWork(name, { wait: true });
 
+  const panel = await startPanel(world, { host: '127.0.0.1', port: 0 });
+
   const api = createClient(world.url);
   const internal = createClient(world.url, variables.INTERNAL_TOKEN);
   return {
     ...world,
     db: world.context.db,
     databaseUrl: database.url,
+    panelUrl: panel.url,
     logs,
     api,
     internal,
     given: createGiven(world, { api, internal }),
     async close() {
+      await panel.close();
       await world.close();
       await database.drop();
     },

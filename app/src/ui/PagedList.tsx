@@ -3,54 +3,91 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { failureCode, isPassing } from '../api/api-error';
 import { QueryView } from './QueryView';
 import { useRefresh } from './Screen';
 import { useSectionInset } from './Section';
 import { Spinner } from './Spinner';
+import { Stack } from './Stack';
+import { Text } from './Text';
 import { radius, space, useColors } from './theme';
 
 interface Props<Item> {
   /** From `useInfiniteQuery(pagedQuery(…))`. */
   query: UseInfiniteQueryResult<Item[]>;
   empty: ReactNode;
+  /** Scrolls away with the rows. */
+  header?: ReactNode;
+  /** The heading, such as its month, that an item stands under. */
+  groupOf?: (item: Item) => string;
   children: (item: Item) => ReactNode;
 }
 
 /** A list of any length, which draws only the rows in sight. It belongs in a `fixed` screen. */
-export function PagedList<Item extends { id: string }>({ query, empty, children }: Props<Item>) {
+export function PagedList<Item extends { id: string }>({
+  query,
+  empty,
+  header,
+  groupOf,
+  children,
+}: Props<Item>) {
   const colors = useColors();
   const { isRefreshing, refresh } = useRefresh();
   const cell = { paddingHorizontal: useSectionInset(), backgroundColor: colors.surface };
+  const isRefused = query.error && !isPassing(failureCode(query.error));
+  const items = (!isRefused && query.data) || [];
+
+  function renderItem({ item, index }: { item: Item; index: number }) {
+    const group = groupOf?.(item);
+    const isEdge = (neighbour?: Item) => !neighbour || groupOf?.(neighbour) !== group;
+    const isFirst = isEdge(items[index - 1]);
+    return (
+      <>
+        {isFirst && group !== undefined && (
+          <View style={[styles.group, index > 0 && styles.laterGroup]}>
+            <Text variant="label" tone="muted" level={2}>
+              {group}
+            </Text>
+          </View>
+        )}
+        <View style={[cell, isFirst && styles.first, isEdge(items[index + 1]) && styles.last]}>
+          {children(item)}
+        </View>
+      </>
+    );
+  }
 
   return (
-    <QueryView query={query} empty={empty}>
-      {(items) => (
-        <FlashList
-          data={items}
-          keyExtractor={(item) => item.id}
-          renderItem={({ item, index }) => (
-            <View
-              style={[cell, index === 0 && styles.first, index === items.length - 1 && styles.last]}
-            >
-              {children(item)}
-            </View>
-          )}
-          ListFooterComponent={
-            <View style={styles.footer}>{query.isFetchingNextPage && <Spinner />}</View>
-          }
-          onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
-          onEndReachedThreshold={1}
-          refreshing={isRefreshing}
-          onRefresh={refresh}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-        />
-      )}
-    </QueryView>
+    <FlashList
+      tabIndex={0}
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={renderItem}
+      ListHeaderComponent={
+        <Stack gap="lg" style={Boolean(header ?? query.error) && styles.header}>
+          {header}
+          <QueryView query={query} empty={empty}>
+            {() => null}
+          </QueryView>
+        </Stack>
+      }
+      ListFooterComponent={
+        <View style={styles.footer}>{query.isFetchingNextPage && <Spinner />}</View>
+      }
+      onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
+      onEndReachedThreshold={1}
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
   );
 }
 
 const styles = StyleSheet.create({
+  header: { paddingBottom: space.lg },
+  group: { paddingBottom: space.sm },
+  laterGroup: { paddingTop: space.lg },
   first: {
     paddingTop: space.sm,
     borderTopLeftRadius: radius.section,

@@ -1,5 +1,24 @@
+import type { AbroadTables } from './tables/abroad.ts';
 import type { AccountTables } from './tables/accounts.ts';
 import type { BillingMirrorTables } from './tables/billing-mirror.ts';
+import type { CompanyTables } from './tables/company.ts';
+import type { CoverageTables } from './tables/coverage.ts';
+import type { HelpTables } from './tables/help.ts';
+import type { InvoiceTables } from './tables/invoices.ts';
+import type { OrderTables } from './tables/orders.ts';
+import type { TopUpTables } from './tables/top-ups.ts';
+import type { UsageTables } from './tables/usage.ts';
 
 /** The tables of `migrations/`, in camelCase. Days are `YYYY-MM-DD` strings. */
-export interface Tables extends AccountTables, BillingMirrorTables {}
+export interface Tables
+  extends
+    AccountTables,
+    BillingMirrorTables,
+    UsageTables,
+    OrderTables,
+    TopUpTables,
+    InvoiceTables,
+    CompanyTables,
+    CoverageTables,
+    AbroadTables,
+    HelpTables {}

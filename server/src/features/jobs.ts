@@ -1,5 +1,11 @@
-import type { Sweep } from '../jobs/sweep.ts';
+import type { Work } from '../jobs/work.ts';
 import { forgetExpired } from './accounts/forget-expired.ts';
 import { syncBilling } from './feed/sync.ts';
+import { invoiceWork } from './invoices/jobs.ts';
+import { orderWork } from './orders/jobs.ts';
+import { topUpWork } from './top-ups/jobs.ts';
 
-export const sweeps: Sweep[] = [syncBilling, forgetExpired];
+const work: Work[] = [syncBilling, ...orderWork, ...topUpWork, ...invoiceWork, forgetExpired];
+
+export const sweeps = work.filter((each) => 'every' in each);
+export const jobs = work.filter((each) => 'retries' in each);

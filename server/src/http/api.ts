@@ -2,13 +2,13 @@ import { API_BASE, fillPath, type Role, type Route } from '@telecom/contract/rou
 import { endpointNames, routes, type EndpointName } from '@telecom/contract/routes';
 import type { EndpointSchema } from '@telecom/contract/schema';
 import { schemas } from '@telecom/contract/schemas';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { z } from 'zod';
+import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
 
 import type { Context } from '../context.ts';
 import { requireInternalToken, requireRole, requireSessionId } from './access.ts';
 import type { Caller, HandlersFor } from './handler.ts';
 import { clientOf, inputReader } from './input.ts';
+import { outputWriter } from './output.ts';
 
 export interface Api {
   handlers: HandlersFor<typeof routes>;
@@ -28,21 +28,27 @@ const apiHeaders = {
 export function serveApi(app: FastifyInstance, context: Context, api: Api): void {
   for (const name of endpointNames) {
     const { method, path }: Route = routes[name];
-    const { output }: EndpointSchema = schemas[name];
-    const outputSchema = output && z.compile(output);
+    const schema: EndpointSchema = schemas[name];
     const handle = guardedHandler(context, api, name);
-
-    app.route({
+    const write = outputWriter(schema);
+    const route: RouteOptions = {
       method,
       url: API_BASE + fillPath(path, (parameter) => `:${parameter}`),
-      async handler(request, reply) {
-        reply.headers(apiHeaders);
-        const result = await handle(request);
-        // Parsing drops whatever the schema does not name, so a stray column cannot leak.
-        return outputSchema ? outputSchema.parse(result) : reply.code(204).send();
-      },
-    });
+      bodyLimit: schema.rawBody?.maxBytes,
+      handler: async (request, reply) => write(reply.headers(apiHeaders), await handle(request)),
+    };
+
+    if (schema.rawBody) app.register(async (scope) => void keepBodiesRaw(scope).route(route));
+    else app.route(route);
   }
+}
+
+function keepBodiesRaw(scope: FastifyInstance): FastifyInstance {
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) =>
+    done(null, body),
+  );
+  return scope;
 }
 
 /** The endpoint's handler, behind its access rule and its input schemas. */

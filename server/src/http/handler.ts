@@ -16,6 +16,8 @@ export interface Caller {
 export interface Client {
   address: string;
   language: Language;
+  /** Unchecked. They are for the operator's module to judge: the server trusts none of them. */
+  headers: Record<string, string | string[] | undefined>;
 }
 
 export type Request<Name extends EndpointName> = ParsedInput<Name> & {

@@ -25,11 +25,12 @@ export function inputReader(endpoint: EndpointSchema) {
       if (error) throw new Refusal('invalidInput', { detail: describeIssues(error) });
       input[part] = data;
     }
+    if (endpoint.rawBody) input.bytes = request.body ?? Buffer.alloc(0);
     return input;
   };
 }
 
 export function clientOf(request: FastifyRequest): Client {
   const tags = request.headers['accept-language']?.split(',') ?? [];
-  return { address: request.ip, language: chooseLanguage(tags) };
+  return { address: request.ip, language: chooseLanguage(tags), headers: request.headers };
 }

@@ -13,6 +13,9 @@ const settings = {
   ...readDevVariables(),
   HOST: '127.0.0.1',
   LOG_LEVEL: 'info',
+  SMTP_URL: 'smtp://mail.invalid',
+  PORTAL_URL_A: 'https://a.portal.invalid',
+  PORTAL_URL_B: 'https://b.portal.invalid',
   OPERATOR_MODULE: 'test/support/operator-module.ts',
 };
 

@@ -5,17 +5,20 @@ import { useUser } from '../../api/session';
 import { Screen } from '../../ui/Screen';
 import { LineOverview } from '../lines/LineOverview';
 import { useLine } from '../lines/queries';
+import { useChosenLineId } from '../sims/chosen-line';
+import { SimSwitcher } from '../sims/SimSwitcher';
 
 export default function HomeScreen() {
   const { t } = useLingui();
-  const { primaryLineId, companyName } = useUser();
-  const query = useLine(primaryLineId ?? '');
+  const { companyName } = useUser();
+  const query = useLine(useChosenLineId() ?? '');
   return (
     <Screen
       refreshable
       title={query.data ? formatPhone(query.data.number) : t`Home`}
       subtitle={companyName}
     >
+      <SimSwitcher />
       <LineOverview query={query} />
     </Screen>
   );

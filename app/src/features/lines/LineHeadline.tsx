@@ -8,6 +8,7 @@ import { useFormatDate } from '../../i18n/use-format-date';
 import { Figure } from '../../ui/Figure';
 import { DeepPanel } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
+import { TopUpAction } from '../top-ups/TopUpAction';
 
 /** What people open the app for: data left, credit and the renewal date. */
 export function LineHeadline({ line }: { line: LineSummary }) {
@@ -32,6 +33,7 @@ export function LineHeadline({ line }: { line: LineSummary }) {
           />
         </Stack>
       </Stack>
+      <TopUpAction line={line} />
     </DeepPanel>
   );
 }

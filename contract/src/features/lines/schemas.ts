@@ -13,7 +13,7 @@ import {
 import type { lineRoutes } from './routes.ts';
 import { lineKinds, lineStatuses, simTypes } from './rules.ts';
 
-const lineParams = z.object({ lineId: billingId });
+export const lineParams = z.object({ lineId: billingId });
 
 const lineRow = z.object({
   id: z.string(),

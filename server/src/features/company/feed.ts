@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { digits, name, oneOf } from '../feed/fields.ts';
 import { defineKind } from '../feed/kind.ts';
 
-export const companies = defineKind({
+const companies = defineKind({
   table: 'companies',
   key: ['id'],
   record: z.object({
@@ -16,3 +16,5 @@ export const companies = defineKind({
     offerFamily: oneOf(offerFamilies),
   }),
 });
+
+export const companyKinds = { companies };

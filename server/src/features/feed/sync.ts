@@ -1,7 +1,7 @@
 import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
 import type { Sweep } from '../../jobs/sweep.ts';
-import type { BillingChange } from '../../operator.ts';
+import type { BillingChange } from '../../operator/billing-feed.ts';
 import { feedKinds } from '../feed-kinds.ts';
 import { BATCH_SIZE, validateBatch, type Entry } from './batch.ts';
 import { inLoad, storeBatch } from './load.ts';

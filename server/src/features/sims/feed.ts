@@ -5,7 +5,7 @@ import { date, digits } from '../feed/fields.ts';
 import { defineKind, known } from '../feed/kind.ts';
 import { requireSimKey, sealSimCode } from './secrets.ts';
 
-export const sims = defineKind({
+const sims = defineKind({
   table: 'sims',
   key: ['lineId'],
   record: z.object({
@@ -27,3 +27,5 @@ export const sims = defineKind({
     return replaceByKey();
   },
 });
+
+export const simKinds = { sims };

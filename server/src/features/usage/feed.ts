@@ -14,7 +14,7 @@ const unknownNumber: Check = {
   rejects: sql`not exists (select from line_numbers where ${heldThatDay})`,
 };
 
-export const usage = defineKind({
+const usage = defineKind({
   table: 'dailyUsage',
   key: ['line', 'date', 'roaming'],
   record: z.object({
@@ -78,3 +78,5 @@ async function store({ tx, reject }: Storing): Promise<number> {
   if (unmatched > 0) await reject(unknownNumber);
   return changed;
 }
+
+export const usageKinds = { usage };

@@ -1,0 +1,62 @@
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
+import type { LineSummary } from '@telecom/contract/features/lines/schemas';
+import { formatEuros } from '@telecom/contract/money';
+import CardSim from 'lucide-react-native/icons/card-sim';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Plane from 'lucide-react-native/icons/plane';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import Tag from 'lucide-react-native/icons/tag';
+import Wallet from 'lucide-react-native/icons/wallet';
+
+import { Row } from '../../ui/Row';
+import { Section } from '../../ui/Section';
+
+export function LineMenu({ line }: { line: LineSummary }) {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  const fee = formatEuros(line.monthlyFeeCents);
+  const params = { lineId: line.id };
+
+  return (
+    <Section gap="xs">
+      <Row
+        icon={Tag}
+        title={t`Offer and options`}
+        subtitle={t`${line.offerName} · ${fee} a month`}
+        onPress={() => navigation.navigate('Offer', params)}
+      />
+      <Row
+        icon={ChartColumn}
+        title={t`Usage and charges`}
+        onPress={() => navigation.navigate('Usage', params)}
+      />
+      {line.simType === 'prepaidBusiness' && (
+        <Row
+          icon={Wallet}
+          title={t`Top-ups`}
+          onPress={() => navigation.navigate('TopUps', params)}
+        />
+      )}
+      {line.kind === 'mobile' && (
+        <>
+          <Row
+            icon={CardSim}
+            title={t`SIM details`}
+            onPress={() => navigation.navigate('Sim', params)}
+          />
+          <Row
+            icon={Plane}
+            title={t`Abroad`}
+            onPress={() => navigation.navigate('Abroad', params)}
+          />
+          <Row
+            icon={RadioTower}
+            title={t`Coverage`}
+            onPress={() => navigation.navigate('Coverage')}
+          />
+        </>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,3 @@
+export function SimSwitcher() {
+  return null;
+}

@@ -1,0 +1,66 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { ChoiceProps } from './Segmented';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { radius, space, useColors, useIsWide } from './theme';
+import { Touchable } from './Touchable';
+
+/** One of many choices. With `scrolls`, a phone keeps them on one line that slides. */
+export function Chips<Value>({
+  label,
+  choices,
+  value,
+  onChange,
+  scrolls,
+}: ChoiceProps<Value> & { scrolls?: boolean }) {
+  const colors = useColors();
+  const slides = !useIsWide() && scrolls;
+  const chips = (
+    <Stack row wrap={!slides} gap="sm" role="radiogroup" aria-label={label}>
+      {choices.map((choice) => {
+        const isChosen = choice.value === value;
+        const look = isChosen
+          ? { backgroundColor: colors.accentSoft, borderColor: colors.accent }
+          : { backgroundColor: colors.surface, borderColor: colors.line };
+        return (
+          <Touchable
+            key={choice.label}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChange(choice.value)}
+            style={[styles.chip, look]}
+          >
+            <Text variant="label" tone={isChosen ? 'accent' : 'ink'} align="center">
+              {choice.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Stack>
+  );
+
+  if (!slides) return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.line}
+      contentContainerStyle={styles.lineContent}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    borderWidth: 1,
+    borderRadius: radius.pill,
+  },
+  line: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  lineContent: { paddingHorizontal: space.lg },
+});

@@ -1,0 +1,84 @@
+import { useLingui } from '@lingui/react/macro';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './Button';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { OnDeepPanel, radius, space, useColors, useIsWide } from './theme';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet on a phone and a dialog in a wide window. It is open for as long as it is mounted. */
+export function Sheet(props: Props) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={props.title}
+      onRequestClose={props.onClose}
+    >
+      <OnDeepPanel value={false}>
+        <Panel {...props} />
+      </OnDeepPanel>
+    </Modal>
+  );
+}
+
+function Panel({ title, onClose, children }: Props) {
+  const { t } = useLingui();
+  const colors = useColors();
+  const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.scrim, isWide && styles.centred, { paddingTop: insets.top + space.xl }]}
+    >
+      <Stack
+        style={[
+          styles.panel,
+          isWide && styles.dialog,
+          { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+        ]}
+      >
+        <Stack row justify="space-between" gap="sm" style={styles.header}>
+          <Text variant="heading" level={2}>
+            {title}
+          </Text>
+          <IconButton label={t`Close`} icon={X} onPress={onClose} />
+        </Stack>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      </Stack>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: '#020C10A6',
+  },
+  centred: { justifyContent: 'center' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 520,
+    borderTopLeftRadius: 2 * radius.section,
+    borderTopRightRadius: 2 * radius.section,
+  },
+  dialog: { marginBottom: space.xl, borderRadius: 2 * radius.section },
+  header: { paddingLeft: space.xl, padding: space.md },
+  content: { gap: space.lg, padding: space.xl, paddingTop: space.xs },
+});

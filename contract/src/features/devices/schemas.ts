@@ -1,0 +1,4 @@
+import type { SchemasFor } from '../../schema.ts';
+import type { deviceRoutes } from './routes.ts';
+
+export const deviceSchemas = {} satisfies SchemasFor<typeof deviceRoutes>;

@@ -1,0 +1,5 @@
+import { html } from 'htm/preact';
+
+import type { Section } from '../section.ts';
+
+export const companySection: Section = { title: 'company', render: () => html`<p />` };

@@ -1,0 +1,3 @@
+import type { Importer } from '../feed/importer.ts';
+
+export const abroadImporters: Record<string, Importer> = {};

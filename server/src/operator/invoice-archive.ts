@@ -1,0 +1,3 @@
+export interface InvoiceArchive {
+  invoiceFiles(): Promise<void>;
+}

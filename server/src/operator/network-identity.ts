@@ -1,0 +1,3 @@
+export interface NetworkIdentity {
+  numberOf(): Promise<void>;
+}

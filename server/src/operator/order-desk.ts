@@ -1,0 +1,3 @@
+export interface OrderDesk {
+  submitOrder(): Promise<void>;
+}

@@ -1,0 +1,1 @@
+export const publicEndpoints = ['register', 'sendCode', 'signInWithCode', 'signInWithPassword'];
