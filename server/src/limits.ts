@@ -11,6 +11,10 @@ export const defaultLimits = {
   codesPerRecipient: { count: 5, seconds: HOUR },
   wrongCodesPerRecipient: { count: 10, seconds: DAY },
   wrongPasswordsPerGuesser: { count: 10, seconds: 15 * MINUTE },
+  wrongPasswordsPerUser: { count: 5, seconds: 15 * MINUTE },
+  revealsPerUser: { count: 30, seconds: HOUR },
+  topUpsPerUser: { count: 60, seconds: HOUR },
+  invoiceSendsPerCompany: { count: 200, seconds: DAY },
   // High, because a mobile network puts many honest users behind one address.
   codesPerAddress: { count: 2000, seconds: HOUR },
   wrongPasswordsPerAddress: { count: 1000, seconds: 15 * MINUTE },
