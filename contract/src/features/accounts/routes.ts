@@ -6,5 +6,6 @@ export const accountRoutes = {
   signInWithCode: { method: 'POST', path: '/auth/verify', access: 'public' },
   signInWithPassword: { method: 'POST', path: '/auth/login', access: 'public' },
   signOut: { method: 'POST', path: '/auth/logout', access: roles },
+  getPortals: { method: 'GET', path: '/portals', access: 'public' },
   createManager: { method: 'POST', path: '/internal/managers', access: 'internal' },
 } as const satisfies Routes;

@@ -67,6 +67,10 @@ export const accountSchemas = {
   signOut: {
     summary: 'End this session',
   },
+  getPortals: {
+    summary: "Give the address of each offer family's web portal",
+    output: z.object({ A: z.string(), B: z.string() }),
+  },
   createManager: {
     summary: "Create a manager's login, once the portal has proved their authority",
     body: z.object({ vatNumber, billingAccount: text(64).optional(), email, password }),

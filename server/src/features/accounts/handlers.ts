@@ -12,5 +12,6 @@ export const accountHandlers: HandlersFor<typeof accountRoutes> = {
   signInWithCode,
   signInWithPassword,
   signOut,
+  getPortals: ({ settings }) => Promise.resolve(settings.portalUrls),
   createManager,
 };
