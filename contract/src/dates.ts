@@ -6,6 +6,8 @@ const styles = {
   day: { day: 'numeric', month: 'long' },
   /** 5 gen */
   shortDay: { day: 'numeric', month: 'short' },
+  /** martedì 5 gennaio */
+  fullDay: { weekday: 'long', day: 'numeric', month: 'long' },
   /** 5 gen 2027 */
   date: { day: 'numeric', month: 'short', year: 'numeric' },
   /** gennaio 2027 */

@@ -1,4 +1,4 @@
-const MB_PER_GB = 1024;
+export const MB_PER_GB = 1024;
 
 /** `1.234`, as Italians write it, in every language. */
 export function formatCount(count: number): string {

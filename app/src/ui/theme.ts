@@ -91,6 +91,16 @@ export function useColors(): Colors {
   return isDark ? dark : light;
 }
 
+/** A chart's series, in order. Neighbours differ in lightness as well as in hue. */
+const seriesColors = {
+  light: ['#00617A', '#D9730D', '#5B3F9E', '#3F9C6B', '#9C2B5A', '#738B95'],
+  dark: ['#6FD0E6', '#E8833A', '#C9B8F5', '#3F9C6B', '#F5A9C8', '#64838F'],
+};
+
+export function useSeriesColors(): string[] {
+  return seriesColors[useColorScheme() === 'dark' ? 'dark' : 'light'];
+}
+
 /** Whether the window has room for the desktop layout. */
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= WIDE_FROM;

@@ -1,5 +1,30 @@
+import { useLingui } from '@lingui/react/macro';
 import type { LineSummary } from '@telecom/contract/features/lines/schemas';
+import { dataEndsOn, renewalShortfallCents } from '@telecom/contract/features/usage/rules';
+import { formatEuros } from '@telecom/contract/money';
 
-export function ForecastNotices(_props: { line: LineSummary }) {
-  return null;
+import { useFormatDate } from '../../i18n/use-format-date';
+import { Notice } from '../../ui/Notice';
+
+/** What will go wrong by the renewal if nothing changes. Mostly, nothing. */
+export function ForecastNotices({ line }: { line: LineSummary }) {
+  const { t } = useLingui();
+  const formatDate = useFormatDate();
+  const endsOn = dataEndsOn(line);
+  const shortfallCents = renewalShortfallCents(line);
+  const day = endsOn && formatDate(endsOn, 'fullDay');
+  const renewal = formatDate(line.renewsOn, 'fullDay');
+  const missing = formatEuros(shortfallCents);
+
+  return (
+    <>
+      {day && <Notice mood="warning" text={t`At this pace your data ends on ${day}.`} />}
+      {shortfallCents > 0 && (
+        <Notice
+          mood="warning"
+          text={t`Your credit will not cover the renewal on ${renewal}: it is ${missing} short.`}
+        />
+      )}
+    </>
+  );
 }

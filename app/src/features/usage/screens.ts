@@ -1,9 +1,19 @@
+import { customers } from '@telecom/contract/route';
+import { lazy } from 'react';
+
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
   interface StackParams {
-    Usage: { lineId: string };
+    Usage: { lineId: string; month?: string };
   }
 }
 
-export const usageScreens: ScreenDefinition[] = [];
+export const usageScreens: ScreenDefinition[] = [
+  {
+    name: 'Usage',
+    path: 'lines/:lineId/usage',
+    audiences: customers,
+    component: lazy(() => import('./UsageScreen')),
+  },
+];

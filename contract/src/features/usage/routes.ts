@@ -1,3 +1,6 @@
-import type { Routes } from '../../route.ts';
+import { customers, type Routes } from '../../route.ts';
 
-export const usageRoutes = {} as const satisfies Routes;
+export const usageRoutes = {
+  getUsage: { method: 'GET', path: '/lines/{lineId}/usage', access: customers },
+  listCharges: { method: 'GET', path: '/lines/{lineId}/charges', access: customers },
+} as const satisfies Routes;

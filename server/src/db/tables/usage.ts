@@ -1,1 +1,3 @@
-export interface UsageTables {}
+export interface UsageTables {
+  charges: { id: string; lineId: string; date: string; description: string; amountCents: number };
+}

@@ -1,9 +1,9 @@
-import { phoneNumber } from '@telecom/contract/schema';
+import { billingId, phoneNumber } from '@telecom/contract/schema';
 import { sql } from 'kysely';
 import { z } from 'zod';
 
-import { date, quantity } from '../feed/fields.ts';
-import { defineKind, type Check, type Storing } from '../feed/kind.ts';
+import { date, name, quantity, signedCents } from '../feed/fields.ts';
+import { defineKind, known, type Check, type Storing } from '../feed/kind.ts';
 import { addToCycleTotals } from './totals.ts';
 
 const heldThatDay = sql`line_numbers.number = staged.line and line_numbers.period @> staged.date`;
@@ -79,4 +79,17 @@ async function store({ tx, reject }: Storing): Promise<number> {
   return changed;
 }
 
-export const usageKinds = { usage };
+const charges = defineKind({
+  table: 'charges',
+  key: ['id'],
+  record: z.object({
+    id: billingId,
+    lineId: billingId,
+    date,
+    description: name,
+    amountCents: signedCents,
+  }),
+  checks: [known('lineId', 'lines')],
+});
+
+export const usageKinds = { usage, charges };
