@@ -1,4 +1,5 @@
 import type { BillingChange } from '@telecom/server/operator/billing-feed';
+import type { Pool, PoolClient } from 'pg';
 
 import type { Store } from './store.ts';
 
@@ -13,9 +14,9 @@ export async function createBilling({ pool }: Store) {
   `);
 
   return {
-    async publish(kind: string, records: readonly unknown[]): Promise<void> {
+    async publish(kind: string, records: readonly unknown[], via: Pool | PoolClient = pool) {
       // The lock makes positions commit in order, as the feed promises.
-      await pool.query(
+      await via.query(
         `with turn as materialized (select pg_advisory_xact_lock(hashtext('billing_changes')))
          insert into stand_in.billing_changes (kind, record)
          select $1, convert_to(record::text, 'utf8') from turn, json_array_elements($2) as record`,

@@ -1,5 +1,109 @@
+import type { OrderType } from '@telecom/contract/features/orders/rules';
+import { formatEuros } from '@telecom/contract/money';
+import { formatPhone } from '@telecom/contract/phone';
+import { text } from '@telecom/contract/schema';
+import { ordersOf } from '@telecom/server/features/orders/read-orders';
+import type { SubmittedOrder } from '@telecom/server/operator/order-desk';
 import { html } from 'htm/preact';
+import { z } from 'zod';
 
-import type { Section } from '../section.ts';
+import { creditPolicies } from '../../stand-ins/order-desk.ts';
+import type { World } from '../../world.ts';
+import { PanelError, type Section } from '../section.ts';
 
-export const ordersSection: Section = { title: 'orders', render: () => html`<p />` };
+const SHOWN = 10;
+const DEFAULT_REASON = 'Non compatibile con il contratto';
+
+const verbs: Record<OrderType, string> = {
+  credit: 'credit',
+  changeOffer: 'change to',
+  addOption: 'add',
+  removeOption: 'remove',
+};
+
+const policyNames = {
+  confirm: 'Confirm them at once',
+  wait: 'Leave them to be decided here',
+  reject: 'Reject them, so that they are refunded',
+};
+
+const decision = z.object({
+  done: text(64).optional(),
+  rejected: text(64).optional(),
+  reason: text(500).trim().optional(),
+});
+
+export const ordersSection: Section = {
+  title: 'Orders',
+
+  async render(world) {
+    const pending = await world.orderDesk.pending();
+    const chosen = await world.orderDesk.creditPolicy();
+    const rows = await Promise.all(pending.slice(0, SHOWN).map((order) => orderRow(world, order)));
+    const policies = creditPolicies.map(
+      (policy) =>
+        html`<option value=${policy} selected=${policy === chosen}>${policyNames[policy]}</option>`,
+    );
+
+    return html`
+      <div id="orders" data-live>
+        <p>
+          ${pending.length > 0 ? `Waiting for billing: ${pending.length}.` : 'No order is waiting.'}
+        </p>
+        <table>
+          ${rows}
+        </table>
+      </div>
+      <form id="decide-order" action="/orders/decide">
+        <label class="wide"
+          >Reason for a rejection<input name="reason" value=${DEFAULT_REASON}
+        /></label>
+      </form>
+      <form action="/orders/credit-policy">
+        <label class="wide"
+          >Credits for top-ups<select name="policy">
+            ${policies}
+          </select></label
+        >
+        <button class="quiet">Save</button>
+      </form>
+    `;
+  },
+
+  routes(app, { orderDesk, settle }) {
+    app.get('/orders', () => orderDesk.pending());
+
+    app.post('/orders/decide', async (request) => {
+      const { done, rejected = '', reason } = decision.parse(request.body);
+      // The changed records are built on the mirror's, so it catches up first.
+      await settle();
+      const wasPending = await (done
+        ? orderDesk.decide(done, { status: 'done' })
+        : orderDesk.decide(rejected, { status: 'rejected', reason: reason || DEFAULT_REASON }));
+      if (!wasPending) throw new PanelError('Give the id of a waiting order as done or rejected.');
+      return { message: done ? 'The order is confirmed.' : 'The order is rejected.' };
+    });
+
+    app.post('/orders/credit-policy', async (request) => {
+      const { policy } = z.object({ policy: z.enum(creditPolicies) }).parse(request.body);
+      await orderDesk.setCreditPolicy(policy);
+      return { message: 'Saved.' };
+    });
+  },
+};
+
+async function orderRow({ mirror }: World, { id, type, lineId, amountCents }: SubmittedOrder) {
+  const line = await mirror
+    .selectFrom('lines')
+    .where('id', '=', lineId)
+    .selectAll()
+    .executeTakeFirstOrThrow();
+  const named = await ordersOf(mirror, line).where('id', '=', id).executeTakeFirst();
+
+  return html`<tr>
+    <th scope="row">${formatPhone(line.number)}</th>
+    <td>${verbs[type]} ${amountCents ? formatEuros(amountCents) : named?.targetName}</td>
+    <td><button form="decide-order" name="done" value=${id}>Confirm</button></td>
+    <td><button form="decide-order" name="rejected" value=${id} class="quiet">Reject</button></td>
+  </tr>`;
+}

@@ -1,3 +1,19 @@
+import type { OrderType } from '@telecom/contract/features/orders/rules';
+
+export interface SubmittedOrder {
+  id: string;
+  type: OrderType;
+  lineId: string;
+  /** Billing's id of the offer or option; for a credit, the id of its top-up. */
+  targetId: string;
+  /** Null unless it is a credit. */
+  amountCents: number | null;
+}
+
 export interface OrderDesk {
-  submitOrder(): Promise<void>;
+  /**
+   * Resolves once billing has stored the order. The same `id` may come again, and must take effect
+   * once. The outcome, a refusal included, comes later as an `orders` record of the feed.
+   */
+  submitOrder(order: SubmittedOrder): Promise<void>;
 }

@@ -1,3 +1,5 @@
-import type { Routes } from '../../route.ts';
+import { customers, type Routes } from '../../route.ts';
 
-export const orderRoutes = {} as const satisfies Routes;
+export const orderRoutes = {
+  listOrders: { method: 'GET', path: '/lines/{lineId}/orders', access: customers },
+} as const satisfies Routes;

@@ -43,6 +43,7 @@ create table lines (
   status text not null,
   offer_id text collate "C" not null references offers,
   credit_cents integer,
+  credit_as_of timestamptz,
   cycle_start date not null
 );
 create index on lines (company_id, number, id);

@@ -42,6 +42,7 @@ export interface BillingMirrorTables {
     status: LineStatus;
     offerId: string;
     creditCents: number | null;
+    creditAsOf: Date | null;
     cycleStart: string;
   };
   lineNumbers: { number: string; lineId: string; period: string };

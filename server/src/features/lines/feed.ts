@@ -7,6 +7,8 @@ import type { Tx } from '../../db/database.ts';
 import { followStagedLines } from '../accounts/follow-lines.ts';
 import { date, oneOf, optional, signedCents } from '../feed/fields.ts';
 import { defineKind, known } from '../feed/kind.ts';
+import { moment } from '../feed/moment.ts';
+import { releaseHolds } from '../orders/credit.ts';
 import { recountCycles } from '../usage/totals.ts';
 import { trackStagedNumbers } from './numbers.ts';
 
@@ -24,6 +26,7 @@ export const lines = defineKind({
       status: oneOf(lineStatuses),
       offerId: billingId,
       creditCents: optional(signedCents),
+      creditAsOf: optional(moment),
       cycleStart: date,
     })
     .refine((line) => line.kind === 'fixed' || line.simType !== null, {
@@ -33,7 +36,9 @@ export const lines = defineKind({
   checks: [known('companyId', 'companies'), known('offerId', 'offers')],
   async store({ tx, replaceByKey }) {
     const rescheduled = await linesWithNewCycleDay(tx);
+    await keepNewestCredit(tx);
     const changed = await replaceByKey();
+    await releaseHolds(tx);
     await trackStagedNumbers(tx);
     await followStagedLines(tx);
     await recountCycles(tx, rescheduled);
@@ -47,4 +52,24 @@ async function linesWithNewCycleDay(tx: Tx): Promise<string[]> {
     where date_part('day', staged.cycle_start) <> date_part('day', lines.cycle_start)
   `.execute(tx);
   return rows.map((row) => row.id);
+}
+
+/** A record that dates its credit never replaces a credit of a later date. */
+async function keepNewestCredit(tx: Tx): Promise<void> {
+  await sql`
+    with dated as (
+      select id, credit_cents, credit_as_of from staged where credit_as_of is not null
+    ), newest as (
+      select distinct on (id) *
+      from (
+        table dated
+        union all
+        select id, credit_cents, credit_as_of from lines where id in (select id from dated)
+      ) as stated
+      order by id, credit_as_of desc nulls last
+    )
+    update staged set credit_cents = newest.credit_cents, credit_as_of = newest.credit_as_of
+    from newest
+    where staged.id = newest.id and staged.credit_as_of < newest.credit_as_of
+  `.execute(tx);
 }

@@ -11,6 +11,7 @@ import type { OneTripRequest } from '../../http/handler.ts';
 import { found } from '../../http/refusal.ts';
 import { liveSession, sessionUser } from '../accounts/sessions.ts';
 import { planOn } from '../offers/plan.ts';
+import { creditShown } from '../orders/credit.ts';
 import { visibleLines } from './scope.ts';
 
 /** Every opening of the app asks for this, so the session and the line are read in one trip. */
@@ -55,7 +56,7 @@ function summary(db: Db, lineId: Expression<string>, today: Expression<string>) 
         'simType', lines.sim_type,
         'status', lines.status,
         'offerName', offers.name,
-        'creditCents', case when lines.sim_type = 'prepaidBusiness' then lines.credit_cents end,
+        'creditCents', case when lines.sim_type = 'prepaidBusiness' then ${creditShown} end,
         'monthlyFeeCents', plan.monthly_fee_cents,
         'today', ${today},
         'cycleStartsOn', ${cycleStartsOn},

@@ -1,0 +1,7 @@
+/** What a customer can order. A credit is an order too, but shows as its top-up. */
+export const customerOrderTypes = ['changeOffer', 'addOption', 'removeOption'] as const;
+export type CustomerOrderType = (typeof customerOrderTypes)[number];
+export type OrderType = CustomerOrderType | 'credit';
+
+export const orderStatuses = ['pending', 'done', 'rejected'] as const;
+export type OrderStatus = (typeof orderStatuses)[number];
