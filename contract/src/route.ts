@@ -11,6 +11,13 @@ export interface Route {
   /** Relative to `API_BASE`, with parameters in braces: `/lines/{lineId}`. */
   path: `/${string}`;
   access: Access;
+  /** Lets through a session that only the mobile network vouches for, which may be a guest's. */
+  allowsUnconfirmed?: true;
+}
+
+/** After a network sign-in, every write waits for an SMS code unless its route says otherwise. */
+export function needsConfirmedSession({ method, access, allowsUnconfirmed }: Route): boolean {
+  return typeof access !== 'string' && method !== 'GET' && !allowsUnconfirmed;
 }
 
 export type Routes = Record<string, Route>;

@@ -4,11 +4,14 @@ import { pathToFileURL } from 'node:url';
 import type { Operator } from './operator.ts';
 import { SetupError } from './setup-error.ts';
 
-const requiredMethods: { [Part in keyof Operator]: (keyof Operator[Part])[] } = {
+const requiredMethods: { [Part in keyof Operator]-?: (keyof NonNullable<Operator[Part]>)[] } = {
   sms: ['send'],
   backOffice: ['changesSince', 'submitOrder', 'invoiceFiles'],
   payments: ['createSession', 'charge', 'statusOf', 'verifyCallback', 'refund'],
+  network: ['numberOf'],
 };
+
+const optionalParts = new Set(['network']);
 
 /** Imports the operator's module, and checks that its default export has every method. */
 export async function loadOperator(path: string): Promise<Operator> {
@@ -18,11 +21,13 @@ export async function loadOperator(path: string): Promise<Operator> {
     },
   );
 
-  const missing = Object.entries(requiredMethods).flatMap(([part, methods]) =>
-    methods
-      .filter((method) => typeof operator?.[part]?.[method] !== 'function')
-      .map((method) => `${part}.${method}`),
-  );
+  const missing = Object.entries(requiredMethods)
+    .filter(([part]) => operator?.[part] || !optionalParts.has(part))
+    .flatMap(([part, methods]) =>
+      methods
+        .filter((method) => typeof operator?.[part]?.[method] !== 'function')
+        .map((method) => `${part}.${method}`),
+    );
   if (missing.length > 0) {
     throw new SetupError(
       `Add these to the default export of OPERATOR_MODULE: ${missing.join(', ')}.`,

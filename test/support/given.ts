@@ -37,6 +37,20 @@ export function createGiven(world, { api, internal }) {
 
     employee: async (lineFields) => given.holderOf(await given.line(lineFields)),
 
+    /** Links a line of their company to this employee's login. */
+    async link(employee, { number: phone }) {
+      bodyOf(await employee.post('/sim-links/otp', { phone }));
+      bodyOf(await employee.post('/sim-links', { phone, code: world.sms.lastCodeFor(phone) }));
+    },
+
+    /** A client signed in by the network as this line's holder, and not yet confirmed by SMS. */
+    async onNetwork(line) {
+      await world.network.putInPhone(line.number);
+      const session = bodyOf(await api.post('/auth/network', { consent: true }));
+      await world.network.putInPhone(null);
+      return { ...signedIn(session), line };
+    },
+
     /** A client signed in as a new manager of this company. */
     async managerOf(companyId) {
       const { vatNumber } = await world.context.db

@@ -1,4 +1,10 @@
-import { API_BASE, fillPath, type Role, type Route } from '@telecom/contract/route';
+import {
+  API_BASE,
+  fillPath,
+  needsConfirmedSession,
+  type Role,
+  type Route,
+} from '@telecom/contract/route';
 import { endpointNames, routes, type EndpointName } from '@telecom/contract/routes';
 import type { EndpointSchema } from '@telecom/contract/schema';
 import { schemas } from '@telecom/contract/schemas';
@@ -6,13 +12,14 @@ import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
 
 import type { Context } from '../context.ts';
 import { requireInternalToken, requireRole, requireSessionId } from './access.ts';
-import type { Caller, HandlersFor } from './handler.ts';
+import type { HandlersFor, SessionCaller } from './handler.ts';
 import { clientOf, inputReader } from './input.ts';
 import { outputWriter } from './output.ts';
+import { Refusal } from './refusal.ts';
 
 export interface Api {
   handlers: HandlersFor<typeof routes>;
-  findCaller: (context: Context, sessionId: string) => Promise<Caller | undefined>;
+  findCaller: (context: Context, sessionId: string) => Promise<SessionCaller | undefined>;
 }
 
 /** Each handler is typed by its own endpoint; here, its schemas vouch for the request instead. */
@@ -54,6 +61,7 @@ function keepBodiesRaw(scope: FastifyInstance): FastifyInstance {
 /** The endpoint's handler, behind its access rule and its input schemas. */
 function guardedHandler(context: Context, { handlers, findCaller }: Api, name: EndpointName) {
   const { access }: Route = routes[name];
+  const isGuardedChange = needsConfirmedSession(routes[name]);
   const handler = handlers[name] as AnyHandler | { inOneTrip: AnyHandler };
   const readInput = inputReader(schemas[name]);
   const admit = (role?: Role) => requireRole(typeof access === 'string' ? [] : access, role);
@@ -66,12 +74,13 @@ function guardedHandler(context: Context, { handlers, findCaller }: Api, name: E
   }
 
   return async (request: FastifyRequest) => {
-    let caller: Caller | undefined;
+    let caller: SessionCaller | undefined;
     if (access === 'internal') {
       requireInternalToken(context, request);
     } else if (access !== 'public') {
       caller = await findCaller(context, requireSessionId(context, request));
       admit(caller?.role);
+      if (isGuardedChange && caller?.needsConfirmation) throw new Refusal('confirmationRequired');
     }
     return handler(context, { caller, client: clientOf(request), ...readInput(request) });
   };

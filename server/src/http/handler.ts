@@ -13,6 +13,10 @@ export interface Caller {
   companyId: string;
 }
 
+export interface SessionCaller extends Caller {
+  needsConfirmation: boolean;
+}
+
 export interface Client {
   address: string;
   language: Language;
@@ -34,8 +38,13 @@ export type OneTripRequest<Name extends EndpointName> = ParsedInput<Name> & {
   admit: (role: Role | undefined) => void;
 };
 
+/** Never for a write, which would escape the check that the session is confirmed. */
+type OneTripHandler<Name extends EndpointName> = (typeof routes)[Name]['method'] extends 'GET'
+  ? { inOneTrip: (context: Context, request: OneTripRequest<Name>) => Promise<Reply<Name>> }
+  : never;
+
 export type Handler<Name extends EndpointName> =
   | ((context: Context, request: Request<Name>) => Promise<Reply<Name>>)
-  | { inOneTrip: (context: Context, request: OneTripRequest<Name>) => Promise<Reply<Name>> };
+  | OneTripHandler<Name>;
 
 export type HandlersFor<Routes> = { [Name in keyof Routes & EndpointName]: Handler<Name> };

@@ -1,1 +1,10 @@
-export const publicEndpoints = ['register', 'sendCode', 'signInWithCode', 'signInWithPassword'];
+export const publicEndpoints = [
+  'getPortals',
+  'register',
+  'resetPassword',
+  'sendCode',
+  'sendResetMail',
+  'signInByNetwork',
+  'signInWithCode',
+  'signInWithPassword',
+];

@@ -5,6 +5,26 @@ export const accountErrors = {
     en: 'The code is wrong or has expired. Check it, or ask for a new one.',
     it: 'Il codice è errato o scaduto. Controllalo o chiedine uno nuovo.',
   },
+  wrongPassword: {
+    status: 403,
+    en: 'This is not your password.',
+    it: 'La password non è corretta.',
+  },
+  noPassword: {
+    status: 409,
+    en: 'Your login has no password yet. Set one first.',
+    it: 'Il tuo accesso non ha ancora una password. Prima impostane una.',
+  },
+  numberNotRecognised: {
+    status: 401,
+    en: 'We could not recognise your SIM. Automatic login works only on our mobile network, with Wi-Fi off.',
+    it: 'Non abbiamo riconosciuto la tua SIM. L’accesso automatico funziona solo sulla nostra rete mobile, con il Wi-Fi spento.',
+  },
+  confirmationRequired: {
+    status: 403,
+    en: 'Nothing was changed: we first need to confirm by SMS that it is you.',
+    it: 'Non è cambiato nulla: prima dobbiamo confermare via SMS che sei tu.',
+  },
   notMobileNumber: {
     status: 400,
     en: 'Enter an Italian mobile number.',
@@ -29,6 +49,11 @@ export const accountErrors = {
     status: 409,
     en: 'This number is already registered. Go back and sign in.',
     it: 'Questo numero è già registrato. Torna indietro e accedi.',
+  },
+  notRegistered: {
+    status: 409,
+    en: 'This number has no login yet. Go back and register.',
+    it: 'Questo numero non ha ancora un accesso. Torna indietro e registrati.',
   },
   emailTaken: {
     status: 409,

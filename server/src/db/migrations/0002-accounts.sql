@@ -26,6 +26,8 @@ create unique index one_holder_per_line on sim_links (line_id) where is_primary;
 create table sessions (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users on delete cascade,
+  -- Only the mobile network vouches for it, until an SMS code does too.
+  needs_confirmation boolean not null default false,
   expires_at timestamptz not null
 );
 create index on sessions (user_id);

@@ -19,7 +19,12 @@ export interface AccountTables {
     historyFrom: string | null;
     linkedAt: Date;
   };
-  sessions: { id: Generated<string>; userId: string; expiresAt: Date };
+  sessions: {
+    id: Generated<string>;
+    userId: string;
+    needsConfirmation: Generated<boolean>;
+    expiresAt: Date;
+  };
   codes: {
     id: Generated<number>;
     recipient: string;

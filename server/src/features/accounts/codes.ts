@@ -12,6 +12,9 @@ import { sign } from '../../secrets.ts';
 
 const TRIES_PER_CODE = 5;
 
+/** The reply to every request for a code, whether or not one went out. */
+export const codeSent = { expiresInSeconds: CODE_LIFETIME_MINUTES * 60 };
+
 /** A code works only for the recipient, purpose and subject (such as a line) it was made for. */
 interface CodeUse {
   recipient: string;

@@ -13,10 +13,21 @@ export async function followStagedLines(tx: Tx): Promise<void> {
       and (staged.status = 'ceased' or staged.company_id <> users.company_id)
   `.execute(tx);
 
+  // A link ends when the line at either end ceases or leaves the company: first the linked line…
   await sql`
-    delete from sim_links
-    using staged
-    where sim_links.line_id = staged.id and not sim_links.is_primary and staged.status = 'ceased'
+    delete from sim_links as link
+    using staged, users
+    where link.line_id = staged.id and not link.is_primary and users.id = link.user_id
+      and (staged.status = 'ceased' or staged.company_id <> users.company_id)
+  `.execute(tx);
+
+  // …then the linker's own.
+  await sql`
+    delete from sim_links as link
+    using staged, sim_links as own, users
+    where own.line_id = staged.id and own.is_primary and users.id = own.user_id
+      and link.user_id = users.id and not link.is_primary
+      and (staged.status = 'ceased' or staged.company_id <> users.company_id)
   `.execute(tx);
 
   await sql`

@@ -1,9 +1,14 @@
 import type { accountRoutes } from '@telecom/contract/features/accounts/routes';
 
 import type { HandlersFor } from '../../http/handler.ts';
-import { createManager } from './managers.ts';
+import { sendResetMail } from './mail-codes.ts';
+import { createManager, removeManager } from './managers.ts';
+import { signInByNetwork } from './network-sign-in.ts';
+import { confirmSession, sendOwnCode, setFirstPassword } from './own-codes.ts';
+import { changePassword, deleteLogin, getAccount } from './own-login.ts';
+import { resetPassword } from './password-reset.ts';
 import { signInWithPassword } from './password-sign-in.ts';
-import { signOut } from './sessions.ts';
+import { signOut, signOutEverywhere } from './sessions.ts';
 import { register, sendCode, signInWithCode } from './sms-sign-in.ts';
 
 export const accountHandlers: HandlersFor<typeof accountRoutes> = {
@@ -11,7 +16,18 @@ export const accountHandlers: HandlersFor<typeof accountRoutes> = {
   register,
   signInWithCode,
   signInWithPassword,
+  signInByNetwork,
+  sendResetMail,
+  resetPassword,
   signOut,
+  signOutEverywhere,
+  getAccount,
+  sendOwnCode,
+  confirmSession,
+  setFirstPassword,
+  changePassword,
+  deleteLogin,
   getPortals: ({ settings }) => Promise.resolve(settings.portalUrls),
   createManager,
+  removeManager,
 };

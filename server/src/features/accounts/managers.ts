@@ -1,6 +1,6 @@
 import type { Context } from '../../context.ts';
 import type { Request } from '../../http/handler.ts';
-import { Refusal } from '../../http/refusal.ts';
+import { found, Refusal } from '../../http/refusal.ts';
 import { hashPassword, requireGoodPassword } from './passwords.ts';
 import { describeUser } from './users.ts';
 
@@ -26,4 +26,15 @@ export async function createManager({ db, clock }: Context, { body }: Request<'c
     .executeTakeFirst();
   if (!manager) throw new Refusal('emailTaken');
   return describeUser(db, manager.id);
+}
+
+export async function removeManager({ db }: Context, { query }: Request<'removeManager'>) {
+  found(
+    await db
+      .deleteFrom('users')
+      .where('role', '=', 'manager')
+      .where('email', '=', query.email)
+      .returning('id')
+      .executeTakeFirst(),
+  );
 }

@@ -6,16 +6,21 @@ import { sql, type Expression } from 'kysely';
 import { fromNow } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Db, Tx } from '../../db/database.ts';
-import type { Caller, Request } from '../../http/handler.ts';
+import type { Request, SessionCaller } from '../../http/handler.ts';
 import { sign } from '../../secrets.ts';
 import { describeUser } from './users.ts';
 
 const SESSION_MS = 30 * DAY_MS;
 
-export async function startSession(context: Context, tx: Tx, userId: string): Promise<Session> {
+export async function startSession(
+  context: Context,
+  tx: Tx,
+  userId: string,
+  { needsConfirmation = false } = {},
+): Promise<Session> {
   const session = await tx
     .insertInto('sessions')
-    .values({ userId, expiresAt: fromNow(context.clock, SESSION_MS) })
+    .values({ userId, needsConfirmation, expiresAt: fromNow(context.clock, SESSION_MS) })
     .returningAll()
     .executeTakeFirstOrThrow();
   return {
@@ -45,12 +50,29 @@ export const sessionUser = {
   companyId: sql<string>`users.company_id`,
 };
 
-export function findCaller({ db, clock }: Context, sessionId: string): Promise<Caller | undefined> {
+export function findCaller(
+  { db, clock }: Context,
+  sessionId: string,
+): Promise<SessionCaller | undefined> {
   return liveSession(db, sessionId, clock.now())
-    .select(['sessions.id as sessionId', 'users.id as userId', 'users.role', 'users.companyId'])
+    .select([
+      'sessions.id as sessionId',
+      'users.id as userId',
+      'users.role',
+      'users.companyId',
+      'sessions.needsConfirmation',
+    ])
     .executeTakeFirst();
 }
 
 export async function signOut({ db }: Context, { caller }: Request<'signOut'>): Promise<void> {
   await db.deleteFrom('sessions').where('id', '=', caller.sessionId).execute();
+}
+
+export function signOutEverywhere({ db }: Context, { caller }: Request<'signOutEverywhere'>) {
+  return endSessionsOf(db, caller.userId);
+}
+
+export async function endSessionsOf(db: Db, userId: string): Promise<void> {
+  await db.deleteFrom('sessions').where('userId', '=', userId).execute();
 }

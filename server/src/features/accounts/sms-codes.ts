@@ -1,7 +1,8 @@
 // Codes sent by SMS, which prove that someone has a line's SIM in hand.
 import { CODE_LIFETIME_MINUTES } from '@telecom/contract/features/accounts/rules';
+import type { LineStatus } from '@telecom/contract/features/lines/rules';
 import type { Language } from '@telecom/contract/language';
-import { toE164 } from '@telecom/contract/phone';
+import { formatPhone, toE164 } from '@telecom/contract/phone';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 
 import type { Context } from '../../context.ts';
@@ -10,13 +11,20 @@ import type { Client } from '../../http/handler.ts';
 import { Refusal } from '../../http/refusal.ts';
 import { errorCode } from '../../setup-error.ts';
 import { mobileLineWithNumber } from '../lines/numbers.ts';
-import { issueCode, spendCode } from './codes.ts';
+import { codeSent, issueCode, spendCode } from './codes.ts';
 
+// A curly apostrophe is outside the SMS alphabet, and would split the message in two.
 const purposes = {
-  register: { it: 'per registrarti', en: 'to register' },
-  signIn: { it: 'per accedere', en: 'to sign in' },
-  reset: { it: 'per reimpostare la password', en: 'to reset your password' },
-} satisfies Record<string, Record<Language, string>>;
+  register: () => ({ it: 'per registrarti', en: 'to register' }),
+  signIn: () => ({ it: 'per accedere', en: 'to sign in' }),
+  reset: () => ({ it: 'per reimpostare la password', en: 'to reset your password' }),
+  setPassword: () => ({ it: 'per impostare la password', en: 'to set your password' }),
+  confirm: () => ({ it: 'per autorizzare le modifiche', en: 'to allow changes' }),
+  link: (asker: string) => ({
+    it: `per collegare questa SIM all'accesso del ${asker}, che potrà gestirla`,
+    en: `to link this SIM to the login of ${asker}, who can then manage it`,
+  }),
+} satisfies Record<string, (asker: string) => Record<Language, string>>;
 
 const messages: Record<Language, (code: string, purpose: string) => string> = {
   it: (code, purpose) =>
@@ -25,49 +33,57 @@ const messages: Record<Language, (code: string, purpose: string) => string> = {
     `${code} is your Area Business code ${purpose}. It lasts ${CODE_LIFETIME_MINUTES} minutes. Do not share it.`,
 };
 
-interface SmsCodeUse {
+export interface SmsCodeUse {
   phone: string;
   purpose: keyof typeof purposes;
+  /** The signed-in user who asks for the code. It works for nobody else. */
+  asker?: { userId: string; number: string };
+  /** Any other line is treated like a number that is no customer's. */
+  onlyLine?: { id?: string; companyId?: string; status?: LineStatus };
 }
 
 /** A number that is no customer's goes through every step but the SMS, so replies reveal nothing. */
-export async function sendSmsCode(
-  context: Context,
-  client: Client,
-  { phone, purpose }: SmsCodeUse,
-) {
-  const to = requireMobileNumber(phone);
-  const line = await lineWith(context.db, to).executeTakeFirst();
-  const use = { recipient: to, purpose, subject: line?.id ?? '' };
-  const code = await issueCode(context, use, client.address);
-  if (!line) return;
+export async function sendSmsCode(context: Context, client: Client, use: SmsCodeUse) {
+  const line = await lineFor(context.db, use).executeTakeFirst();
+  const binding = bindingOf(use, line);
+  const code = await issueCode(context, binding, client.address);
+  if (!line) return codeSent;
 
-  const text = messages[client.language](code, purposes[purpose][client.language]);
+  const purpose = purposes[use.purpose](formatPhone(use.asker?.number ?? ''));
+  const text = messages[client.language](code, purpose[client.language]);
   // Not awaited: the gateway's delay or failure would tell the caller that this is a customer.
   // Its error is not logged whole, since it may quote the text.
-  Promise.try(() => context.operator.sms.send({ to, text })).catch((error: unknown) =>
-    context.log.error({ lineId: line.id, cause: errorCode(error) }, 'the SMS gateway failed'),
+  Promise.try(() => context.operator.sms.send({ to: binding.recipient, text })).catch(
+    (error: unknown) =>
+      context.log.error({ lineId: line.id, cause: errorCode(error) }, 'the SMS gateway failed'),
   );
+  return codeSent;
 }
 
 export async function spendSmsCode<Result>(
   context: Context,
-  { phone, purpose, code }: SmsCodeUse & { code: string },
-  work: (tx: Tx, line: { id: string; companyId: string }) => Promise<Result>,
+  { code, ...use }: SmsCodeUse & { code: string },
+  work: (tx: Tx, line: { id: string; companyId: string; cycleStart: string }) => Promise<Result>,
 ): Promise<Result> {
-  const recipient = requireMobileNumber(phone);
-  const subject = (await lineWith(context.db, recipient).executeTakeFirst())?.id ?? '';
+  const expected = await lineFor(context.db, use).executeTakeFirst();
 
-  return spendCode(context, { recipient, purpose, subject, code }, async (tx) => {
+  return spendCode(context, { ...bindingOf(use, expected), code }, async (tx) => {
     // The lock keeps the line from ceasing until what `work` grants is there to be ended with it.
-    const line = await lineWith(tx, recipient).forShare('lines').executeTakeFirst();
-    if (line?.id !== subject) throw new Refusal('wrongCode');
+    const line = await lineFor(tx, use).forShare('lines').executeTakeFirst();
+    if (!line || line.id !== expected?.id) throw new Refusal('wrongCode');
     return work(tx, line);
   });
 }
 
-function lineWith(db: Db, number: string) {
-  return mobileLineWithNumber(db, number).select(['lines.id', 'lines.companyId']);
+function bindingOf({ phone, purpose, asker }: SmsCodeUse, line: { id: string } | undefined) {
+  const subject = JSON.stringify([line?.id, asker?.userId]);
+  return { recipient: requireMobileNumber(phone), purpose, subject };
+}
+
+function lineFor(db: Db, { phone, onlyLine = {} }: SmsCodeUse) {
+  return mobileLineWithNumber(db, requireMobileNumber(phone))
+    .where((eb) => eb.and(onlyLine))
+    .select(['lines.id', 'lines.companyId', 'lines.cycleStart']);
 }
 
 function requireMobileNumber(typed: string): string {

@@ -1,4 +1,4 @@
-import { createCipheriv } from 'node:crypto';
+import { createCipheriv, createDecipheriv } from 'node:crypto';
 
 import type { Db } from '../../db/database.ts';
 import { sign } from '../../secrets.ts';
@@ -20,6 +20,15 @@ export function sealSimCode(simKey: string, iccid: string, code: string): string
   return [nonce, encrypted, cipher.getAuthTag()]
     .map((part) => part.toString('base64url'))
     .join('.');
+}
+
+export function openSimCode(simKey: string, iccid: string, sealed: string): string {
+  const [nonce, encrypted, tag] = sealed.split('.').map((part) => Buffer.from(part, 'base64url'));
+  if (!nonce || !encrypted || !tag) throw new Error('A stored SIM code is malformed.');
+  const decipher = createDecipheriv('aes-256-gcm', cipherKey(simKey), nonce, { authTagLength: 16 })
+    .setAAD(Buffer.from(iccid))
+    .setAuthTag(tag);
+  return Buffer.concat([decipher.update(encrypted), decipher.final()]).toString();
 }
 
 /** The first server to start on a database decides its key. */

@@ -1,0 +1,46 @@
+import { setTimeout } from 'node:timers/promises';
+
+import { toE164 } from '@telecom/contract/phone';
+
+import type { Context } from '../../context.ts';
+import type { Client, Request } from '../../http/handler.ts';
+import { Refusal } from '../../http/refusal.ts';
+import { errorCode } from '../../setup-error.ts';
+import { mobileLineWithNumber } from '../lines/numbers.ts';
+import { startSession } from './sessions.ts';
+import { ensureHolder } from './users.ts';
+
+const NETWORK_PATIENCE_MS = 3000;
+
+export async function signInByNetwork(
+  context: Context,
+  { body: { consent }, client }: Request<'signInByNetwork'>,
+) {
+  const number = await vouchedNumber(context, client);
+  if (!number) throw new Refusal('numberNotRecognised');
+
+  return context.db.transaction().execute(async (tx) => {
+    const line = await mobileLineWithNumber(tx, number)
+      .select(['lines.id', 'lines.companyId'])
+      .forShare('lines')
+      .executeTakeFirst();
+    if (!line) throw new Refusal('numberNotRecognised');
+
+    const userId = await ensureHolder(tx, line, { consent, now: context.clock.now() });
+    // This may be a guest on the holder's hotspot.
+    return startSession(context, tx, userId, { needsConfirmation: true });
+  });
+}
+
+async function vouchedNumber({ operator, log }: Context, { address, headers }: Client) {
+  try {
+    const number = await Promise.race([
+      operator.network?.numberOf({ address, headers }),
+      setTimeout(NETWORK_PATIENCE_MS, null, { ref: false }),
+    ]);
+    return number ? toE164(number) : null;
+  } catch (error) {
+    log.error({ cause: errorCode(error) }, 'the network identity failed');
+    return null;
+  }
+}
