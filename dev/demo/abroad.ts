@@ -1,3 +1,15 @@
+import { createReadStream } from 'node:fs';
+import { join } from 'node:path';
+
+import { importWhole } from '../import-file.ts';
 import type { DemoPart } from './part.ts';
 
-export const demoAbroad: DemoPart = {};
+const files = { roamingZones: 'roaming-zones.csv', roamingCountries: 'roaming-countries.csv' };
+
+export const demoAbroad: DemoPart = {
+  async setUp({ context }) {
+    for (const [kind, file] of Object.entries(files)) {
+      await importWhole(context, kind, createReadStream(join(import.meta.dirname, file)));
+    }
+  },
+};

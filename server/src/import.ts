@@ -3,6 +3,7 @@ import { createReadStream, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 import { systemClock } from './clock.ts';
+import { UnreadableCsv } from './csv.ts';
 import { openDatabase } from './db/database.ts';
 import { migrate } from './db/migrate.ts';
 import type { ImportStep } from './features/feed/importer.ts';
@@ -35,6 +36,7 @@ await runCommand(async () => {
 
   const context = { pool, clock: systemClock, settings: { simKey: env.SIM_KEY } };
   await importer(context, { path, bytes }, report).catch((error: unknown) => {
+    if (error instanceof UnreadableCsv) throw new SetupError(error.message);
     if (errorCode(error) !== 'ERR_ENCODING_INVALID_ENCODED_DATA') throw error;
     throw new SetupError(`${path} is not UTF-8 text: save it as UTF-8 and import it again.`);
   });

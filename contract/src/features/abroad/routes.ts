@@ -1,3 +1,5 @@
-import type { Routes } from '../../route.ts';
+import { customers, type Routes } from '../../route.ts';
 
-export const abroadRoutes = {} as const satisfies Routes;
+export const abroadRoutes = {
+  getRoaming: { method: 'GET', path: '/roaming', access: customers },
+} as const satisfies Routes;

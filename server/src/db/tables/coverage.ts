@@ -1,1 +1,4 @@
-export interface CoverageTables {}
+export interface CoverageTables {
+  coverageGrid: { version: string; cellMetres: number; maxZoom: number };
+  coverageTiles: { z: number; x: number; y: number; pixels: Buffer };
+}
