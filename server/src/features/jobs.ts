@@ -1,11 +1,19 @@
 import type { Work } from '../jobs/work.ts';
 import { forgetExpired } from './accounts/forget-expired.ts';
+import { rankPoolLines } from './company/heaviest-lines.ts';
 import { syncBilling } from './feed/sync.ts';
 import { invoiceWork } from './invoices/jobs.ts';
 import { orderWork } from './orders/jobs.ts';
 import { topUpWork } from './top-ups/jobs.ts';
 
-const work: Work[] = [syncBilling, ...orderWork, ...topUpWork, ...invoiceWork, forgetExpired];
+const work: Work[] = [
+  syncBilling,
+  ...orderWork,
+  ...topUpWork,
+  ...invoiceWork,
+  rankPoolLines,
+  forgetExpired,
+];
 
 export const sweeps = work.filter((each) => 'every' in each);
 export const jobs = work.filter((each) => 'retries' in each);

@@ -11,7 +11,7 @@ import {
   type SchemasFor,
 } from '../../schema.ts';
 import type { lineRoutes } from './routes.ts';
-import { lineKinds, lineStatuses, simTypes } from './rules.ts';
+import { lineKinds, lineSorts, lineStatuses, simTypes } from './rules.ts';
 
 export const lineParams = z.object({ lineId: billingId });
 
@@ -23,6 +23,14 @@ const lineRow = z.object({
   status: z.enum(lineStatuses),
   offerName: z.string(),
 });
+export type LineRow = z.output<typeof lineRow>;
+
+const lineFilter = z.object({
+  q: text(100).trim().optional().describe('A number in any usual spelling, or any part of one.'),
+  kind: z.enum(lineKinds).optional(),
+  status: z.enum(lineStatuses).optional(),
+});
+export type LineFilter = z.output<typeof lineFilter>;
 
 const allowance = z.object({
   used: z.int(),
@@ -49,9 +57,14 @@ export type LineSummary = z.output<typeof lineSummary>;
 
 export const lineSchemas = {
   listLines: {
-    summary: "List an employee's SIMs or a manager's company lines, by number",
-    query: pageQuery.extend({ q: text(100).default('').describe('Any part of the number.') }),
+    summary: "List an employee's SIMs or a manager's company lines",
+    query: pageQuery.extend({
+      ...lineFilter.shape,
+      sort: z.enum(lineSorts).default('number'),
+      order: z.enum(['asc', 'desc']).default('asc'),
+    }),
     output: pageOf(lineRow),
+    example: { query: { kind: 'mobile', sort: 'offer' } },
   },
   getLine: {
     summary: "Give a line's credit, offer and usage in the current cycle",

@@ -1,9 +1,10 @@
 import { offerFamilies } from '@telecom/contract/features/accounts/rules';
-import { billingId } from '@telecom/contract/schema';
+import { paymentMethodKinds } from '@telecom/contract/features/company/rules';
+import { billingId, text } from '@telecom/contract/schema';
 import { z } from 'zod';
 
-import { digits, name, oneOf } from '../feed/fields.ts';
-import { defineKind } from '../feed/kind.ts';
+import { date, digits, name, oneOf, optional } from '../feed/fields.ts';
+import { defineKind, known } from '../feed/kind.ts';
 
 const companies = defineKind({
   table: 'companies',
@@ -17,4 +18,39 @@ const companies = defineKind({
   }),
 });
 
-export const companyKinds = { companies };
+const promotions = defineKind({
+  table: 'promotions',
+  key: ['id'],
+  record: z.object({
+    id: billingId,
+    companyId: optional(billingId),
+    title: name,
+    body: text(4000),
+    validUntil: date,
+  }),
+  checks: [known('companyId', 'companies')],
+});
+
+const sharedPools = defineKind({
+  table: 'sharedPools',
+  key: ['companyId'],
+  // A large company's megabytes do not fit in the 32 bits of `quantity`.
+  record: z.object({ companyId: billingId, totalMb: z.int().min(0), usedMb: z.int().min(0) }),
+  checks: [known('companyId', 'companies')],
+});
+
+const paymentMethods = defineKind({
+  table: 'paymentMethods',
+  key: ['companyId'],
+  record: z.object({
+    companyId: billingId,
+    kind: oneOf(paymentMethodKinds),
+    lastDigits: optional(digits(4)),
+    valid: z.boolean(),
+  }),
+  // A whole card number sent here by mistake must not be kept among the rejected records.
+  secrets: ['lastDigits'],
+  checks: [known('companyId', 'companies')],
+});
+
+export const companyKinds = { companies, promotions, sharedPools, paymentMethods };

@@ -1,0 +1,57 @@
+import { billingId, text } from '@telecom/contract/schema';
+import { sql } from 'kysely';
+import { z } from 'zod';
+
+import type { Context } from '../../context.ts';
+import type { Db } from '../../db/database.ts';
+import type { Caller, Request } from '../../http/handler.ts';
+import { readCursor, toPage } from '../../http/paging.ts';
+import { requireLine } from '../lines/require-line.ts';
+
+type Listing = Request<'listDevices'>['query'] & { lineId?: string };
+
+const sortKey = z.tuple([text(100), billingId]);
+
+export function listDevices({ db }: Context, { caller, query }: Request<'listDevices'>) {
+  return pageOfDevices(db, caller, query);
+}
+
+export async function listLineDevices(
+  { db }: Context,
+  { caller, params, query }: Request<'listLineDevices'>,
+) {
+  const line = await requireLine(db, caller, params.lineId);
+  return pageOfDevices(db, caller, { ...query, lineId: line.id });
+}
+
+async function pageOfDevices(db: Db, { companyId }: Caller, listing: Listing) {
+  const { lineId, payStatus, cursor, limit } = listing;
+  let devices = db
+    .selectFrom('devices')
+    // A line can pass to another company and leave its device behind.
+    .leftJoin('lines', (join) =>
+      join.onRef('lines.id', '=', 'devices.lineId').on('lines.companyId', '=', companyId),
+    )
+    .where('devices.companyId', '=', companyId)
+    .where((eb) => eb.and({ lineId, payStatus }))
+    .select([
+      'devices.id',
+      'model',
+      sql<string>`lpad(right(imei, 4), length(imei), '•')`.as('maskedImei'),
+      'lines.id as lineId',
+      'lines.number as lineNumber',
+      'payMode',
+      'instalmentsTotal',
+      'instalmentsPaid',
+      'payStatus',
+    ])
+    .orderBy('model')
+    .orderBy('devices.id')
+    .limit(limit + 1);
+
+  if (cursor) {
+    const [model, id] = readCursor(cursor, sortKey);
+    devices = devices.where(sql<boolean>`(model, devices.id) > (${model}, ${id})`);
+  }
+  return toPage(await devices.execute(), limit, ({ model, id }) => [model, id]);
+}
