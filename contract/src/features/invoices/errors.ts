@@ -1,1 +1,17 @@
-export const invoiceErrors = {};
+export const invoiceErrors = {
+  invoiceFileMissing: {
+    status: 409,
+    en: 'This file of the invoice is not available yet.',
+    it: 'Questo file della fattura non è ancora disponibile.',
+  },
+  invoiceLinkExpired: {
+    status: 410,
+    en: 'This link has expired. Open the invoice from the app again.',
+    it: 'Il link è scaduto. Apri di nuovo la fattura dall’app.',
+  },
+  tooManyInvoiceSends: {
+    status: 429,
+    en: 'Your company has reached its daily limit of sends. Download the PDF, or try again tomorrow.',
+    it: 'La tua azienda ha raggiunto il limite giornaliero di invii. Scarica il PDF o riprova domani.',
+  },
+};

@@ -17,3 +17,5 @@ export type SendStatus = (typeof sendStatuses)[number];
 /** Why a mail is still queued, or has failed. */
 export const sendProblems = ['mailUnavailable', 'fileUnavailable', 'refused'] as const;
 export type SendProblem = (typeof sendProblems)[number];
+
+export const MAX_RECIPIENTS = 5;

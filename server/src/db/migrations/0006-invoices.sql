@@ -50,7 +50,7 @@ create table invoice_sends (
   id bigint generated always as identity primary key,
   invoice_id text collate "C" not null references invoices,
   company_id text collate "C" not null references companies,
-  idempotency_key text,
+  idempotency_key text not null,
   reply_to text,
   language text not null,
   requested_at timestamptz not null,
@@ -68,3 +68,4 @@ create table invoice_recipients (
   sent_at timestamptz,
   primary key (send_id, address)
 );
+create index on invoice_recipients (send_id) where status = 'queued';

@@ -47,7 +47,7 @@ export interface InvoiceTables {
     id: Generated<number>;
     invoiceId: string;
     companyId: string;
-    idempotencyKey: string | null;
+    idempotencyKey: string;
     replyTo: string | null;
     language: Language;
     requestedAt: Date;

@@ -1,0 +1,37 @@
+import { withoutSeparators } from '@telecom/contract/phone';
+import { sql } from 'kysely';
+import { z } from 'zod';
+
+import type { Context } from '../../context.ts';
+import type { Request } from '../../http/handler.ts';
+import { readCursor, toPage } from '../../http/paging.ts';
+import { visibleLines } from '../lines/scope.ts';
+import { requireInvoice } from './require-invoice.ts';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+
+export async function listInvoiceRows(
+  { db }: Context,
+  { caller, params, query }: Request<'listInvoiceRows'>,
+) {
+  const invoice = await requireInvoice(db, caller, params.invoiceId);
+  const lines = visibleLines(db, caller).select('lines.id');
+  const lineOfRow = lines
+    .select('lines.number')
+    .where('lines.id', '=', sql.ref<string>('invoiceRows.lineId'));
+
+  let rows = db
+    .selectFrom('invoiceRows')
+    .where('invoiceId', '=', invoice.id)
+    .select(['position', 'category', 'description', 'netCents'])
+    .select([sql<string>`position::text`.as('id'), jsonObjectFrom(lineOfRow).as('line')])
+    .orderBy('position')
+    .limit(query.limit + 1);
+
+  if (query.category) rows = rows.where('category', '=', query.category);
+  if (query.q) {
+    const fragment = withoutSeparators(query.q).replace(/^0039/, '+39');
+    rows = rows.where('lineId', 'in', lines.where(sql<boolean>`strpos(lines.number, ${fragment}) > 0`));
+  }
+  if (query.cursor) rows = rows.where('position', '>', readCursor(query.cursor, z.int32()));
+  return toPage(await rows.execute(), query.limit, (row) => row.position);
+}
