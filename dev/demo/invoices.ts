@@ -24,7 +24,12 @@ export const demoInvoices: DemoPart = {
     return together(
       accounts.flatMap((account) => [
         ...Array.from({ length: HISTORY_MONTHS }, (_, age) =>
-          monthlyInvoice(demo, account, dayOfMonth(latest, -age), age < account.monthsToPay ? 'unpaid' : 'paid'),
+          monthlyInvoice(
+            demo,
+            account,
+            dayOfMonth(latest, -age),
+            age < account.monthsToPay ? 'unpaid' : 'paid',
+          ),
         ),
         creditNote(account, dayOfMonth(latest, -2, '19')),
         zeroInvoice(account, dayOfMonth(latest, -4, '22')),
@@ -94,7 +99,13 @@ function oneOff(description: string, netCents: number): BilledRow {
 function headingOf({ companyId, serial }: Account, issuedAt: string, withinMonth: number) {
   const [year, month] = issuedAt.split('-');
   const digits = `${month}${serial + withinMonth}`;
-  return { id: `I-${year}-${digits}`, companyId, number: `${year}/${digits}`, issuedAt, dueAt: issuedAt };
+  return {
+    id: `I-${year}-${digits}`,
+    companyId,
+    number: `${year}/${digits}`,
+    issuedAt,
+    dueAt: issuedAt,
+  };
 }
 
 /** A day of the month that lies so many months after the month of `day`. */

@@ -37,8 +37,12 @@ export const invoicesSection: Section = {
 
     return html`
       <form action="/invoices">
-        <label class="wide">Company's VAT number<input name="vatNumber" value=${companies.studio.vatNumber} /></label>
-        <label class="wide">For<input name="description" value="Intervento del tecnico in sede" /></label>
+        <label class="wide"
+          >Company's VAT number<input name="vatNumber" value=${companies.studio.vatNumber}
+        /></label>
+        <label class="wide"
+          >For<input name="description" value="Intervento del tecnico in sede"
+        /></label>
         <label>Net euros<input name="netEuros" type="number" step="0.01" value="90" /></label>
         <label>Due in days<input name="dueInDays" type="number" value="30" /></label>
         <button>Issue</button>
@@ -52,7 +56,9 @@ export const invoicesSection: Section = {
               <td>${companyName}, ${formatEuros(amountCents)}</td>
               <td>
                 <form action="/invoices/pay">
-                  <button class="quiet" name="invoiceId" value=${id} aria-label=${`Pay ${number}`}>Pay</button>
+                  <button class="quiet" name="invoiceId" value=${id} aria-label=${`Pay ${number}`}>
+                    Pay
+                  </button>
                 </form>
               </td>
             </tr>`,
@@ -96,7 +102,11 @@ async function issue({ mirror, store, clock, billing }: World, form: z.output<ty
 }
 
 async function pay({ mirror, billing }: World, id: string) {
-  const invoice = await mirror.selectFrom('invoices').where('id', '=', id).selectAll().executeTakeFirst();
+  const invoice = await mirror
+    .selectFrom('invoices')
+    .where('id', '=', id)
+    .selectAll()
+    .executeTakeFirst();
   if (!invoice) throw new PanelError(`No invoice has the id ${id}.`);
   await billing.publish('invoices', [{ ...invoice, status: 'paid' }]);
   return { message: `Paid ${invoice.number}.` };

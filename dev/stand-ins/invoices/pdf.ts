@@ -44,7 +44,10 @@ function drawMasthead({ pdf, write }: Paper, title: string) {
   pdf.restore();
 
   write(issuer.name, 36, { ...heading, color: colors.onDeep });
-  write(`${issuer.address} · P. IVA ${issuer.vatNumber}`, 57, { size: 9, color: colors.mutedOnDeep });
+  write(`${issuer.address} · P. IVA ${issuer.vatNumber}`, 57, {
+    size: 9,
+    color: colors.mutedOnDeep,
+  });
   write(title, 98, { size: 26, isStrong: true, color: colors.onDeep });
 }
 

@@ -56,6 +56,8 @@ export function writeXml(invoice: InvoiceDocument): Uint8Array {
 
 function toNodes(elements: Elements): ComponentChild[] {
   return Object.entries(elements).flatMap(([name, values]) =>
-    [values].flat().map((value) => h(name, null, typeof value === 'object' ? toNodes(value) : value)),
+    [values]
+      .flat()
+      .map((value) => h(name, null, typeof value === 'object' ? toNodes(value) : value)),
   );
 }

@@ -1,9 +1,39 @@
+import { msg } from '@lingui/core/macro';
+import type { InvoiceCategory, InvoiceStatus } from '@telecom/contract/features/invoices/rules';
+import FileText from 'lucide-react-native/icons/file-text';
+import { lazy } from 'react';
+
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
   interface TabParams {
-    Invoices: { status?: 'unpaid' } | undefined;
+    /** `unpaid` includes the overdue. `invoiceId` is the one that a wide window shows. */
+    Invoices: { status?: InvoiceStatus; invoiceId?: string } | undefined;
+  }
+  interface StackParams {
+    Invoice: { invoiceId: string };
+    InvoiceRows: { invoiceId: string; category?: InvoiceCategory };
   }
 }
 
-export const invoiceScreens: ScreenDefinition[] = [];
+export const invoiceScreens: ScreenDefinition[] = [
+  {
+    name: 'Invoices',
+    path: 'invoices',
+    audiences: ['manager'],
+    tab: { label: msg`Invoices`, icon: FileText },
+    component: lazy(() => import('./InvoicesScreen')),
+  },
+  {
+    name: 'Invoice',
+    path: 'invoices/:invoiceId',
+    audiences: ['manager'],
+    component: lazy(() => import('./InvoiceScreen')),
+  },
+  {
+    name: 'InvoiceRows',
+    path: 'invoices/:invoiceId/rows',
+    audiences: ['manager'],
+    component: lazy(() => import('./InvoiceRowsScreen')),
+  },
+];

@@ -62,10 +62,7 @@ const link = z.object({
   signature: text(100),
 });
 
-const recipient = z
-  .string()
-  .regex(/^.*$/, 'must not hold a line break')
-  .pipe(email);
+const recipient = z.string().regex(/^.*$/, 'must not hold a line break').pipe(email);
 
 const invoiceSend = z.object({
   id: z.string(),

@@ -53,7 +53,8 @@ export async function composeMail(context: Context, sendId: number): Promise<Sen
     `${words.issued}: ${formatDate(language, invoice.issuedAt, 'date')}`,
     `${words.total}: ${formatEuros(invoice.amountCents)}`,
   ];
-  if (invoice.amountCents > 0) facts.push(`${words.due}: ${formatDate(language, invoice.dueAt, 'date')}`);
+  if (invoice.amountCents > 0)
+    facts.push(`${words.due}: ${formatDate(language, invoice.dueAt, 'date')}`);
 
   const [senderDomain = '@localhost'] = /@[\w.-]+/.exec(context.settings.mailFrom) ?? [];
   return {

@@ -1,6 +1,6 @@
 import { invoiceCategories } from '@telecom/contract/features/invoices/rules';
-import { sql } from 'kysely';
 import type { InvoiceSummary } from '@telecom/contract/features/invoices/schemas';
+import { sql } from 'kysely';
 
 import { todayInRome } from '../../clock.ts';
 import type { Context } from '../../context.ts';

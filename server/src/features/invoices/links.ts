@@ -62,7 +62,11 @@ function linkedInvoice(
 ) {
   if (!isSameSecret(signature, signatureOf(context, id, expires))) throw new Refusal('notFound');
   if (context.clock.now().getTime() >= expires) throw new Refusal('invoiceLinkExpired');
-  return context.db.selectFrom('invoices').where('id', '=', id).selectAll().executeTakeFirstOrThrow();
+  return context.db
+    .selectFrom('invoices')
+    .where('id', '=', id)
+    .selectAll()
+    .executeTakeFirstOrThrow();
 }
 
 function signatureOf({ settings }: Context, invoiceId: string, expires: number): string {

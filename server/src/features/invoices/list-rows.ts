@@ -1,5 +1,6 @@
 import { withoutSeparators } from '@telecom/contract/phone';
 import { sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { z } from 'zod';
 
 import type { Context } from '../../context.ts';
@@ -7,7 +8,6 @@ import type { Request } from '../../http/handler.ts';
 import { readCursor, toPage } from '../../http/paging.ts';
 import { visibleLines } from '../lines/scope.ts';
 import { requireInvoice } from './require-invoice.ts';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 export async function listInvoiceRows(
   { db }: Context,
@@ -30,7 +30,11 @@ export async function listInvoiceRows(
   if (query.category) rows = rows.where('category', '=', query.category);
   if (query.q) {
     const fragment = withoutSeparators(query.q).replace(/^0039/, '+39');
-    rows = rows.where('lineId', 'in', lines.where(sql<boolean>`strpos(lines.number, ${fragment}) > 0`));
+    rows = rows.where(
+      'lineId',
+      'in',
+      lines.where(sql<boolean>`strpos(lines.number, ${fragment}) > 0`),
+    );
   }
   if (query.cursor) rows = rows.where('position', '>', readCursor(query.cursor, z.int32()));
   return toPage(await rows.execute(), query.limit, (row) => row.position);

@@ -1,0 +1,104 @@
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { invoiceStatuses, type InvoiceStatus } from '@telecom/contract/features/invoices/rules';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileText from 'lucide-react-native/icons/file-text';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { pagedQuery } from '../../api/queries';
+import { useUser } from '../../api/session';
+import type { ScreenProps, TabParams } from '../../navigation/screen';
+import { Chips } from '../../ui/Chips';
+import { Message } from '../../ui/Message';
+import { PagedList } from '../../ui/PagedList';
+import { Screen } from '../../ui/Screen';
+import { Stack } from '../../ui/Stack';
+import { space, useIsWide } from '../../ui/theme';
+import { InvoiceDetail } from './InvoiceDetail';
+import { InvoiceListItem } from './InvoiceListItem';
+
+export default function InvoicesScreen({ route: { params } }: ScreenProps<'Invoices'>) {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  const tab = useNavigation<NavigationProp<TabParams, 'Invoices'>>();
+  const { companyName } = useUser();
+  const isWide = useIsWide();
+
+  const status = invoiceStatuses.find((known) => known === params?.status);
+  const query = useInfiniteQuery(pagedQuery('listInvoices', { query: { status } }));
+  const shownId = isWide ? (params?.invoiceId ?? query.data?.[0]?.id) : undefined;
+  const open = (invoiceId: string) =>
+    isWide ? tab.setParams({ invoiceId }) : navigation.navigate('Invoice', { invoiceId });
+
+  return (
+    <Screen fixed refreshable title={t`Invoices`} subtitle={companyName}>
+      <Chips<InvoiceStatus | undefined>
+        scrolls
+        label={t`Status`}
+        choices={[
+          { value: undefined, label: t({ id: 'invoices.all', message: 'All' }) },
+          { value: 'unpaid', label: t`Unpaid` },
+          { value: 'overdue', label: t({ id: 'invoices.overdue', message: 'Overdue' }) },
+          { value: 'paid', label: t({ id: 'invoices.paid', message: 'Paid' }) },
+        ]}
+        value={status}
+        onChange={(chosen) => tab.setParams({ status: chosen, invoiceId: undefined })}
+      />
+      <Stack row grow gap="xl" align="stretch">
+        <Stack style={styles.list}>
+          <PagedList
+            query={query}
+            empty={<NoInvoices status={status} />}
+            groupOf={(invoice) => invoice.issuedAt.slice(0, 4)}
+          >
+            {(invoice) => (
+              <InvoiceListItem
+                invoice={invoice}
+                isSelected={invoice.id === shownId}
+                onPress={() => open(invoice.id)}
+              />
+            )}
+          </PagedList>
+        </Stack>
+        {shownId !== undefined && (
+          <Stack key={shownId} style={styles.detail}>
+            <ScrollView
+              tabIndex={0}
+              contentContainerStyle={styles.detailContent}
+              keyboardShouldPersistTaps="handled"
+            >
+              <InvoiceDetail invoiceId={shownId} hasTitle />
+            </ScrollView>
+          </Stack>
+        )}
+      </Stack>
+    </Screen>
+  );
+}
+
+function NoInvoices({ status }: { status: InvoiceStatus | undefined }) {
+  const { t } = useLingui();
+  switch (status) {
+    case 'unpaid':
+      return <Message icon={CircleCheck} mood="positive" title={t`No invoices to pay`} />;
+    case 'overdue':
+      return <Message icon={CircleCheck} mood="positive" title={t`No overdue invoices`} />;
+    case 'paid':
+      return <Message icon={FileText} title={t`No paid invoices yet`} />;
+    default:
+      return (
+        <Message
+          icon={FileText}
+          title={t`No invoices issued yet`}
+          text={t`Each one will appear here, ready to read, download and send.`}
+        />
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 4 },
+  detail: { flex: 5 },
+  detailContent: { gap: space.lg, paddingBottom: space.xxl },
+});

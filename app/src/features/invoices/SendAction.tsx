@@ -1,0 +1,80 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Invoice } from '@telecom/contract/features/invoices/schemas';
+import { randomUUID } from 'expo-crypto';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import Send from 'lucide-react-native/icons/send';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { call } from '../../api/call';
+import { useAction } from '../../api/use-action';
+import { Button } from '../../ui/Button';
+import { SubmitButton } from '../../ui/form/SubmitButton';
+import { Row } from '../../ui/Row';
+import { Sheet } from '../../ui/Sheet';
+import { showToast } from '../../ui/Toast';
+import { useSends } from './queries';
+import { RecipientsField } from './RecipientsField';
+import { useRecipients } from './use-recipients';
+import { invoiceTitle } from './words';
+
+/** The recipients are kept here, so that closing the sheet loses none of them. */
+export function SendAction({ invoice, hasXml }: { invoice: Invoice; hasXml: boolean }) {
+  const { t } = useLingui();
+  const recipients = useRecipients();
+  const confirmOnceSent = useSentToast(invoice.id);
+  // One key for each opening of the sheet: trying again after a lost reply mails nobody twice.
+  const [attemptKey, setAttemptKey] = useState<string>();
+  const close = () => setAttemptKey(undefined);
+
+  const action = useAction((addresses: string[]) =>
+    call('sendInvoice', {
+      params: { invoiceId: invoice.id },
+      headers: { 'idempotency-key': attemptKey },
+      body: { recipients: addresses },
+    }).map((send) => {
+      confirmOnceSent(send.id);
+      recipients.clear();
+      close();
+    }),
+  );
+
+  function submit() {
+    const addresses = recipients.finish();
+    if (addresses) void action.run(addresses);
+  }
+
+  return (
+    <>
+      <Button icon={Send} label={t`Send`} onPress={() => setAttemptKey(randomUUID())} />
+      {attemptKey !== undefined && (
+        <Sheet title={t`Send by e-mail`} onClose={close}>
+          <Row
+            icon={Paperclip}
+            title={t(invoiceTitle(invoice))}
+            subtitle={hasXml ? t`PDF and e-invoice (XML) attached` : t`PDF attached`}
+          />
+          <RecipientsField recipients={recipients} onSubmit={submit} />
+          <SubmitButton
+            form={{ ...action, submit }}
+            label={t`Send`}
+            disabled={recipients.hasTooMany}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** The toast waits until the mail server has taken the mail for every recipient. */
+function useSentToast(invoiceId: string) {
+  const { t } = useLingui();
+  const [awaitedId, setAwaitedId] = useState<string>();
+  const { data: sends } = useSends(invoiceId);
+  const sentId = sends?.find(({ id, status }) => id === awaitedId && status === 'sent')?.id;
+  const confirm = useEffectEvent(() => showToast(t`Invoice sent`));
+
+  useEffect(() => {
+    if (sentId) confirm();
+  }, [sentId]);
+  return setAwaitedId;
+}
