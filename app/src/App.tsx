@@ -7,12 +7,14 @@ import { QueryProvider } from './api/QueryProvider';
 import { restoreSession, useSession } from './api/session';
 import { loadFonts } from './device/fonts';
 import { usePreferences } from './device/preferences';
+import { ConfirmationPrompt } from './features/accounts/ConfirmationPrompt';
 import { screens } from './features/screens';
 import { LanguageProvider } from './i18n/LanguageProvider';
 import { rememberOpeningLink } from './navigation/linking';
 import { Navigator } from './navigation/Navigator';
 import type { Audience } from './navigation/screen';
 import { ErrorBoundary } from './ui/ErrorBoundary';
+import { InterruptedBy } from './ui/Interruption';
 import { ToastHost } from './ui/Toast';
 
 void SplashScreen.preventAutoHideAsync();
@@ -38,7 +40,9 @@ export function App() {
         <ErrorBoundary>
           {/* A cache for each session, so a late reply to one user can never reach the next. */}
           <QueryProvider key={token}>
-            <Navigator key={audience} audience={audience} screens={screens} />
+            <InterruptedBy sheet={<ConfirmationPrompt />}>
+              <Navigator key={audience} audience={audience} screens={screens} />
+            </InterruptedBy>
             <ToastHost />
           </QueryProvider>
         </ErrorBoundary>

@@ -3,11 +3,12 @@ import { API_BASE, fillPath } from '@telecom/contract/route';
 import { routes, type EndpointName } from '@telecom/contract/routes';
 import type { Input, Output } from '@telecom/contract/schemas';
 import axios, { isAxiosError } from 'axios';
-import { ResultAsync } from 'neverthrow';
+import { errAsync, ResultAsync } from 'neverthrow';
 
 import { serverOrigin } from '../device/host';
 import { currentLanguage } from '../i18n/language';
 import { ApiError } from './api-error';
+import { askForConfirmation } from './confirmation';
 import { endSession, useSession } from './session';
 
 const TIMEOUT_MS = 30_000;
@@ -24,15 +25,31 @@ export type InputArgument<Name extends EndpointName> = keyof Input<Name> extends
   ? []
   : [input: Input<Name>];
 
-/** Calls an endpoint of the contract. */
+/**
+ * Calls an endpoint of the contract. If the server first wants the session confirmed by SMS, it
+ * waits while the user does that and sends the request again, so no caller has to know.
+ */
 export function call<Name extends EndpointName>(
   name: Name,
   ...[input]: InputArgument<Name>
 ): ResultAsync<Output<Name>, ApiError> {
-  const { params, query, headers, body } = (input ?? {}) as AnyInput;
-  const { method, path } = routes[name];
-  const token = useSession.getState().session?.token;
+  const token = currentToken();
+  const attempt = () => send(name, input ?? {}, token);
 
+  return attempt().orElse((error): ResultAsync<Output<Name>, ApiError> => {
+    if (error.code !== 'confirmationRequired' || token !== currentToken()) return errAsync(error);
+    return ResultAsync.fromSafePromise(askForConfirmation()).andThen((isConfirmed) =>
+      isConfirmed ? attempt() : errAsync(error),
+    );
+  });
+}
+
+function send<Name extends EndpointName>(
+  name: Name,
+  { params, query, headers, body }: AnyInput,
+  token: string | undefined,
+): ResultAsync<Output<Name>, ApiError> {
+  const { method, path } = routes[name];
   const request = axios.request<Output<Name>>({
     method,
     baseURL: serverOrigin() + API_BASE,
@@ -50,9 +67,11 @@ export function call<Name extends EndpointName>(
   return ResultAsync.fromPromise(request, (error) => {
     const code = (isAxiosError<Problem>(error) && error.response?.data?.code) || 'unreachable';
     // A refusal that was meant for an earlier session must not end this one.
-    if (code === 'unauthenticated' && token && token === useSession.getState().session?.token) {
-      endSession({ hasExpired: true });
-    }
+    if (code === 'unauthenticated' && token && token === currentToken()) endSession('expired');
     return new ApiError(code);
   }).map((response) => response.data);
+}
+
+function currentToken(): string | undefined {
+  return useSession.getState().session?.token;
 }

@@ -5,18 +5,25 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { usePreferences } from '../device/preferences';
 import { secureStorage } from '../device/secure-storage';
+import { answerConfirmation } from './confirmation';
+
+type Ending = 'expired' | 'passwordChanged' | 'signedOutEverywhere' | 'loginDeleted';
 
 interface SessionState {
   session: Pick<Session, 'token' | 'user'> | null;
-  /** The server ended the last session, so Sign-in explains why it is showing. */
-  hasExpired: boolean;
+  /** The SIM on show, or null for the user's own. It is stored and wiped with the session. */
+  chosenLineId: string | null;
+  /** Why the last session ended, for Sign-in to explain. */
+  ending: Ending | null;
 }
 
+const signedOut: SessionState = { session: null, chosenLineId: null, ending: null };
+
 export const useSession = create(
-  persist((): SessionState => ({ session: null, hasExpired: false }), {
+  persist(() => signedOut, {
     name: 'session',
     storage: createJSONStorage(() => secureStorage),
-    partialize: ({ session }) => ({ session }),
+    partialize: ({ session, chosenLineId }) => ({ session, chosenLineId }),
     skipHydration: true,
   }),
 );
@@ -29,11 +36,12 @@ export async function restoreSession(): Promise<void> {
 
 export function beginSession({ token, user, deviceKey }: Session): void {
   usePreferences.setState({ deviceKey });
-  useSession.setState({ session: { token, user }, hasExpired: false });
+  useSession.setState({ ...signedOut, session: { token, user } });
 }
 
-export function endSession({ hasExpired = false } = {}): void {
-  useSession.setState({ session: null, hasExpired });
+export function endSession(ending: Ending | null = null): void {
+  useSession.setState({ ...signedOut, ending });
+  answerConfirmation(false);
 }
 
 /** For screens that exist only while signed in. They are unmounted with their session. */

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-nativ
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Button';
+import { InterruptionOutlet } from './Interruption';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { OnDeepPanel, radius, space, useColors, useIsWide } from './theme';
@@ -27,6 +28,7 @@ export function Sheet(props: Props) {
     >
       <OnDeepPanel value={false}>
         <Panel {...props} />
+        <InterruptionOutlet />
       </OnDeepPanel>
     </Modal>
   );

@@ -1,32 +1,35 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { Input } from '@telecom/contract/schemas';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState } from 'react';
 
 import { call } from '../../api/call';
-import { beginSession, useSession } from '../../api/session';
+import { beginSession } from '../../api/session';
+import { useAction } from '../../api/use-action';
 import { chooseOfferFamily, usePreferences } from '../../device/preferences';
-import { useDescribeFailure } from '../../i18n/use-describe-failure';
 import { Button } from '../../ui/Button';
-import { SubmitButton } from '../../ui/form/SubmitButton';
+import { FailureNotice, SubmitButton } from '../../ui/form/SubmitButton';
 import { useForm } from '../../ui/form/use-form';
-import { Notice } from '../../ui/Notice';
 import { Segmented } from '../../ui/Segmented';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { AutomaticLogin } from './AutomaticLogin';
 import { EntryScreen } from './EntryScreen';
 import { EmailField, PasswordField, PhoneField } from './fields';
+import { openPortal } from './open-portal';
+import { SessionEndNotice } from './SessionEndNotice';
 
 export default function SignInScreen() {
   const { t } = useLingui();
-  const describeFailure = useDescribeFailure();
   const [role, setRole] = useState('employee');
   const family = usePreferences((state) => state.offerFamily ?? '');
-  const hasExpired = useSession((state) => state.hasExpired);
 
   return (
     <EntryScreen title={t`Sign in`}>
-      {hasExpired && <Notice mood="accent" text={describeFailure('unauthenticated')} />}
+      <SessionEndNotice />
       <Segmented
         label={t`Sign in as`}
         choices={[
@@ -62,9 +65,12 @@ function EmployeeSignIn() {
     <>
       <PhoneField form={form} name="phone" />
       <PasswordField form={form} name="password" />
+      <ForgotPassword screen="SmsReset" />
       <SubmitButton form={form} label={t`Sign in`} />
+      <AutomaticLogin />
       <Button
         variant="secondary"
+        icon={MessageSquareText}
         label={t`Use an SMS code`}
         onPress={() => navigation.navigate('CodeSignIn')}
       />
@@ -79,6 +85,8 @@ function EmployeeSignIn() {
 
 function ManagerSignIn() {
   const { t } = useLingui();
+  const family = usePreferences((state) => state.offerFamily);
+  const portal = useAction(openPortal);
   const form = useForm({
     defaultValues: { email: '', password: '' },
     send: (values) => signIn(values),
@@ -87,8 +95,31 @@ function ManagerSignIn() {
     <>
       <EmailField form={form} name="email" />
       <PasswordField form={form} name="password" />
+      <ForgotPassword screen="MailReset" />
       <SubmitButton form={form} label={t`Sign in`} />
+      <FailureNotice failure={portal.failure} />
+      <Button
+        variant="secondary"
+        icon={ExternalLink}
+        label={t`Register on the portal`}
+        busy={portal.isBusy}
+        onPress={() => family && portal.run(family)}
+      />
     </>
+  );
+}
+
+function ForgotPassword({ screen }: { screen: 'SmsReset' | 'MailReset' }) {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  return (
+    <Stack align="flex-end" style={{ margin: -space.md }}>
+      <Button
+        variant="quiet"
+        label={t`Forgot your password?`}
+        onPress={() => navigation.navigate(screen)}
+      />
+    </Stack>
   );
 }
 

@@ -61,12 +61,14 @@ export function CodeField<Values extends FieldValues>(props: FieldProps<Values>)
   );
 }
 
-export function PasswordField<Values extends FieldValues>(props: FieldProps<Values>) {
+export function PasswordField<Values extends FieldValues>(
+  props: FieldProps<Values> & { label?: string; autoFocus?: boolean },
+) {
   const { t } = useLingui();
   return (
     <SecretField
-      {...props}
       label={t`Password`}
+      {...props}
       autoComplete="current-password"
       maxLength={PASSWORD_MAX_LENGTH}
       validate={(password) => password !== '' || t`Enter your password.`}

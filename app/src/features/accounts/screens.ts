@@ -10,7 +10,9 @@ declare module '../../navigation/screen' {
   interface StackParams {
     FamilyPicker: undefined;
     SignIn: undefined;
-    CodeSignIn: undefined;
+    CodeSignIn: { after: 'automatic' } | undefined;
+    SmsReset: undefined;
+    MailReset: undefined;
     Register: undefined;
     OtherFamily: undefined;
   }
@@ -32,6 +34,18 @@ export const accountScreens: ScreenDefinition[] = [
     path: 'sign-in/code',
     audiences: ['signedOut'],
     component: lazy(() => import('./CodeSignInScreen')),
+  },
+  {
+    name: 'SmsReset',
+    path: 'reset/employee',
+    audiences: ['signedOut'],
+    component: lazy(() => import('./SmsResetScreen')),
+  },
+  {
+    name: 'MailReset',
+    path: 'reset/manager',
+    audiences: ['signedOut'],
+    component: lazy(() => import('./MailResetScreen')),
   },
   {
     name: 'Register',

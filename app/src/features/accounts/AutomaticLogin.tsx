@@ -1,0 +1,66 @@
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import { err, ok } from 'neverthrow';
+import { useState } from 'react';
+
+import { call } from '../../api/call';
+import { beginSession } from '../../api/session';
+import { useAction, type Attempt } from '../../api/use-action';
+import { Button } from '../../ui/Button';
+import { FailureNotice, SubmitButton } from '../../ui/form/SubmitButton';
+import { useForm } from '../../ui/form/use-form';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { ConsentField } from './fields';
+
+/** It waits for a tap: if it ran by itself, nobody on the mobile network could sign out. */
+export function AutomaticLogin() {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  const [needsConsent, setNeedsConsent] = useState(false);
+
+  const signIn = (consent: boolean) =>
+    call('signInByNetwork', { body: { consent } })
+      .map(beginSession)
+      .orElse((error) => {
+        if (error.code === 'consentRequired') return ok(setNeedsConsent(true));
+        if (error.code !== 'numberNotRecognised') return err(error);
+        setNeedsConsent(false);
+        return ok(navigation.navigate('CodeSignIn', { after: 'automatic' }));
+      });
+  const { run, isBusy, failure } = useAction(() => signIn(false));
+
+  return (
+    <>
+      <FailureNotice failure={failure} />
+      <Button
+        variant="secondary"
+        icon={RadioTower}
+        label={t`Automatic login`}
+        busy={isBusy}
+        onPress={run}
+      />
+      {needsConsent && (
+        <Sheet title={t`We recognised your SIM`} onClose={() => setNeedsConsent(false)}>
+          <ConsentForm signIn={signIn} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function ConsentForm({ signIn }: { signIn: (consent: boolean) => Attempt }) {
+  const { t } = useLingui();
+  const form = useForm({
+    defaultValues: { consent: false },
+    send: ({ consent }) => signIn(consent),
+  });
+  return (
+    <>
+      <Text tone="muted">{t`This is your first visit. All we need is your consent.`}</Text>
+      <ConsentField form={form} name="consent" />
+      <SubmitButton form={form} label={t`Create my login`} />
+    </>
+  );
+}
