@@ -20,7 +20,7 @@ export interface BarData {
 
 export function useBarLayout({ bars, format, unit = 1 }: BarData, width: number) {
   const fontSize = typography.micro.fontSize * Math.min(2, useWindowDimensions().fontScale);
-  const widthOf = (words: string[]) => 0.55 * fontSize * Math.max(...words.map((w) => w.length));
+  const widthOf = (words: string[]) => 0.6 * fontSize * Math.max(...words.map((w) => w.length));
 
   const stacks = bars.map(({ values }) => stack(values));
   const ends = stacks.flat(2);

@@ -1,5 +1,69 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { dayInRome, daysBetween } from '@telecom/contract/calendar';
 import type { LineSummary } from '@telecom/contract/features/lines/schemas';
+import type { Order } from '@telecom/contract/features/orders/schemas';
 
-export function LineOrders(_props: { line: LineSummary }) {
-  return null;
+import { useFormatDate } from '../../i18n/use-format-date';
+import { Badge } from '../../ui/Badge';
+import { Row } from '../../ui/Row';
+import { Section } from '../../ui/Section';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useLatestOrders } from './queries';
+
+const DECISION_SHOWN_DAYS = 7;
+
+const types = {
+  changeOffer: msg`Offer change`,
+  addOption: msg`Activation`,
+  removeOption: msg`Deactivation`,
+};
+
+const statuses = {
+  pending: { label: msg({ message: 'Pending', context: 'order' }), mood: 'warning' },
+  done: { label: msg({ message: 'Done', context: 'order' }), mood: 'positive' },
+  rejected: { label: msg({ message: 'Rejected', context: 'order' }), mood: 'danger' },
+} as const;
+
+/** The line's pending and recently decided orders. Mostly, nothing. */
+export function LineOrders({ line }: { line: LineSummary }) {
+  const { t } = useLingui();
+  const orders = useLatestOrders(line.id).filter(
+    ({ decidedAt }) =>
+      !decidedAt || daysBetween(dayInRome(new Date(decidedAt)), line.today) <= DECISION_SHOWN_DAYS,
+  );
+  if (orders.length === 0) return null;
+
+  return (
+    <Section title={t`Requested changes`} gap="sm">
+      <Stack role="list" gap="xs" aria-live="polite">
+        {orders.map((order) => (
+          <OrderRow key={order.id} order={order} />
+        ))}
+      </Stack>
+    </Section>
+  );
+}
+
+function OrderRow({ order }: { order: Order }) {
+  const { t } = useLingui();
+  const formatDate = useFormatDate();
+  const { label, mood } = statuses[order.status];
+  const moment = formatDate(order.decidedAt ?? order.createdAt, 'moment');
+
+  return (
+    <Stack role="listitem">
+      <Row
+        title={order.targetName}
+        subtitle={`${t(types[order.type])} · ${moment}`}
+        trailing={<Badge label={t(label)} mood={mood} />}
+      />
+      {order.status === 'rejected' && (
+        <Text variant="caption" tone="danger">
+          {order.reason || t`No reason was given.`}
+        </Text>
+      )}
+    </Stack>
+  );
 }

@@ -1,9 +1,26 @@
+import { customers } from '@telecom/contract/route';
+import { lazy } from 'react';
+
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
   interface StackParams {
     Offer: { lineId: string };
+    ChangeOffer: { lineId: string };
   }
 }
 
-export const offerScreens: ScreenDefinition[] = [];
+export const offerScreens: ScreenDefinition[] = [
+  {
+    name: 'Offer',
+    path: 'lines/:lineId/offer',
+    audiences: customers,
+    component: lazy(() => import('./OfferScreen')),
+  },
+  {
+    name: 'ChangeOffer',
+    path: 'lines/:lineId/offer/change',
+    audiences: customers,
+    component: lazy(() => import('./ChangeOfferScreen')),
+  },
+];

@@ -13,19 +13,19 @@ const month = z
 const cycle = z.object({ month: z.string(), startsOn: day, endsOn: day });
 export type Cycle = z.output<typeof cycle>;
 
-const amounts = z.object({
+export const usageAmounts = z.object({
   dataMb: z.int().describe('Data abroad included.'),
   roamingDataMb: z.int(),
   minutes: z.int(),
   sms: z.int(),
 });
-export type UsageAmounts = z.output<typeof amounts>;
+export type UsageAmounts = z.output<typeof usageAmounts>;
 
 const cycleReport = cycle.extend({
   cycles: z.array(cycle).describe('The recent cycles that can be asked for, latest first.'),
   hiddenBefore: day.nullable().describe('Set if this cycle has days that the caller may not see.'),
-  days: z.array(amounts.extend({ date: day })).describe('Every day of the cycle, in order.'),
-  totals: amounts,
+  days: z.array(usageAmounts.extend({ date: day })).describe('Every day of the cycle, in order.'),
+  totals: usageAmounts,
   chargedCents: cents.describe('The sum of the charges: zero or negative.'),
   creditedCents: cents,
 });
