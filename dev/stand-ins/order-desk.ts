@@ -28,9 +28,16 @@ export async function createOrderDesk(surroundings: Surroundings) {
     const decision = { id, lineId, ...outcome, decidedAt: clock.now() };
     if (outcome.status === 'rejected') return { orders: decision };
 
-    const creditCents = amountCents && amountCents + (await creditOf(surroundings, lineId));
     const changed = await effects[order.type](surroundings, order);
-    return { ...changed, orders: { ...decision, creditCents } };
+    const credit = amountCents ? await creditAfter(lineId, amountCents) : {};
+    return { ...changed, orders: { ...decision, ...credit } };
+  }
+
+  async function creditAfter(lineId: string, amountCents: number) {
+    const { cents, asOf } = await creditOf(surroundings, lineId);
+    // The panel can turn the clock back, but a line's credit only moves forward in time.
+    const decidedAt = new Date(Math.max(Number(clock.now()), Number(asOf) + 1));
+    return { creditCents: cents + amountCents, decidedAt };
   }
 
   async function decideNow(orderId: string, outcome: Outcome): Promise<boolean> {
@@ -67,7 +74,7 @@ export async function createOrderDesk(surroundings: Surroundings) {
     decide,
     creditPolicy,
     setCreditPolicy: (policy: CreditPolicy) => store.set('creditPolicy', policy),
-    creditOf: (lineId: string) => creditOf(surroundings, lineId),
+    creditOf: async (lineId: string) => (await creditOf(surroundings, lineId)).cents,
 
     async submitOrder(order: SubmittedOrder): Promise<void> {
       await store.pool.query(

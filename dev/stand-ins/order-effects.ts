@@ -38,7 +38,7 @@ const EVERYTHING = 2 ** 31;
 const time = z.coerce.date().nullish();
 
 /** A line's credit: what the mirror has, imports included, and then what is still on its way there. */
-export async function creditOf({ mirror, billing }: Surroundings, lineId: string): Promise<number> {
+export async function creditOf({ mirror, billing }: Surroundings, lineId: string) {
   const known = await mirror
     .selectFrom(['feedState', 'lines as record'])
     .leftJoin('creditHolds', (join) =>
@@ -68,5 +68,5 @@ export async function creditOf({ mirror, billing }: Surroundings, lineId: string
       if (!isReplay) [cents, asOf, overtaken] = [creditCents, creditAsOf ?? null, []];
     }
   }
-  return cents;
+  return { cents, asOf };
 }

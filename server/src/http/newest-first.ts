@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { readCursor, toPage } from './paging.ts';
 
-const sortKey = z.tuple([z.iso.datetime().pipe(z.coerce.date()), z.guid()]);
+const instant = z.iso.datetime().pipe(z.coerce.date());
 
 /** One page of the rows of `table` that the query selects, by `createdAt`. */
 export async function pageNewestFirst<
@@ -13,7 +13,7 @@ export async function pageNewestFirst<
   Row extends { id: string; createdAt: Date },
 >(
   query: SelectQueryBuilder<Tables, Table, Row>,
-  table: NoInfer<Table> & string,
+  { table, id: idSchema }: { table: NoInfer<Table> & string; id: z.ZodType<string> },
   { cursor, limit }: { cursor?: string; limit: number },
 ) {
   const [createdAt, id] = [sql.ref(`${table}.createdAt`), sql.ref(`${table}.id`)];
@@ -22,7 +22,7 @@ export async function pageNewestFirst<
     .orderBy(id, 'desc')
     .limit(limit + 1);
   if (cursor) {
-    const last = sql.join(readCursor(cursor, sortKey));
+    const last = sql.join(readCursor(cursor, z.tuple([instant, idSchema])));
     rows = rows.where(sql<boolean>`(${createdAt}, ${id}) < (${last})`);
   }
   return toPage(await rows.execute(), limit, (row) => [row.createdAt, row.id]);

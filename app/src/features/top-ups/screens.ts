@@ -1,11 +1,41 @@
+import { customers } from '@telecom/contract/route';
+import { lazy } from 'react';
+
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
   interface StackParams {
-    TopUp: { lineId: string };
+    /** With `topUpId`, it shows the outcome of that payment in place of the form. */
+    TopUp: { lineId: string; topUpId?: string };
     TopUps: { lineId: string };
+    TopUpDetail: { topUpId: string };
     CompanyTopUps: { lineId?: string } | undefined;
   }
 }
 
-export const topUpScreens: ScreenDefinition[] = [];
+export const topUpScreens: ScreenDefinition[] = [
+  {
+    name: 'TopUp',
+    path: 'lines/:lineId/top-up',
+    audiences: customers,
+    component: lazy(() => import('./TopUpScreen')),
+  },
+  {
+    name: 'TopUps',
+    path: 'lines/:lineId/top-ups',
+    audiences: customers,
+    component: lazy(() => import('./TopUpsScreen')),
+  },
+  {
+    name: 'TopUpDetail',
+    path: 'top-ups/:topUpId',
+    audiences: customers,
+    component: lazy(() => import('./TopUpDetailScreen')),
+  },
+  {
+    name: 'CompanyTopUps',
+    path: 'top-ups',
+    audiences: ['manager'],
+    component: lazy(() => import('./CompanyTopUpsScreen')),
+  },
+];

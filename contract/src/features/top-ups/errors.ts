@@ -1,1 +1,12 @@
-export const topUpErrors = {};
+export const topUpErrors = {
+  idempotencyKeyReused: {
+    status: 409,
+    en: 'This request was already used for a different top-up. Start a new one.',
+    it: 'Questa richiesta è già stata usata per un’altra ricarica. Iniziane una nuova.',
+  },
+  callbackNotVerified: {
+    status: 400,
+    en: 'This notice could not be verified as coming from the payment gateway.',
+    it: 'Non è stato possibile verificare che l’avviso provenga dal gestore dei pagamenti.',
+  },
+};

@@ -1,3 +1,9 @@
-import type { Routes } from '../../route.ts';
+import { customers, type Routes } from '../../route.ts';
 
-export const topUpRoutes = {} as const satisfies Routes;
+export const topUpRoutes = {
+  createTopUp: { method: 'POST', path: '/lines/{lineId}/top-ups', access: customers },
+  listTopUps: { method: 'GET', path: '/lines/{lineId}/top-ups', access: customers },
+  listCompanyTopUps: { method: 'GET', path: '/top-ups', access: ['manager'] },
+  getTopUp: { method: 'GET', path: '/top-ups/{topUpId}', access: customers },
+  receivePaymentCallback: { method: 'POST', path: '/payments/callback', access: 'public' },
+} as const satisfies Routes;

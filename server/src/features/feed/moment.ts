@@ -9,7 +9,7 @@ export const moment = z
     given
       .trim()
       .toUpperCase()
-      .replace(' ', 'T')
+      .replace(/ (?=\d)/, 'T')
       .replace(/(?<=:.*) ?([+-]\d\d)(\d\d)?$/, (_, hours, minutes = '00') => `${hours}:${minutes}`)
       .replace(/(?<=T\d\d:\d\d)(?=[Z+-])/, ':00'),
   )

@@ -36,14 +36,17 @@ export async function applyStagedCredits(tx: Tx): Promise<void> {
       select
         orders.line_id,
         array_agg(staged.credit_cents order by orders.decided_at desc, ordinal desc) as figures,
-        max(orders.decided_at) as as_of
+        max(orders.decided_at) as as_of,
+        bool_and(staged.decided_at is not null) as is_dated
       from staged join orders using (id)
       where orders.type = 'credit' and orders.status = 'done'
       group by orders.line_id
     ), latest as (
       select
         line_id,
-        case when credited.as_of < held.as_of then held.credit_cents else figures[1] end as cents,
+        case
+          when is_dated and credited.as_of < held.as_of then held.credit_cents else figures[1]
+        end as cents,
         greatest(credited.as_of, held.as_of) as as_of,
         held.overtaken_cents || held.credit_cents || lines.credit_cents || figures as seen
       from credited

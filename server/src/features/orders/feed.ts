@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { oneOf, optional, signedCents } from '../feed/fields.ts';
 import { defineKind, known, type Check, type Storing } from '../feed/kind.ts';
 import { moment } from '../feed/moment.ts';
+import { failStagedRejections } from '../top-ups/rejected-credits.ts';
 import { applyStagedCredits } from './credit.ts';
 
 const creditLeftOut: Check = {
@@ -56,6 +57,7 @@ async function store({ tx, clock }: Storing): Promise<number> {
     where orders.id = staged.id
   `.execute(tx);
   await applyStagedCredits(tx);
+  await failStagedRejections(tx);
   return Number(numAffectedRows);
 }
 

@@ -1,4 +1,5 @@
 import type { orderRoutes } from '@telecom/contract/features/orders/routes';
+import { z } from 'zod';
 
 import type { HandlersFor } from '../../http/handler.ts';
 import { pageNewestFirst, startOf } from '../../http/newest-first.ts';
@@ -12,6 +13,6 @@ export const orderHandlers: HandlersFor<typeof orderRoutes> = {
     const orders = ordersOf(db, line).where((is) =>
       is('createdAt', '>=', startOf(line.historyFrom)).or('status', '=', 'pending'),
     );
-    return pageNewestFirst(orders, 'orders', query);
+    return pageNewestFirst(orders, { table: 'orders', id: z.guid() }, query);
   },
 };

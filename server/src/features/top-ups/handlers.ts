@@ -1,5 +1,28 @@
 import type { topUpRoutes } from '@telecom/contract/features/top-ups/routes';
 
 import type { HandlersFor } from '../../http/handler.ts';
+import { found, Refusal } from '../../http/refusal.ts';
+import { createTopUp } from './create-top-up.ts';
+import { inTime } from './in-time.ts';
+import { listTopUps, visibleTopUps } from './read-top-ups.ts';
+import { settleTopUp } from './settle.ts';
 
-export const topUpHandlers: HandlersFor<typeof topUpRoutes> = {};
+export const topUpHandlers: HandlersFor<typeof topUpRoutes> = {
+  createTopUp,
+
+  listTopUps: ({ db }, { caller, params, query }) =>
+    listTopUps(db, caller, { ...query, ...params }),
+
+  listCompanyTopUps: ({ db }, { caller, query }) => listTopUps(db, caller, query),
+
+  async getTopUp({ db }, { caller, params }) {
+    const topUp = visibleTopUps(db, caller).where('topUps.id', '=', params.topUpId);
+    return found(await topUp.executeTakeFirst());
+  },
+
+  async receivePaymentCallback(context, { bytes, client: { headers } }) {
+    const notice = await inTime(context.operator.payments.verifyCallback({ bytes, headers }));
+    if (!notice) throw new Refusal('callbackNotVerified');
+    await settleTopUp(context, notice);
+  },
+};

@@ -1,0 +1,25 @@
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+import { pagedQuery } from '../../api/queries';
+import { useUser } from '../../api/session';
+import type { ScreenProps, StackParams } from '../../navigation/screen';
+import { Screen } from '../../ui/Screen';
+import { LineFilter } from './LineFilter';
+import { TopUpList } from './TopUpList';
+
+export default function CompanyTopUpsScreen({ route }: ScreenProps<'CompanyTopUps'>) {
+  const { t } = useLingui();
+  const navigation = useNavigation<NavigationProp<Pick<StackParams, 'CompanyTopUps'>>>();
+  const { companyName } = useUser();
+  const lineId = route.params?.lineId;
+  const query = useInfiniteQuery(pagedQuery('listCompanyTopUps', { query: { lineId } }));
+
+  return (
+    <Screen fixed refreshable title={t`Company top-ups`} subtitle={companyName} width="reading">
+      <LineFilter lineId={lineId} onChange={(chosen) => navigation.setParams({ lineId: chosen })} />
+      <TopUpList query={query} showsNumbers />
+    </Screen>
+  );
+}

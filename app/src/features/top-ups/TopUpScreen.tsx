@@ -1,0 +1,66 @@
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import type { LineSummary } from '@telecom/contract/features/lines/schemas';
+import { formatEuros } from '@telecom/contract/money';
+import { formatPhone } from '@telecom/contract/phone';
+
+import type { ScreenProps, StackParams } from '../../navigation/screen';
+import { Button } from '../../ui/Button';
+import { QueryView } from '../../ui/QueryView';
+import { Screen } from '../../ui/Screen';
+import { Skeleton } from '../../ui/Skeleton';
+import { useLine } from '../lines/queries';
+import { useTopUp } from './queries';
+import { Receipt } from './Receipt';
+import { TopUpForm } from './TopUpForm';
+
+const loading = <Skeleton heights={[140, 220]} />;
+
+export default function TopUpScreen({ route }: ScreenProps<'TopUp'>) {
+  const { t } = useLingui();
+  const navigation = useNavigation<NavigationProp<Pick<StackParams, 'TopUp'>>>();
+  const { lineId, topUpId } = route.params;
+  const query = useLine(lineId);
+  const show = (shown?: string) => navigation.setParams({ topUpId: shown });
+
+  return (
+    <Screen title={t`Top-up`} subtitle={query.data && formatPhone(query.data.number)} width="form">
+      <QueryView query={query} loading={loading}>
+        {(line) =>
+          topUpId ? (
+            <Outcome line={line} topUpId={topUpId} onRetry={show} />
+          ) : (
+            <TopUpForm line={line} onAnswer={({ id }) => show(id)} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+interface OutcomeProps {
+  line: LineSummary;
+  topUpId: string;
+  onRetry: () => void;
+}
+
+function Outcome({ line, topUpId, onRetry }: OutcomeProps) {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  const credit = formatEuros(line.creditCents ?? 0);
+  return (
+    <QueryView query={useTopUp(topUpId)} loading={loading}>
+      {(topUp) => (
+        <>
+          <Receipt topUp={topUp} note={t`The credit is now ${credit}.`} />
+          {topUp.status === 'failed' && <Button label={t`Try again`} onPress={onRetry} />}
+          <Button
+            variant={topUp.status === 'succeeded' ? 'primary' : 'quiet'}
+            label={t`Close`}
+            onPress={() => navigation.goBack()}
+          />
+        </>
+      )}
+    </QueryView>
+  );
+}

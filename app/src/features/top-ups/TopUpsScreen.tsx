@@ -1,0 +1,42 @@
+import { useLingui } from '@lingui/react/macro';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { formatEuros } from '@telecom/contract/money';
+import { formatPhone } from '@telecom/contract/phone';
+
+import { pagedQuery } from '../../api/queries';
+import type { ScreenProps } from '../../navigation/screen';
+import { Figure } from '../../ui/Figure';
+import { Screen } from '../../ui/Screen';
+import { DeepPanel } from '../../ui/Section';
+import { Stack } from '../../ui/Stack';
+import { useLine } from '../lines/queries';
+import { TopUpButton } from './TopUpAction';
+import { TopUpList } from './TopUpList';
+
+export default function TopUpsScreen({ route }: ScreenProps<'TopUps'>) {
+  const { t } = useLingui();
+  const { lineId } = route.params;
+  const { data: line } = useLine(lineId);
+  const query = useInfiniteQuery(pagedQuery('listTopUps', { params: { lineId }, query: {} }));
+
+  const header = line && line.creditCents !== null && (
+    <DeepPanel>
+      <Stack row wrap gap="lg">
+        <Figure label={t`Credit`} value={formatEuros(line.creditCents)} />
+        <TopUpButton line={line} />
+      </Stack>
+    </DeepPanel>
+  );
+
+  return (
+    <Screen
+      fixed
+      refreshable
+      title={t`Top-ups`}
+      subtitle={line && formatPhone(line.number)}
+      width="reading"
+    >
+      <TopUpList query={query} header={header} />
+    </Screen>
+  );
+}

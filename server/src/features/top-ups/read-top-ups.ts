@@ -1,0 +1,38 @@
+import { billingId } from '@telecom/contract/schema';
+import { sql } from 'kysely';
+
+import type { Db } from '../../db/database.ts';
+import type { Caller, Request } from '../../http/handler.ts';
+import { pageNewestFirst, startOf } from '../../http/newest-first.ts';
+import { requireLine } from '../lines/require-line.ts';
+import { visibleLines } from '../lines/scope.ts';
+
+/** The top-ups that the caller may see, in the shape of the contract's `topUp`. */
+export function visibleTopUps(db: Db, caller: Caller) {
+  return visibleLines(db, caller)
+    .innerJoin('topUps', 'topUps.lineId', 'lines.id')
+    .where('topUps.companyId', '=', caller.companyId)
+    .where('topUps.createdAt', '>=', startOf(sql.ref('simLinks.historyFrom')))
+    .select(['topUps.id', 'topUps.lineId', 'lines.number as lineNumber', 'topUps.status'])
+    .select(['amountCents', 'channel', 'failureReason', 'paymentRef'])
+    .select(['topUps.createdAt', 'refundedAt'])
+    .select(
+      sql<string | null>`
+        case when requested_by = ${caller.userId} then approval_url end
+      `.as('approvalUrl'),
+    );
+}
+
+type Filter = Request<'listTopUps'>['query'] & { lineId?: string };
+
+export async function listTopUps(db: Db, caller: Caller, filter: Filter) {
+  const { lineId, status, channel } = filter;
+  let topUps = visibleTopUps(db, caller);
+  if (lineId) {
+    const line = await requireLine(db, caller, lineId);
+    topUps = topUps.where('topUps.lineId', '=', line.id);
+  }
+  if (status) topUps = topUps.where('topUps.status', '=', status);
+  if (channel) topUps = topUps.where('channel', '=', channel);
+  return pageNewestFirst(topUps, { table: 'topUps', id: billingId }, filter);
+}
