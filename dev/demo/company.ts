@@ -12,7 +12,7 @@ export const demoCompany: DemoPart = {
   atStart: (demo) => ({
     promotions: promotions(demo.firstDay),
     sharedPools: [
-      { companyId: studio, totalMb: 100 * GB, usedMb: 49_600 },
+      { companyId: studio, totalMb: 100 * GB, usedMb: 62 * GB },
       { companyId: logistica, totalMb: 4000 * GB, usedMb: 3410 * GB },
     ],
     paymentMethods: [

@@ -7,7 +7,7 @@ import {
   test,
   text,
 } from '../support/browser.ts';
-import { aUsage } from '../support/records.ts';
+import { aLine, aUsage } from '../support/records.ts';
 
 test('acceptance 12: line visibility', async ({ page, given }) => {
   const theirs = await given.line({ number: '3479990012', offer: { name: 'Offerta Altrui' } });
@@ -62,16 +62,44 @@ test('a line that does not load offers a retry', async ({ page, given }) => {
   await expect(text(page, 'Data left')).toBeVisible();
 });
 
-test('a manager at a desk finds a line and opens it', async ({ page, given }) => {
-  const { companyId } = await given.line({ number: '3475550001' });
-  await given.line({ companyId, number: '3475550002' });
+test('a manager at a desk searches, sorts and opens lines, with the keyboard too', async ({
+  page,
+  given,
+}) => {
+  const { companyId, offerId } = await given.line({ number: '3475550001', status: 'suspended' });
+  const numbers = Array.from({ length: 120 }, (_, index) => `${3475550002 + index}`);
+  await given.feed('lines', ...numbers.map((number) => aLine({ companyId, offerId, number })));
   await page.setViewportSize({ width: 1300, height: 800 });
-  await signIn(page, await given.managerOf(companyId), '/lines');
+  await signIn(page, await given.managerOf(companyId), '/lines?status=suspended&sort=nonsense');
+  const row = (name) => page.getByRole('row', { name });
 
-  await expect(text(page, '347 555 0001')).toBeVisible();
+  await expect(row(/^347/)).toHaveCount(1);
+  await page.getByRole('radio', { name: 'Any status' }).click();
   await page.getByRole('searchbox').fill('555 0002');
-  await expect(text(page, '347 555 0001')).toBeHidden();
-  await expectAccessible(page);
-  await text(page, '347 555 0002').click();
+  await expect(row('347 555 0001')).toBeHidden();
+  await row('347 555 0002').click();
+  await expect(page).toHaveURL(/line=/);
+  await page.reload();
+  await expect(page.getByRole('searchbox')).toHaveValue('555 0002');
   await expect(heading(page, '347 555 0002')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Clear').click();
+  await button(page, 'Number').click();
+  await expect(row('347 555 0121')).toHaveAttribute('aria-rowindex', '2');
+
+  // Far enough for a second page, and for the first rows to be reused.
+  await button(page, 'Status').press('Tab');
+  for (let last = 121; last > 61; last--) {
+    await expect(page.locator(':focus')).toContainText(`555 ${String(last).padStart(4, '0')}`);
+    await page.keyboard.press('ArrowDown');
+  }
+  await expect(row('347 555 0061')).toBeFocused();
+  await expect(row('347 555 0061')).toBeInViewport();
+  expect(await page.getByRole('row').count()).toBeLessThan(40);
+
+  await page.keyboard.press('Enter');
+  await expect(heading(page, '347 555 0061')).toBeVisible();
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('region', { name: 'Line', exact: true })).toBeFocused();
 });

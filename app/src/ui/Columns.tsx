@@ -1,18 +1,18 @@
 import { Children, type ReactNode } from 'react';
 
+import { useHasRoom } from './pane';
 import { Stack } from './Stack';
-import { useIsWide } from './theme';
 
-/** Equal columns in a wide window, and one above the other on a phone. */
+/** Equal columns in a wide window, and one above the other on a phone or in a pane. */
 export function Columns({ children }: { children: ReactNode }) {
-  const isWide = useIsWide();
+  const hasRoom = useHasRoom();
   return (
-    <Stack row={isWide} gap="lg" align={isWide ? 'flex-start' : 'stretch'}>
+    <Stack row={hasRoom} gap="lg" align={hasRoom ? 'flex-start' : 'stretch'}>
       {Children.map(
         children,
         (column) =>
           column && (
-            <Stack grow={isWide} gap="lg">
+            <Stack grow={hasRoom} gap="lg">
               {column}
             </Stack>
           ),

@@ -20,6 +20,8 @@ interface Props<Item> {
   header?: ReactNode;
   /** The heading, such as its month, that an item stands under. */
   groupOf?: (item: Item) => string;
+  /** Sets tall rows apart with a line. */
+  ruled?: boolean;
   children: (item: Item) => ReactNode;
 }
 
@@ -29,11 +31,12 @@ export function PagedList<Item extends { id: string }>({
   empty,
   header,
   groupOf,
+  ruled,
   children,
 }: Props<Item>) {
   const colors = useColors();
-  const { isRefreshing, refresh } = useRefresh();
   const cell = { paddingHorizontal: useSectionInset(), backgroundColor: colors.surface };
+  const rule = { borderTopWidth: 1, borderColor: colors.line };
   const isRefused = query.error && !isPassing(failureCode(query.error));
   const items = (!isRefused && query.data) || [];
 
@@ -51,7 +54,7 @@ export function PagedList<Item extends { id: string }>({
           </View>
         )}
         <View style={[cell, isFirst && styles.first, isEdge(items[index + 1]) && styles.last]}>
-          {children(item)}
+          <View style={ruled && [styles.tall, !isFirst && rule]}>{children(item)}</View>
         </View>
       </>
     );
@@ -59,9 +62,9 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      {...usePaging(query)}
       tabIndex={0}
       data={items}
-      keyExtractor={(item) => item.id}
       renderItem={renderItem}
       ListHeaderComponent={
         <Stack gap="lg" style={Boolean(header ?? query.error) && styles.header}>
@@ -71,17 +74,25 @@ export function PagedList<Item extends { id: string }>({
           </QueryView>
         </Stack>
       }
-      ListFooterComponent={
-        <View style={styles.footer}>{query.isFetchingNextPage && <Spinner />}</View>
-      }
-      onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
-      onEndReachedThreshold={1}
-      refreshing={isRefreshing}
-      onRefresh={refresh}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
+}
+
+/** What makes a `FlashList` fetch the next page near its end, and refresh when pulled. */
+export function usePaging(query: UseInfiniteQueryResult) {
+  const { isRefreshing, refresh } = useRefresh();
+  return {
+    keyExtractor: (item: { id: string }) => item.id,
+    ListFooterComponent: (
+      <View style={styles.footer}>{query.isFetchingNextPage && <Spinner />}</View>
+    ),
+    onEndReached: () => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false }),
+    onEndReachedThreshold: 1,
+    refreshing: isRefreshing,
+    onRefresh: refresh,
+    keyboardShouldPersistTaps: 'handled',
+    maintainVisibleContentPosition: { disabled: true },
+  } as const;
 }
 
 const styles = StyleSheet.create({
@@ -98,5 +109,6 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.section,
     borderBottomRightRadius: radius.section,
   },
+  tall: { paddingTop: space.md, paddingBottom: space.lg },
   footer: { height: space.huge, justifyContent: 'center' },
 });

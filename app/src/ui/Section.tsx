@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useHasRoom } from './pane';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { OnDeepPanel, radius, space, useColors, useIsWide, type Space } from './theme';
+import { OnDeepPanel, radius, space, useColors, type Space } from './theme';
 
 interface Props {
   title?: string;
@@ -15,7 +16,7 @@ interface Props {
 
 /** The space between a section's edge and what it holds. */
 export function useSectionInset(): number {
-  return useIsWide() ? space.xl : space.lg;
+  return useHasRoom() ? space.xl : space.lg;
 }
 
 export function Section({ title, aside, gap = 'lg', children }: Props) {

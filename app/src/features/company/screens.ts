@@ -1,3 +1,30 @@
+import { msg } from '@lingui/core/macro';
+import House from 'lucide-react-native/icons/house';
+import { lazy } from 'react';
+
 import type { ScreenDefinition } from '../../navigation/screen';
 
-export const companyScreens: ScreenDefinition[] = [];
+declare module '../../navigation/screen' {
+  interface TabParams {
+    ManagerHome: undefined;
+  }
+  interface StackParams {
+    Promotion: { promotionId: string };
+  }
+}
+
+export const companyScreens: ScreenDefinition[] = [
+  {
+    name: 'ManagerHome',
+    path: '',
+    audiences: ['manager'],
+    tab: { label: msg`Home`, icon: House },
+    component: lazy(() => import('./ManagerHomeScreen')),
+  },
+  {
+    name: 'Promotion',
+    path: 'promotions/:promotionId',
+    audiences: ['manager'],
+    component: lazy(() => import('./PromotionScreen')),
+  },
+];

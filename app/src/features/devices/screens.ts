@@ -1,3 +1,19 @@
+import type { PayStatus } from '@telecom/contract/features/devices/rules';
+import { lazy } from 'react';
+
 import type { ScreenDefinition } from '../../navigation/screen';
 
-export const deviceScreens: ScreenDefinition[] = [];
+declare module '../../navigation/screen' {
+  interface StackParams {
+    Devices: { payStatus?: PayStatus } | undefined;
+  }
+}
+
+export const deviceScreens: ScreenDefinition[] = [
+  {
+    name: 'Devices',
+    path: 'devices',
+    audiences: ['manager'],
+    component: lazy(() => import('./DevicesScreen')),
+  },
+];

@@ -1,3 +1,26 @@
+import type { RequestState } from '@telecom/contract/features/fixed-lines/rules';
+import { lazy } from 'react';
+
 import type { ScreenDefinition } from '../../navigation/screen';
 
-export const fixedLineScreens: ScreenDefinition[] = [];
+declare module '../../navigation/screen' {
+  interface StackParams {
+    FixedLineRequests: { show?: RequestState } | undefined;
+    FixedLineRequest: { requestId: string };
+  }
+}
+
+export const fixedLineScreens: ScreenDefinition[] = [
+  {
+    name: 'FixedLineRequests',
+    path: 'fixed-line-requests',
+    audiences: ['manager'],
+    component: lazy(() => import('./RequestsScreen')),
+  },
+  {
+    name: 'FixedLineRequest',
+    path: 'fixed-line-requests/:requestId',
+    audiences: ['manager'],
+    component: lazy(() => import('./RequestScreen')),
+  },
+];

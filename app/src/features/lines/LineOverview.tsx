@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { LineSummary } from '@telecom/contract/features/lines/schemas';
+import type { ReactNode } from 'react';
 
 import { Columns } from '../../ui/Columns';
 import { QueryView } from '../../ui/QueryView';
@@ -11,8 +12,14 @@ import { LineHeadline } from './LineHeadline';
 import { LineMenu } from './LineMenu';
 import { LineStatusNotice } from './LineStatus';
 
+interface Props {
+  query: UseQueryResult<LineSummary>;
+  /** Further sections, which follow the menu. */
+  children?: ReactNode;
+}
+
 /** How a line is doing, for its holder and for a manager alike. */
-export function LineOverview({ query }: { query: UseQueryResult<LineSummary> }) {
+export function LineOverview({ query, children }: Props) {
   return (
     <QueryView query={query} loading={<Skeleton heights={[240, 280]} />}>
       {(line) => (
@@ -25,6 +32,7 @@ export function LineOverview({ query }: { query: UseQueryResult<LineSummary> }) 
             <>
               <LineOrders line={line} />
               <LineMenu line={line} />
+              {children}
             </>
           </Columns>
         </>

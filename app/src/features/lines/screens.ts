@@ -4,10 +4,11 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { lazy } from 'react';
 
 import type { ScreenDefinition } from '../../navigation/screen';
+import type { LinesParams } from './use-listing';
 
 declare module '../../navigation/screen' {
   interface TabParams {
-    Lines: undefined;
+    Lines: LinesParams | undefined;
   }
   interface StackParams {
     Line: { lineId: string };

@@ -31,14 +31,17 @@ export async function heaviestLines(db: Db, caller: Caller, today: string) {
 export const rankPoolLines: Sweep = {
   name: 'rank-pool-lines',
   every: 'minute',
-  run: ({ db, clock }) =>
-    db.transaction().execute(async (tx) => {
-      await lock(tx, 'rank-pool-lines');
-      // Compiling the statement would take longer than running it.
-      await sql`set local jit = off`.execute(tx);
-      await rank(tx, todayInRome(clock));
-    }),
+  run: ({ db, clock }) => rankHeaviestLines(db, todayInRome(clock)),
 };
+
+export function rankHeaviestLines(db: Db, today: string): Promise<void> {
+  return db.transaction().execute(async (tx) => {
+    await lock(tx, rankPoolLines.name);
+    // Compiling the statement would take longer than running it.
+    await sql`set local jit = off`.execute(tx);
+    await rank(tx, today);
+  });
+}
 
 /**
  * Only a line with new usage can overtake the ranked ones. A whole company is read again on a new

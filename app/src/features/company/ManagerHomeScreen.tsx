@@ -1,0 +1,42 @@
+import { useLingui } from '@lingui/react/macro';
+import { useQuery } from '@tanstack/react-query';
+
+import { apiQuery } from '../../api/queries';
+import { Columns } from '../../ui/Columns';
+import { QueryView } from '../../ui/QueryView';
+import { Screen } from '../../ui/Screen';
+import { Skeleton } from '../../ui/Skeleton';
+import { CompanyCard } from './CompanyCard';
+import { CompanyMenu } from './CompanyMenu';
+import { Counters } from './Counters';
+import { InvalidPaymentNotice, PaymentMethodSection } from './PaymentMethod';
+import { PoolSection } from './PoolSection';
+import { Promotions } from './Promotions';
+
+export default function ManagerHomeScreen() {
+  const { t } = useLingui();
+  const query = useQuery(apiQuery('getCompany'));
+  const promotions = useQuery(apiQuery('listPromotions', { query: {} })).data?.items ?? [];
+
+  return (
+    <Screen refreshable title={t`Home`}>
+      <QueryView query={query} loading={<Skeleton heights={[160, 120, 280]} />}>
+        {(company) => (
+          <>
+            {company.paymentMethod?.valid === false && <InvalidPaymentNotice />}
+            <CompanyCard company={company} />
+            <Counters counters={company.counters} />
+            <Columns>
+              {company.sharedPool && <PoolSection pool={company.sharedPool} />}
+              <>
+                <CompanyMenu />
+                <PaymentMethodSection method={company.paymentMethod} />
+              </>
+            </Columns>
+            {promotions.length > 0 && <Promotions promotions={promotions} />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
+import type { SharedPool } from '@telecom/contract/features/company/schemas';
+import { formatPhone } from '@telecom/contract/phone';
+import { formatData } from '@telecom/contract/quantity';
+
+import { Figure } from '../../ui/Figure';
+import { Row } from '../../ui/Row';
+import { Section } from '../../ui/Section';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { UsageBar } from '../usage/UsageBar';
+
+export function PoolSection({ pool: { usedMb, totalMb, heaviestLines } }: { pool: SharedPool }) {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  return (
+    <Section title={t`Shared data pool`}>
+      <Figure label={t`Data left`} value={formatData(Math.max(0, totalMb - usedMb))} />
+      <UsageBar label={t`Data`} allowance={{ used: usedMb, total: totalMb }} format={formatData} />
+      {heaviestLines.length > 0 && (
+        <Stack gap="xs">
+          <Text variant="label" tone="muted" level={3}>
+            {t`Heaviest lines in their current cycle`}
+          </Text>
+          {heaviestLines.map(({ id, number, dataMb }) => (
+            <Row
+              key={id}
+              title={formatPhone(number)}
+              trailing={<Text>{formatData(dataMb)}</Text>}
+              onPress={() => navigation.navigate('Line', { lineId: id })}
+            />
+          ))}
+        </Stack>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,71 @@
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { payStatuses } from '@telecom/contract/features/devices/rules';
+import type { Device } from '@telecom/contract/features/devices/schemas';
+import { formatPhone } from '@telecom/contract/phone';
+import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
+
+import { pagedQuery } from '../../api/queries';
+import type { ScreenProps } from '../../navigation/screen';
+import { Button } from '../../ui/Button';
+import { Chips } from '../../ui/Chips';
+import { Message } from '../../ui/Message';
+import { PagedList } from '../../ui/PagedList';
+import { Screen } from '../../ui/Screen';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { DeviceRow, payStatusLooks } from './DeviceRow';
+
+export default function DevicesScreen({ route }: ScreenProps<'Devices'>) {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  const payStatus = payStatuses.find((status) => status === route.params?.payStatus);
+  const query = useInfiniteQuery(pagedQuery('listDevices', { query: { payStatus } }));
+
+  const empty = (
+    <Message
+      icon={TabletSmartphone}
+      title={t`No devices`}
+      text={
+        payStatus
+          ? t`None has this payment status.`
+          : t`Phones and other devices bought from us appear here.`
+      }
+    />
+  );
+
+  return (
+    <Screen fixed refreshable title={t`Devices`} width="reading">
+      <Chips
+        scrolls
+        label={t`Payment status`}
+        choices={[
+          { value: undefined, label: t`Any status` },
+          ...payStatuses.map((value) => ({ value, label: t(payStatusLooks[value].label) })),
+        ]}
+        value={payStatus}
+        onChange={(chosen) => navigation.navigate('Devices', { payStatus: chosen })}
+      />
+      <PagedList ruled query={query} empty={empty}>
+        {(device) => <DeviceRow device={device} line={<LinkedLine {...device} />} />}
+      </PagedList>
+    </Screen>
+  );
+}
+
+function LinkedLine({ lineId, lineNumber }: Device) {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  if (!lineId || !lineNumber) return <Text variant="caption" tone="muted">{t`No line`}</Text>;
+  return (
+    <Stack style={{ marginHorizontal: -space.md }}>
+      <Button
+        variant="quiet"
+        label={formatPhone(lineNumber)}
+        onPress={() => navigation.navigate('Line', { lineId })}
+      />
+    </Stack>
+  );
+}

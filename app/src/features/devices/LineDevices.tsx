@@ -1,0 +1,28 @@
+import { useLingui } from '@lingui/react/macro';
+import { useQuery } from '@tanstack/react-query';
+
+import { apiQuery } from '../../api/queries';
+import { QueryView } from '../../ui/QueryView';
+import { Section } from '../../ui/Section';
+import { Skeleton } from '../../ui/Skeleton';
+import { Text } from '../../ui/Text';
+import { DeviceRow } from './DeviceRow';
+
+export function LineDevices({ lineId }: { lineId: string }) {
+  const { t } = useLingui();
+  const query = useQuery({
+    ...apiQuery('listLineDevices', { params: { lineId }, query: {} }),
+    select: (page) => page.items,
+  });
+  return (
+    <Section title={t`Device`}>
+      <QueryView
+        query={query}
+        loading={<Skeleton heights={[24]} />}
+        empty={<Text tone="muted">{t`No device is linked to this line.`}</Text>}
+      >
+        {(devices) => devices.map((device) => <DeviceRow key={device.id} device={device} />)}
+      </QueryView>
+    </Section>
+  );
+}

@@ -1,0 +1,52 @@
+import { useLingui } from '@lingui/react/macro';
+import { formatPhone } from '@telecom/contract/phone';
+import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
+import X from 'lucide-react-native/icons/x';
+
+import { IconButton } from '../../ui/Button';
+import { DetailPane } from '../../ui/DetailPane';
+import { Message } from '../../ui/Message';
+import { Section } from '../../ui/Section';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { LineDevices } from '../devices/LineDevices';
+import { LineOverview } from './LineOverview';
+import { useLine } from './queries';
+
+/** The chosen line, beside the table of lines. */
+export function LinePane({ lineId, onClose }: { lineId?: string; onClose: () => void }) {
+  const { t } = useLingui();
+  return (
+    <DetailPane key={lineId} label={t`Line`}>
+      {lineId ? (
+        <ChosenLine lineId={lineId} onClose={onClose} />
+      ) : (
+        <Section>
+          <Message
+            icon={MousePointerClick}
+            title={t`Choose a line`}
+            text={t`Its usage, offer and device appear here.`}
+          />
+        </Section>
+      )}
+    </DetailPane>
+  );
+}
+
+function ChosenLine({ lineId, onClose }: { lineId: string; onClose: () => void }) {
+  const { t } = useLingui();
+  const query = useLine(lineId);
+  return (
+    <>
+      <Stack row justify="space-between">
+        <Text variant="title" level={2}>
+          {query.data ? formatPhone(query.data.number) : t`Line`}
+        </Text>
+        <IconButton label={t`Close the detail`} icon={X} onPress={onClose} />
+      </Stack>
+      <LineOverview query={query}>
+        <LineDevices lineId={lineId} />
+      </LineOverview>
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { InPane } from './pane';
+import { space } from './theme';
+
+/** A column of a phone's width beside a list, for what is chosen there. */
+export function DetailPane({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <ScrollView
+      role="region"
+      aria-label={label}
+      tabIndex={0}
+      style={styles.pane}
+      contentContainerStyle={styles.content}
+    >
+      <InPane value>{children}</InPane>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flexGrow: 0, flexShrink: 0, width: '40%' },
+  content: { gap: space.lg, paddingBottom: space.xxl },
+});

@@ -1,0 +1,97 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { usePaging } from './PagedList';
+import { QueryView } from './QueryView';
+import { Stack } from './Stack';
+import { TableHeader, type Sorting } from './TableHeader';
+import { TableRow, type Column } from './TableRow';
+import { radius, space, useColors } from './theme';
+
+interface RowsProps<Item, Sort> {
+  /** From `useInfiniteQuery(pagedQuery(…))`. */
+  query: UseInfiniteQueryResult<Item[]>;
+  columns: Column<Item, Sort>[];
+  /** The row whose detail is showing. */
+  openId?: string;
+  onOpen: (item: Item) => void;
+}
+
+interface Props<Item, Sort> extends RowsProps<Item, Sort> {
+  label: string;
+  empty: ReactNode;
+  sorting: Sorting<Sort>;
+  onSort: (sorting: Sorting<Sort>) => void;
+  /** The rows go back to their top when this changes. */
+  rowsKey: string;
+}
+
+/** The `PagedList` of a wide window. Tab stops at one row, and the arrow keys move among them. */
+export function Table<Item extends { id: string }, Sort>(props: Props<Item, Sort>) {
+  const { label, empty, sorting, onSort, rowsKey, ...rows } = props;
+  const colors = useColors();
+  return (
+    <QueryView query={rows.query} empty={empty}>
+      {(items) => (
+        <Stack
+          grow
+          role="grid"
+          aria-label={label}
+          aria-rowcount={rows.query.hasNextPage ? -1 : items.length + 1}
+          style={[styles.table, { backgroundColor: colors.surface }]}
+        >
+          <TableHeader columns={rows.columns} sorting={sorting} onSort={onSort} />
+          <Rows key={rowsKey} {...rows} />
+        </Stack>
+      )}
+    </QueryView>
+  );
+}
+
+const atOnce = { minimumViewTime: 0 };
+
+// FlashList reuses its rows, so their order in the page is not the order that Tab should follow.
+function Rows<Item extends { id: string }, Sort>(props: RowsProps<Item, Sort>) {
+  const { query, columns, openId, onOpen } = props;
+  const items = query.data ?? [];
+  const [stop, setStop] = useState({ index: 0, takesFocus: false });
+  const stopIndex = Math.max(0, Math.min(stop.index, items.length - 1));
+
+  function keepStopInSight(inSight: number[]) {
+    setStop((last) =>
+      last.takesFocus || inSight.includes(last.index)
+        ? last
+        : { index: inSight[0] ?? 0, takesFocus: false },
+    );
+  }
+
+  return (
+    <FlashList
+      {...usePaging(query)}
+      data={items}
+      viewabilityConfig={atOnce}
+      onViewableItemsChanged={({ viewableItems }) =>
+        keepStopInSight(viewableItems.flatMap(({ index }) => index ?? []))
+      }
+      renderItem={({ item, index }) => (
+        <TableRow
+          item={item}
+          index={index}
+          columns={columns}
+          isOpen={item.id === openId}
+          isTabStop={index === stopIndex}
+          takesFocus={index === stopIndex && stop.takesFocus}
+          onFocus={() => setStop({ index, takesFocus: false })}
+          onMove={(to) => to in items && setStop({ index: to, takesFocus: true })}
+          onOpen={() => onOpen(item)}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { marginBottom: space.xl, borderRadius: radius.section, overflow: 'hidden' },
+});
