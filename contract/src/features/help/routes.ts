@@ -1,3 +1,5 @@
-import type { Routes } from '../../route.ts';
+import { customers, type Routes } from '../../route.ts';
 
-export const helpRoutes = {} as const satisfies Routes;
+export const helpRoutes = {
+  listFaqs: { method: 'GET', path: '/faqs', access: customers },
+} as const satisfies Routes;
