@@ -1,3 +1,22 @@
+import { msg } from '@lingui/core/macro';
+import { customers } from '@telecom/contract/route';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { lazy } from 'react';
+
 import type { ScreenDefinition } from '../../navigation/screen';
 
-export const helpScreens: ScreenDefinition[] = [];
+declare module '../../navigation/screen' {
+  interface TabParams {
+    Help: undefined;
+  }
+}
+
+export const helpScreens: ScreenDefinition[] = [
+  {
+    name: 'Help',
+    path: 'help',
+    audiences: customers,
+    tab: { label: msg`Help`, icon: LifeBuoy },
+    component: lazy(() => import('./HelpScreen')),
+  },
+];

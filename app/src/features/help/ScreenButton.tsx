@@ -1,0 +1,61 @@
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import type { FaqScreen } from '@telecom/contract/features/help/rules';
+
+import { apiQuery } from '../../api/queries';
+import type { TabParams } from '../../navigation/screen';
+import { Button } from '../../ui/Button';
+import { useChosenLineId } from '../sims/chosen-line';
+
+/** Opens the screen that an answer is about. It draws nothing if this user has no such screen. */
+export function ScreenButton({ screen }: { screen: FaqScreen }) {
+  const destination = useDestinations()[screen];
+  if (!destination) return null;
+  const [label, open] = destination;
+  return <Button variant="secondary" label={label} onPress={open} />;
+}
+
+type Destinations = Partial<Record<FaqScreen, [label: string, open: () => void]>>;
+
+function useDestinations(): Destinations {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  const lineId = useChosenLineId();
+  const params = { lineId: lineId ?? '' };
+  const { data: line } = useQuery({ ...apiQuery('getLine', { params }), enabled: lineId !== null });
+  const tab = (screen: keyof TabParams) => () =>
+    navigation.navigate('Tabs', { screen }, { pop: true });
+
+  const common: Destinations = {
+    abroad: [t`Look up a country`, () => navigation.navigate('Abroad', lineId ? params : {})],
+    coverage: [t`Check coverage`, () => navigation.navigate('Coverage')],
+    settings: [t`Go to Settings`, tab('Settings')],
+  };
+
+  if (lineId === null) {
+    const lines: Destinations['lines'] = [t`Choose a line`, tab('Lines')];
+    return {
+      ...common,
+      lines,
+      usage: lines,
+      offer: lines,
+      sim: lines,
+      topUps: [t`See the top-ups`, () => navigation.navigate('CompanyTopUps')],
+      invoices: [t`See the invoices`, tab('Invoices')],
+    };
+  }
+
+  return {
+    ...common,
+    home: [t`Go to Home`, tab('Home')],
+    usage: [t`See usage and charges`, () => navigation.navigate('Usage', params)],
+    offer: [t`See offer and options`, () => navigation.navigate('Offer', params)],
+    sim: [t`See SIM details`, () => navigation.navigate('Sim', params)],
+    linkedSims: [t`See linked SIMs`, () => navigation.navigate('LinkedSims')],
+    ...(line?.simType === 'prepaidBusiness' && {
+      topUp: [t`Top up`, () => navigation.navigate('TopUp', params)],
+      topUps: [t`See the top-ups`, () => navigation.navigate('TopUps', params)],
+    }),
+  };
+}
