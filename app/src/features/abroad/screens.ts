@@ -1,9 +1,27 @@
+import { customers } from '@telecom/contract/route';
+import { lazy } from 'react';
+
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
   interface StackParams {
     Abroad: { lineId?: string } | undefined;
+    Country: { iso2: string; lineId?: string };
   }
 }
 
-export const abroadScreens: ScreenDefinition[] = [];
+export const abroadScreens: ScreenDefinition[] = [
+  {
+    name: 'Abroad',
+    path: 'abroad',
+    audiences: customers,
+    component: lazy(() => import('./AbroadScreen')),
+  },
+  {
+    name: 'Country',
+    path: 'abroad/:iso2',
+    audiences: customers,
+    // The same module, so that a country opens offline once the list has.
+    component: lazy(() => import('./AbroadScreen')),
+  },
+];

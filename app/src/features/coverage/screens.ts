@@ -1,3 +1,6 @@
+import { customers } from '@telecom/contract/route';
+import { lazy } from 'react';
+
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -6,4 +9,11 @@ declare module '../../navigation/screen' {
   }
 }
 
-export const coverageScreens: ScreenDefinition[] = [];
+export const coverageScreens: ScreenDefinition[] = [
+  {
+    name: 'Coverage',
+    path: 'coverage',
+    audiences: customers,
+    component: lazy(() => import('./CoverageScreen')),
+  },
+];

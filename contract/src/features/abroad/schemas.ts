@@ -14,7 +14,6 @@ const roamingZone = z.object({
   smsCents: cents,
   dataGbCents: cents,
 });
-export type RoamingZone = z.output<typeof roamingZone>;
 
 const roamingCountry = z.object({
   iso2: z.string(),

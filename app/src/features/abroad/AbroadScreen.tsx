@@ -1,0 +1,100 @@
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import Globe from 'lucide-react-native/icons/globe';
+import Plane from 'lucide-react-native/icons/plane';
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { apiQuery } from '../../api/queries';
+import { Message } from '../../ui/Message';
+import { QueryView } from '../../ui/QueryView';
+import { Screen } from '../../ui/Screen';
+import { Stack } from '../../ui/Stack';
+import { space, useIsWide } from '../../ui/theme';
+import { useChosenLineId } from '../sims/chosen-line';
+import { CountryDetail } from './CountryDetail';
+import { CountryList } from './CountryList';
+
+interface Props {
+  route: { params: { lineId?: string; iso2?: string } | undefined };
+}
+
+/** The list, or the country in the address. A wide window shows them side by side. */
+export default function AbroadScreen({ route: { params } }: Props) {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  const isWide = useIsWide();
+  const query = useQuery(apiQuery('getRoaming'));
+  const line = useLineAbroad(params?.lineId);
+  const [besideList, setBesideList] = useState(params?.iso2);
+
+  const iso2 = isWide ? besideList : params?.iso2;
+  const country = query.data?.countries.find((each) => each.iso2 === iso2?.toUpperCase());
+  const showsList = isWide || !iso2;
+  const detail = country ? (
+    <CountryDetail country={country} line={line} />
+  ) : (
+    <NoCountry isUnknown={Boolean(iso2)} />
+  );
+
+  function choose(chosen: string) {
+    if (isWide) setBesideList(chosen);
+    else navigation.navigate('Country', { ...params, iso2: chosen });
+  }
+
+  return (
+    <Screen fixed={showsList} title={t`Abroad`}>
+      <QueryView query={query}>
+        {({ countries }) =>
+          showsList ? (
+            <Stack row grow gap="xl" align="stretch">
+              <CountryList countries={countries} onChoose={choose} />
+              {isWide && (
+                <ScrollView tabIndex={0} style={styles.pane} contentContainerStyle={styles.detail}>
+                  {detail}
+                </ScrollView>
+              )}
+            </Stack>
+          ) : (
+            detail
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+/** Read with the list, so that it too is at hand offline. A manager may have no line in mind. */
+function useLineAbroad(askedFor: string | undefined) {
+  const chosen = useChosenLineId();
+  const lineId = askedFor ?? chosen ?? '';
+  const query = useQuery({
+    ...apiQuery('getLine', { params: { lineId } }),
+    enabled: lineId !== '',
+  });
+  return lineId === '' ? undefined : query;
+}
+
+function NoCountry({ isUnknown }: { isUnknown: boolean }) {
+  const { t } = useLingui();
+  return isUnknown ? (
+    <Message
+      icon={Globe}
+      mood="warning"
+      title={t`No roaming in this country`}
+      text={t`We have no partner network there, so your SIM will not work.`}
+    />
+  ) : (
+    <Message
+      icon={Plane}
+      title={t`Where are you going?`}
+      text={t`Choose a country to see what is included and what it costs.`}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flexGrow: 1.5, flexBasis: 0 },
+  detail: { gap: space.lg, paddingBottom: space.xxl },
+});

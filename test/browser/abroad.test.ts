@@ -1,0 +1,57 @@
+import { demoAbroad } from '../../dev/demo/abroad.ts';
+import {
+  button,
+  expect,
+  expectAccessible,
+  heading,
+  signIn,
+  test,
+  text,
+} from '../support/browser.ts';
+import { aUsage } from '../support/records.ts';
+
+test.beforeEach(({ world }) => demoAbroad.setUp(world));
+
+async function lookUp(page, typed, country) {
+  await page.getByRole('searchbox').fill(typed);
+  await page.getByRole('button', { name: country }).click();
+  await expect(heading(page, country)).toBeVisible();
+}
+
+test('an employee sees what is left in the EU, and offline that the UK costs extra', async ({
+  page,
+  context,
+  given,
+}) => {
+  const employee = await given.employee({ offer: { roamingDataMb: 5120 } });
+  await given.feed('usage', aUsage(employee.line, { roaming: true, dataMb: 2048 }));
+  await signIn(page, employee);
+  await button(page, 'Abroad').click();
+  await expect(text(page, 'Albania')).toBeVisible();
+  await expectAccessible(page);
+
+  await lookUp(page, 'olanda', 'Netherlands');
+  await expect(text(page, /^Included in your offer/)).toBeVisible();
+  await expect(page.getByRole('group', { name: /^Data left abroad 3\sGB/ })).toBeVisible();
+  await button(page, 'Back').click();
+
+  await context.setOffline(true);
+  await lookUp(page, 'england', 'United Kingdom');
+  for (const words of ['Not included in your offer', '€10,00', 'Vodafone UK']) {
+    await expect(text(page, words)).toBeVisible();
+  }
+});
+
+test('a manager at a desk sees a country beside the list, with no SIM', async ({ page, given }) => {
+  const { companyId } = await given.line();
+  await page.setViewportSize({ width: 1300, height: 800 });
+  await signIn(page, await given.managerOf(companyId), '/abroad');
+
+  await lookUp(page, 'moldavia', 'Moldova');
+  await expect(text(page, 'Offers apply here as in Italy')).toBeVisible();
+  await expect(text(page, '5G: not available')).toBeVisible();
+  await expect(text(page, 'Data left abroad')).toBeHidden();
+
+  await page.getByRole('searchbox').fill('atlantide');
+  await expect(heading(page, 'No country matches')).toBeVisible();
+});
