@@ -63,7 +63,7 @@ describe.each(endpoints.filter(({ access }) => access === 'internal'))(
 
 describe.each(endpoints.filter(({ access }) => Array.isArray(access)))(
   '$method $path',
-  ({ name, path, access }) => {
+  ({ name, method, path, access, allowsUnconfirmed }) => {
     test('refuses an anonymous caller, and the internal token', async () => {
       expect(await call(world.api, name)).toMatchObject(unauthenticated);
       expect(await call(world.internal, name)).toMatchObject(unauthenticated);
@@ -81,6 +81,14 @@ describe.each(endpoints.filter(({ access }) => Array.isArray(access)))(
         expect(await call(await signInAgain(owners[role]), name)).toMatchObject(
           refusal(403, 'forbidden'),
         );
+      },
+    );
+
+    test.each(access.filter((role) => role === 'employee'))(
+      'holds back a write, and no read, by an unconfirmed %s',
+      async () => {
+        const { body } = await call(await given.onNetwork(employee.line), name);
+        expect(body.code === 'confirmationRequired').toBe(method !== 'GET' && !allowsUnconfirmed);
       },
     );
 

@@ -1,5 +1,30 @@
 import { html } from 'htm/preact';
+import { z } from 'zod';
 
+import { callInternal } from '../../portal/internal-api.ts';
+import { servePortals } from '../../portal/portal.ts';
 import type { Section } from '../section.ts';
 
-export const portalSection: Section = { title: 'portal', render: () => html`<p />` };
+export const portalSection: Section = {
+  title: 'Managers and portals',
+
+  render: () => html`
+    <p>
+      Managers register on the <a href="/portal/A">portal of family A</a> or the${' '}
+      <a href="/portal/B">portal of family B</a>. Only the operator removes one.
+    </p>
+    <form action="/managers/remove">
+      <label>Manager's e-mail<input name="email" type="email" required /></label>
+      <button>Remove the manager</button>
+    </form>
+  `,
+
+  routes(app, world) {
+    servePortals(app, world);
+    app.post('/managers/remove', async (request) => {
+      const query = z.object({ email: z.string() }).parse(request.body);
+      await callInternal(world, 'removeManager', { query });
+      return { message: `${query.email} can no longer sign in.` };
+    });
+  },
+};

@@ -1,0 +1,75 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import type { OfferFamily } from '@telecom/contract/features/accounts/rules';
+import { html } from 'htm/preact';
+import { render } from 'preact-render-to-string';
+
+import { companies } from '../demo/fleet.ts';
+import { runInBrowser } from '../panel/in-browser.ts';
+
+const panelStyles = await readFile(join(import.meta.dirname, '../panel/panel.css'), 'utf8');
+
+export function renderPortal(family: OfferFamily): string {
+  const title = `Business portal, offer family ${family}`;
+  const demo = Object.values(companies).find(({ offerFamily }) => offerFamily === family);
+  const VatField = () => html`
+    <label class="wide">
+      VAT number
+      <input name="vatNumber" inputmode="numeric" required value=${demo?.vatNumber} />
+    </label>
+  `;
+
+  const content = html`
+    <header>
+      <h1>${title}</h1>
+      <p>
+        A stand-in for the operator's portal. The real one first checks that you act for the
+        company.
+      </p>
+    </header>
+    <main>
+      <section aria-labelledby="register">
+        <h2 id="register">Register as a manager</h2>
+        <form action="/portal/${family}/managers">
+          <${VatField} />
+          <label class="wide"
+            >E-mail<input name="email" type="email" autocomplete="email" required
+          /></label>
+          <label class="wide">
+            Password
+            <input name="password" type="password" autocomplete="new-password" required />
+          </label>
+          <button>Register</button>
+        </form>
+      </section>
+      <section aria-labelledby="payment">
+        <h2 id="payment">Change the payment method</h2>
+        <form action="/portal/${family}/payment-method">
+          <${VatField} />
+          <label>
+            Pay by
+            <select name="kind">
+              <option value="directDebit">Direct debit</option>
+              <option value="card">Card</option>
+            </select>
+          </label>
+          <label
+            >Last four digits<input name="lastDigits" inputmode="numeric" maxlength="4" required
+          /></label>
+          <button>Save the payment method</button>
+        </form>
+      </section>
+    </main>
+  `;
+
+  return `<!doctype html>
+    <html lang="en">
+    <meta charset="utf-8">
+    <meta name="viewport" content="width=device-width, initial-scale=1">
+    <title>${title}</title>
+    <link rel="icon" href="data:,">
+    <style>${panelStyles} body { max-width: 560px }</style>
+    ${render(content)}
+    <script>(${runInBrowser.toString()})()</script>`;
+}
