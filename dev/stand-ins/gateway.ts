@@ -50,7 +50,7 @@ export async function createGateway(surroundings: Surroundings) {
     return stateOf(payment);
   }
 
-  const provider: PaymentProvider = {
+  const provider = {
     createSession: ledger.open,
     statusOf,
 
@@ -70,8 +70,10 @@ export async function createGateway(surroundings: Surroundings) {
       return isSigned ? JSON.parse(body) : null;
     },
 
-    refund: async (sessionId) => void (await ledger.move(sessionId, 'succeeded', 'refunded')),
-  };
+    async refund(sessionId) {
+      await ledger.move(sessionId, 'succeeded', 'refunded');
+    },
+  } satisfies PaymentProvider;
 
   /** Gives the HTTP status of the server's answer. */
   async function sendCallback(notice: PaymentNotice): Promise<number> {

@@ -99,11 +99,13 @@ async function orderRow({ mirror }: World, { id, type, lineId, amountCents }: Su
     .selectAll()
     .executeTakeFirstOrThrow();
   const named = await ordersOf(mirror, line).where('id', '=', id).executeTakeFirst();
+  const target = amountCents ? formatEuros(amountCents) : named?.targetName;
 
   return html`<tr>
-    <th scope="row">${formatPhone(line.number)}</th>
-    <td>${verbs[type]} ${amountCents ? formatEuros(amountCents) : named?.targetName}</td>
-    <td><button form="decide-order" name="done" value=${id}>Confirm</button></td>
-    <td><button form="decide-order" name="rejected" value=${id} class="quiet">Reject</button></td>
+    <td>
+      <p><b>${formatPhone(line.number)}</b>: ${verbs[type]} ${target}</p>
+      <button form="decide-order" name="done" value=${id}>Confirm</button>${' '}
+      <button form="decide-order" name="rejected" value=${id} class="quiet">Reject</button>
+    </td>
   </tr>`;
 }

@@ -104,6 +104,14 @@ test('a late failure notice of the first attempt leaves the second alone', async
   expect(await creditOf(employee)).toBe(1300);
 });
 
+test('a success that contradicts a final failure gives no credit, and is logged', async () => {
+  const { body } = await topUp(employee, { card: cards.declined });
+  const [{ sessionId }] = await ledger();
+  await gateway.sendCallback({ sessionId, state: paid() });
+  expect(await creditOf(employee)).toBe(300);
+  expect(world.logs.find((line) => line.includes(body.id))).toContain('contradicts');
+});
+
 test('money taken with the reply lost stays pending until it is known, 26 hours later', async () => {
   const charges = vi.spyOn(gateway, 'charge');
   await topUp(employee, { card: cards.timesOut });

@@ -16,14 +16,15 @@ export async function settleTopUp(context: Context, { sessionId, state }: Paymen
   const topUp = await db
     .selectFrom('topUps')
     .where('sessionId', '=', sessionId)
-    .select(['id', 'lineId', 'companyId', 'amountCents', 'requestedBy'])
+    .select(['id', 'lineId', 'companyId', 'amountCents', 'requestedBy', 'failureReason'])
     .executeTakeFirst();
   // The gateway may also report the operator's other payments.
   if (!topUp) return;
 
-  const { id, lineId, companyId, amountCents, requestedBy } = topUp;
-  if (state.status === 'succeeded' && state.amountCents !== amountCents) {
-    log.error({ topUpId: id }, 'the gateway reports another amount');
+  const { id, lineId, companyId, amountCents, requestedBy, failureReason } = topUp;
+  const hadFailed = paymentFailures.some((reason) => reason === failureReason);
+  if (state.status === 'succeeded' && (hadFailed || state.amountCents !== amountCents)) {
+    log.error({ topUpId: id }, 'the gateway contradicts a top-up');
     return;
   }
 
