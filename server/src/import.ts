@@ -23,7 +23,9 @@ await runCommand(async () => {
   const total = { loaded: 0, changed: 0, rejected: 0 };
   const progress = setInterval(() => {
     const percent = Math.floor((100 * bytes.bytesRead) / Math.max(size, bytes.bytesRead, 1));
-    console.error(`${percent}% read, ${total.loaded + total.rejected} records so far`);
+    // A planning file counts its records only at its end.
+    const records = total.loaded + total.rejected;
+    console.error(`${percent}% read${records > 0 ? `, ${records} records so far` : ''}`);
   }, PROGRESS_EVERY_MS);
 
   function report({ loaded, changed, rejections }: ImportStep) {

@@ -20,7 +20,6 @@ async function lookUp(page, typed, country) {
 
 test('an employee sees what is left in the EU, and offline that the UK costs extra', async ({
   page,
-  context,
   given,
 }) => {
   const employee = await given.employee({ offer: { roamingDataMb: 5120 } });
@@ -35,7 +34,7 @@ test('an employee sees what is left in the EU, and offline that the UK costs ext
   await expect(page.getByRole('group', { name: /^Data left abroad 3\sGB/ })).toBeVisible();
   await button(page, 'Back').click();
 
-  await context.setOffline(true);
+  await page.route(/\/api\/|\.js$/, (route) => route.abort('internetdisconnected'));
   await lookUp(page, 'england', 'United Kingdom');
   for (const words of ['Not included in your offer', '€10,00', 'Vodafone UK']) {
     await expect(text(page, words)).toBeVisible();

@@ -115,7 +115,7 @@ test('an empty file is refused, and checking a wrong one stops early', async () 
 test('the old grid answers until the new one is whole', async () => {
   await importGrid(milan);
   async function* slowFile() {
-    yield Buffer.from(rome + '41.89,12.51,4G,good\n'.repeat(110_000));
+    yield Buffer.from(rome + '41.89,12.51,4G,good\n'.repeat(25_000));
     expect((await at(45.464, 9.19)).status).toBe(200);
     yield Buffer.from('41.89,12.51,2G,low\n');
   }

@@ -59,7 +59,7 @@ export function MapPanel({ spot, onTap }: { spot: Spot | null; onTap: (at: Posit
       ) : (
         <>
           <Segmented label={t`Layer of the map`} choices={layers} value={tech} onChange={setTech} />
-          <View style={[styles.frame, { backgroundColor: colors.mutedSoft }]}>
+          <View style={[styles.frame, { borderColor: colors.line }]}>
             <Suspense>
               <CoverageMap
                 origin={serverOrigin()}
@@ -109,6 +109,12 @@ function Legend({ theme }: { theme: MapTheme }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, minHeight: 360, borderRadius: radius.section, overflow: 'hidden' },
+  frame: {
+    flexGrow: 1,
+    minHeight: 360,
+    borderWidth: 1,
+    borderRadius: radius.section,
+    overflow: 'hidden',
+  },
   swatch: { width: 14, height: 14, borderWidth: 1, borderRadius: radius.pill },
 });

@@ -12,7 +12,7 @@ import type { PlanningRow } from '../feed/planning-file.ts';
 import { reachOf, type Reading } from './paint.ts';
 import { project, zoomFor } from './pixels.ts';
 
-const ROWS_PER_INSERT = 100_000;
+const ROWS_PER_INSERT = 20_000;
 /** A staged row is four integers: x, y, its technology with its quality, and its position. */
 const FIELDS = 4;
 const STEPS_PER_PIXEL = 256;

@@ -1,7 +1,7 @@
 // The kinds of cell that planning files are made of.
 import { z } from 'zod';
 
-const DECIMAL = /^[+-]?\d+([.,]\d+)?$/;
+const DECIMAL = /^[+-]?\d+([.,]\d+)?(e[+-]?\d+)?$/i;
 
 /** A number with a decimal point or comma, for quantities too small to have thousands. */
 export function decimalBetween(least: number, most: number) {

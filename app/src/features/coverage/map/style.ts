@@ -23,7 +23,7 @@ const palettes = {
 };
 
 /** The style names no glyph server, so MapLibre draws names in this font of the page. */
-const FONT = ['Titillium-Regular'];
+const FONT = ['Titillium-SemiBold'];
 
 /** An endpoint's absolute address. MapLibre fills in the parameters that are not given. */
 export function addressOf(
@@ -124,7 +124,7 @@ function names(theme: MapTheme): LayerSpecification[] {
         'text-field': ['get', 'name'],
         'text-font': FONT,
         'text-size': ['step', ['get', 'population'], 12, 45_000, 14],
-        'text-padding': 8,
+        'text-padding': 3,
         // Up close, a name makes room for the pin at its town's centre.
         'text-offset': ['step', ['zoom'], ['literal', [0, 0]], 8, ['literal', [0, -1.4]]],
         'symbol-sort-key': ['-', ['get', 'population']],
