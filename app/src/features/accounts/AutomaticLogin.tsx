@@ -39,7 +39,7 @@ export function AutomaticLogin() {
         icon={RadioTower}
         label={t`Automatic login`}
         busy={isBusy}
-        onPress={run}
+        onPress={() => void run()}
       />
       {needsConsent && (
         <Sheet title={t`We recognised your SIM`} onClose={() => setNeedsConsent(false)}>

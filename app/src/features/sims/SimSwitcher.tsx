@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
+import type { SimLink } from '@telecom/contract/features/sims/schemas';
 import { formatPhone } from '@telecom/contract/phone';
 import Link2 from 'lucide-react-native/icons/link-2';
 import { StyleSheet } from 'react-native';
@@ -7,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../ui/Button';
 import { Chips } from '../../ui/Chips';
 import { Stack } from '../../ui/Stack';
-import { space } from '../../ui/theme';
+import { space, useIsWide } from '../../ui/theme';
 import { chooseLine, useChosenLineId } from './chosen-line';
 import { useSimLinks } from './queries';
 
@@ -15,6 +16,7 @@ import { useSimLinks } from './queries';
 export function SimSwitcher() {
   const { t } = useLingui();
   const navigation = useNavigation();
+  const isWide = useIsWide();
   const { data: links = [] } = useSimLinks();
   const chosenLineId = useChosenLineId();
   const manage = {
@@ -36,10 +38,7 @@ export function SimSwitcher() {
         <Chips
           scrolls
           label={t`SIM to show`}
-          choices={links.map(({ lineId, number }) => ({
-            value: lineId,
-            label: formatPhone(number),
-          }))}
+          choices={choicesOf(links, isWide)}
           value={chosenLineId}
           onChange={chooseLine}
         />
@@ -47,6 +46,14 @@ export function SimSwitcher() {
       <IconButton {...manage} />
     </Stack>
   );
+}
+
+/** A phone has room for two whole numbers. Three show their last digits, if those tell them apart. */
+function choicesOf(links: SimLink[], isWide: boolean) {
+  const whole = links.map(({ lineId, number }) => ({ value: lineId, label: formatPhone(number) }));
+  const short = whole.map(({ value, label }) => ({ value, label: `…${label.slice(-4)}` }));
+  const areDistinct = new Set(short.map(({ label }) => label)).size === links.length;
+  return !isWide && links.length > 2 && areDistinct ? short : whole;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ export const simErrors = {
   simLimitReached: {
     status: 409,
     en: 'You can link at most two additional SIMs.',
-    it: 'Puoi collegare al massimo altre due SIM.',
+    it: 'Puoi collegare al massimo due SIM aggiuntive.',
   },
   simAlreadyLinked: {
     status: 409,
