@@ -86,4 +86,8 @@ test('a manager reads the chart by mouse, by keyboard and in words', async ({ pa
 
   await button(page, 'Show as a list').click();
   await expect(text(page, '9 min · 0 SMS · 500 MB abroad')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'See options').click();
+  await expect(text(page, 'Active options')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { lineStatuses } from '@telecom/contract/features/lines/rules';
 import { obstacleToOption } from '@telecom/server/features/offers/eligibility';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
 import { worldForFile } from '../../support/api-world.ts';
@@ -98,6 +99,24 @@ test('an option is added once, removed, and can be added again', async () => {
   await decide(await line.option('removeOption'));
   expect(await line.plan()).toMatchObject({ options: [], availableOptions: [{ id: option.id }] });
   expect(bodyOf(await line.option('addOption')).status).toBe('pending');
+});
+
+test('a repeat that arrives while the confirmation is loading orders nothing', async () => {
+  const employee = await given.employee();
+  const line = on(employee);
+  const { id } = bodyOf(await line.option('addOption'));
+  const waiting = sql`
+    select from pg_stat_activity where datname = current_database() and wait_event = 'transactionid'
+  `;
+
+  const { repeat } = await db.transaction().execute(async (load) => {
+    await load.insertInto('lineOptions').values(held(employee.line)).execute();
+    await load.updateTable('orders').where('id', '=', id).set({ status: 'done' }).execute();
+    const reply = line.option('addOption');
+    await expect.poll(async () => (await waiting.execute(db)).rows.length).toBeGreaterThan(0);
+    return { repeat: reply };
+  });
+  expect(await repeat).toMatchObject(refusal(409, 'optionAlreadyActive'));
 });
 
 test('nothing is ordered at another price, or from outside the catalogue', async () => {

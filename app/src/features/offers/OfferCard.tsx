@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Alternative, Comparison } from '@telecom/contract/features/offers/schemas';
 import { formatEuros } from '@telecom/contract/money';
+import { formatPhone } from '@telecom/contract/phone';
 import { useState } from 'react';
 
 import { call } from '../../api/call';
@@ -9,6 +10,7 @@ import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Figure } from '../../ui/Figure';
 import { Section } from '../../ui/Section';
+import { useLine } from '../lines/queries';
 import { Allowances } from './Allowances';
 import { OrderSheet } from './OrderSheet';
 
@@ -22,6 +24,7 @@ export function OfferCard({ lineId, offer, comparison: { current, hasClosedCycle
   const { name, monthlyFeeCents, totalFeeCents, tooSmallFor } = offer;
   const { t } = useLingui();
   const navigation = useNavigation();
+  const line = useLine(lineId).data;
   const [isChosen, setChosen] = useState(false);
   const isTooSmall = tooSmallFor.length > 0;
   const fee = formatEuros(monthlyFeeCents);
@@ -52,6 +55,7 @@ export function OfferCard({ lineId, offer, comparison: { current, hasClosedCycle
         <OrderSheet
           title={name}
           facts={[
+            [t`Line`, line && formatPhone(line.number)],
             [t`In place of`, current.name],
             [t`Monthly fee`, fee],
             [t`With the options`, totalFeeCents !== monthlyFeeCents && formatEuros(totalFeeCents)],
