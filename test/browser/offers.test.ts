@@ -9,6 +9,7 @@ import {
 } from '../support/browser.ts';
 import { refusal } from '../support/client.ts';
 import { anOffer, anOption, aUsage } from '../support/records.ts';
+import { topUp } from '../support/top-ups.ts';
 
 const row = (page, name) => page.getByRole('button', { name });
 const order = (page, name) => page.getByRole('listitem').filter({ hasText: name });
@@ -40,6 +41,8 @@ test('acceptance 3: top-up on standard SIM', async ({ page, given }) => {
   expect(await employee.post(`${path}/offer-changes`, { offerId: offer.id })).toMatchObject(
     notEligible,
   );
+  expect(await topUp(employee)).toMatchObject(notEligible);
+
   await page.goto(`${path}/offer/change`);
   await expect(text(page, 'This can be done only on a prepaid business SIM.')).toBeVisible();
 });
