@@ -1,5 +1,6 @@
 // Each month's invoice is issued on the 5th of the next, and is due the day before the one after.
 import { addDays, daysBetween } from '@telecom/contract/calendar';
+import { invoiceCategories } from '@telecom/contract/features/invoices/rules';
 
 import { invoiceRecords, together, type BilledRow } from '../stand-ins/invoices/records.ts';
 import { chargesOn } from './charges.ts';
@@ -75,7 +76,9 @@ function rowsOfMonth(demo: Demo, { companyId }: Account, firstDay: string): Bill
       for (const { lineId, description, amountCents } of instalments) {
         if (lineId === line.id) bill('instalment', description, amountCents);
       }
-      return [...rows.values()];
+      return invoiceCategories.flatMap((category) =>
+        [...rows.values()].filter((row) => row.category === category),
+      );
     });
 }
 

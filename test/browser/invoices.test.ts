@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import {
   button,
   expect,
@@ -86,19 +88,23 @@ test('at a desk: the list beside its detail, what is missing, the rows and the f
   await expect(listed(page, partial)).toBeHidden();
   await expect(page).toHaveURL('/invoices?status=overdue');
 
-  for (const [label, disposition] of [
-    ['View PDF', /^inline; .*\.pdf"$/],
-    ['Download PDF', /^attachment; .*\.pdf"$/],
-    ['Download XML', /^attachment; .*\.xml"$/],
-  ]) {
-    const reply = page
-      .context()
-      .waitForEvent('response', (response) =>
-        disposition.test(response.headers()['content-disposition']),
-      );
-    await button(page, label).click();
-    expect((await reply).status()).toBe(200);
+  for (const format of ['PDF', 'XML']) {
+    const download = page.waitForEvent('download');
+    await button(page, `Download ${format}`).click();
+    expect((await download).suggestedFilename()).toBe(
+      `fattura-${whole.number.replace('/', '-')}.${format.toLowerCase()}`,
+    );
+    expect(await readFile(await (await download).path(), 'latin1')).toContain(whole.number);
   }
+
+  const viewed = page
+    .context()
+    .waitForEvent('response', (response) => response.url().includes('/invoice-files/'));
+  await button(page, 'View PDF').click();
+  expect((await viewed).headers()).toMatchObject({
+    'content-type': 'application/pdf',
+    'content-disposition': expect.stringMatching(/^inline/),
+  });
   await expectAccessible(page);
 
   await page.getByRole('button', { name: 'Usage abroad' }).click();

@@ -14,7 +14,7 @@ const MOST_ROWS = 2000;
 const SECOND_COLUMN = 340;
 
 const categoryNames = {
-  offer: 'Canoni delle offerte',
+  offer: 'Canoni',
   option: 'Opzioni',
   roaming: 'Traffico all’estero',
   extraUsage: 'Traffico extra',

@@ -10,6 +10,7 @@ import { call } from '../../api/call';
 import { apiQuery } from '../../api/queries';
 import { useAction } from '../../api/use-action';
 import { openInBrowser } from '../../device/browser';
+import { download } from '../../device/download';
 import { serverOrigin } from '../../device/host';
 import { Button } from '../../ui/Button';
 import { FailureNotice } from '../../ui/form/SubmitButton';
@@ -40,7 +41,7 @@ export function InvoiceActions({ invoice }: { invoice: Invoice }) {
 
 function Buttons({ invoice, hasXml }: { invoice: Invoice; hasXml: boolean }) {
   const { t } = useLingui();
-  const download = {
+  const asDownload = {
     invoiceId: invoice.id,
     disposition: 'attachment',
     variant: 'quiet',
@@ -61,8 +62,8 @@ function Buttons({ invoice, hasXml }: { invoice: Invoice; hasXml: boolean }) {
         </Stack>
       </Stack>
       <Stack row wrap gap="sm" align="flex-start">
-        <FileButton {...download} label={t`Download PDF`} />
-        {hasXml && <FileButton {...download} format="xml" label={t`Download XML`} />}
+        <FileButton {...asDownload} label={t`Download PDF`} />
+        {hasXml && <FileButton {...asDownload} format="xml" label={t`Download XML`} />}
       </Stack>
     </Stack>
   );
@@ -77,7 +78,8 @@ function FileButton({ invoiceId, format, disposition, ...button }: FileButtonPro
       params: { invoiceId },
       body: { format, disposition },
     });
-    void openInBrowser(link.map(({ url }) => serverOrigin() + url).unwrapOr(undefined));
+    const open = disposition === 'attachment' ? download : openInBrowser;
+    void open(link.map(({ url }) => serverOrigin() + url).unwrapOr(undefined));
     return link;
   });
   return (

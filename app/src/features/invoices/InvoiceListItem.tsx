@@ -7,7 +7,7 @@ import { useFormatDate } from '../../i18n/use-format-date';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { radius, space, useColors } from '../../ui/theme';
+import { radius, space, useColors, useIsWide } from '../../ui/theme';
 import { InvoiceBadge } from './InvoiceBadge';
 
 interface Props {
@@ -20,6 +20,7 @@ export function InvoiceListItem({ invoice, isSelected, onPress }: Props) {
   const { t } = useLingui();
   const colors = useColors();
   const formatDate = useFormatDate();
+  const separator = useIsWide() ? ' · ' : '\n';
   const issued = formatDate(invoice.issuedAt, 'date');
   const due = formatDate(invoice.dueAt, 'shortDay');
 
@@ -30,7 +31,7 @@ export function InvoiceListItem({ invoice, isSelected, onPress }: Props) {
     >
       <Row
         title={invoice.number}
-        subtitle={invoice.amountCents > 0 ? `${issued}\n${t`Due ${due}`}` : issued}
+        subtitle={invoice.amountCents > 0 ? issued + separator + t`Due ${due}` : issued}
         trailing={
           <Stack gap="xs" align="flex-end">
             <Text variant="strong">{formatEuros(invoice.amountCents)}</Text>

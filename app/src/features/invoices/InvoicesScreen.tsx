@@ -4,17 +4,17 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { invoiceStatuses, type InvoiceStatus } from '@telecom/contract/features/invoices/rules';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileText from 'lucide-react-native/icons/file-text';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { pagedQuery } from '../../api/queries';
 import { useUser } from '../../api/session';
 import type { ScreenProps, TabParams } from '../../navigation/screen';
 import { Chips } from '../../ui/Chips';
+import { DetailPane } from '../../ui/DetailPane';
 import { Message } from '../../ui/Message';
 import { PagedList } from '../../ui/PagedList';
+import { useHasPane } from '../../ui/pane';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
-import { space, useIsWide } from '../../ui/theme';
 import { InvoiceDetail } from './InvoiceDetail';
 import { InvoiceListItem } from './InvoiceListItem';
 
@@ -23,13 +23,13 @@ export default function InvoicesScreen({ route: { params } }: ScreenProps<'Invoi
   const navigation = useNavigation();
   const tab = useNavigation<NavigationProp<TabParams, 'Invoices'>>();
   const { companyName } = useUser();
-  const isWide = useIsWide();
+  const hasPane = useHasPane();
 
   const status = invoiceStatuses.find((known) => known === params?.status);
   const query = useInfiniteQuery(pagedQuery('listInvoices', { query: { status } }));
-  const shownId = isWide ? (params?.invoiceId ?? query.data?.[0]?.id) : undefined;
+  const shownId = hasPane ? (params?.invoiceId ?? query.data?.[0]?.id) : undefined;
   const open = (invoiceId: string) =>
-    isWide ? tab.setParams({ invoiceId }) : navigation.navigate('Invoice', { invoiceId });
+    hasPane ? tab.setParams({ invoiceId }) : navigation.navigate('Invoice', { invoiceId });
 
   return (
     <Screen fixed refreshable title={t`Invoices`} subtitle={companyName}>
@@ -46,7 +46,7 @@ export default function InvoicesScreen({ route: { params } }: ScreenProps<'Invoi
         onChange={(chosen) => tab.setParams({ status: chosen, invoiceId: undefined })}
       />
       <Stack row grow gap="xl" align="stretch">
-        <Stack style={styles.list}>
+        <Stack grow>
           <PagedList
             query={query}
             empty={<NoInvoices status={status} />}
@@ -62,15 +62,9 @@ export default function InvoicesScreen({ route: { params } }: ScreenProps<'Invoi
           </PagedList>
         </Stack>
         {shownId !== undefined && (
-          <Stack key={shownId} style={styles.detail}>
-            <ScrollView
-              tabIndex={0}
-              contentContainerStyle={styles.detailContent}
-              keyboardShouldPersistTaps="handled"
-            >
-              <InvoiceDetail invoiceId={shownId} hasTitle />
-            </ScrollView>
-          </Stack>
+          <DetailPane key={shownId} label={t`Invoice`}>
+            <InvoiceDetail invoiceId={shownId} hasTitle />
+          </DetailPane>
         )}
       </Stack>
     </Screen>
@@ -96,9 +90,3 @@ function NoInvoices({ status }: { status: InvoiceStatus | undefined }) {
       );
   }
 }
-
-const styles = StyleSheet.create({
-  list: { flex: 4 },
-  detail: { flex: 5 },
-  detailContent: { gap: space.lg, paddingBottom: space.xxl },
-});

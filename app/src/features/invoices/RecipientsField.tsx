@@ -82,9 +82,11 @@ function AddressPills({ addresses, areChosen, onPress }: PillsProps) {
           onPress={() => onPress(address)}
           style={[styles.pill, look]}
         >
-          <Text variant="label" tone={areChosen ? 'accent' : 'ink'}>
-            {address}
-          </Text>
+          <Stack style={styles.address}>
+            <Text variant="label" tone={areChosen ? 'accent' : 'ink'}>
+              {address}
+            </Text>
+          </Stack>
           <Icon icon={areChosen ? X : Plus} tone="accent" size={16} />
         </Touchable>
       ))}
@@ -93,6 +95,7 @@ function AddressPills({ addresses, areChosen, onPress }: PillsProps) {
 }
 
 const styles = StyleSheet.create({
+  address: { flexShrink: 1, paddingVertical: space.xs },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Invoice } from '@telecom/contract/features/invoices/schemas';
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Send from 'lucide-react-native/icons/send';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -24,6 +24,7 @@ export function SendAction({ invoice, hasXml }: { invoice: Invoice; hasXml: bool
   const confirmOnceSent = useSentToast(invoice.id);
   // One key for each opening of the sheet: trying again after a lost reply mails nobody twice.
   const [attemptKey, setAttemptKey] = useState<string>();
+  const open = () => setAttemptKey(getRandomValues(new Uint32Array(4)).join('-'));
   const close = () => setAttemptKey(undefined);
 
   const action = useAction((addresses: string[]) =>
@@ -45,7 +46,7 @@ export function SendAction({ invoice, hasXml }: { invoice: Invoice; hasXml: bool
 
   return (
     <>
-      <Button icon={Send} label={t`Send`} onPress={() => setAttemptKey(randomUUID())} />
+      <Button icon={Send} label={t`Send`} onPress={open} />
       {attemptKey !== undefined && (
         <Sheet title={t`Send by e-mail`} onClose={close}>
           <Row

@@ -5,8 +5,8 @@ import { useState } from 'react';
 
 export type Recipients = ReturnType<typeof useRecipients>;
 
-/** An address and then a separator: it was finished by hand, or a list was pasted. */
-const FINISHED = /@.*[\s,;>]/;
+const ENDED_BY_HAND = /@.*[\s,;>]$/;
+const LIST = /@.*[\s,;>]/;
 
 /** The addresses chosen so far, and the one that is being typed. */
 export function useRecipients() {
@@ -35,13 +35,19 @@ export function useRecipients() {
     return all;
   }
 
+  function type(text: string) {
+    const isPasted = text.length > draft.length + 1;
+    if ((isPasted ? LIST : ENDED_BY_HAND).test(text)) enter(text);
+    else setDraft(text);
+  }
+
   const hasTooMany = including(draft).filter(isEmail).length > MAX_RECIPIENTS;
   return {
     addresses,
     draft,
     hasTooMany,
     error: wasAskedFor || hasTooMany ? faultOf(including(draft)) : undefined,
-    type: (text: string) => (FINISHED.test(text) ? enter(text) : setDraft(text)),
+    type,
     add: (address: string) => setAddresses(including(address)),
     remove: (address: string) => setAddresses(addresses.filter((other) => other !== address)),
     clear: () => setAddresses([]),

@@ -1,4 +1,3 @@
-import { withoutSeparators } from '@telecom/contract/phone';
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { z } from 'zod';
@@ -6,6 +5,7 @@ import { z } from 'zod';
 import type { Context } from '../../context.ts';
 import type { Request } from '../../http/handler.ts';
 import { readCursor, toPage } from '../../http/paging.ts';
+import { matchesFilter } from '../lines/filter.ts';
 import { visibleLines } from '../lines/scope.ts';
 import { requireInvoice } from './require-invoice.ts';
 
@@ -14,9 +14,8 @@ export async function listInvoiceRows(
   { caller, params, query }: Request<'listInvoiceRows'>,
 ) {
   const invoice = await requireInvoice(db, caller, params.invoiceId);
-  const lines = visibleLines(db, caller).select('lines.id');
-  const lineOfRow = lines
-    .select('lines.number')
+  const lineOfRow = visibleLines(db, caller)
+    .select(['lines.id', 'lines.number'])
     .where('lines.id', '=', sql.ref<string>('invoiceRows.lineId'));
 
   let rows = db
@@ -29,12 +28,12 @@ export async function listInvoiceRows(
 
   if (query.category) rows = rows.where('category', '=', query.category);
   if (query.q) {
-    const fragment = withoutSeparators(query.q).replace(/^0039/, '+39');
-    rows = rows.where(
-      'lineId',
-      'in',
-      lines.where(sql<boolean>`strpos(lines.number, ${fragment}) > 0`),
-    );
+    const matching = db
+      .selectFrom('lineDirectory')
+      .where('companyId', '=', invoice.companyId)
+      .where(matchesFilter({ q: query.q }))
+      .select('lineId');
+    rows = rows.where('lineId', 'in', matching);
   }
   if (query.cursor) rows = rows.where('position', '>', readCursor(query.cursor, z.int32()));
   return toPage(await rows.execute(), query.limit, (row) => row.position);
