@@ -5,6 +5,7 @@ import type { ParsedInput } from '@telecom/contract/schemas';
 import { sql, type AliasableExpression, type AliasedExpression } from 'kysely';
 import { z } from 'zod';
 
+import { columnList } from '../../db/copy.ts';
 import type { Db } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 import { readCursor } from '../../http/paging.ts';
@@ -29,7 +30,7 @@ const FEW_MATCHES = 2000;
 export function firstEntries(db: Db, listing: Listing, entries: Entries = 'lineDirectory') {
   const { sort, order, cursor, limit } = listing;
   const columns = sortColumns[sort];
-  const key = sql.join(columns.map(sql.ref));
+  const key = columnList(columns);
   const page = db
     .selectFrom(entries as 'lineDirectory')
     .select(['lineId', sql<string[]>`array[${key}]`.as('sortKey')])
