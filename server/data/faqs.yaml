@@ -521,8 +521,9 @@
   it:
     question: Come si ricaricano le SIM aziendali, e dove vedo le ricariche?
     answer:
-      Chi usa una SIM ricaricabile la ricarica con carta dalla propria Home. Tu vedi le ricariche
-      di tutte le SIM dell'azienda, con data, importo, canale e stato, e puoi filtrarle per linea.
+      Apri una SIM ricaricabile da Linee, tocca Ricarica e paga con carta; può farlo anche chi la
+      usa. In Ricariche aziendali vedi quelle di tutte le SIM, con data, importo, canale e stato, e
+      puoi filtrarle per linea.
     phrasings:
       - ricariche fatte dai dipendenti
       - ricaricare la sim di un collega
@@ -532,8 +533,9 @@
   en:
     question: How are company SIMs topped up, and where do I see the top-ups?
     answer:
-      Whoever uses a prepaid SIM tops it up by card from their own Home. You see the top-ups of
-      all the company's SIMs, with date, amount, channel and status, and can filter them by line.
+      Open a prepaid SIM from Lines, tap Top up and pay by card; its user can do so too. Company
+      top-ups lists those of all SIMs, with date, amount, channel and status, and you can filter
+      them by line.
     phrasings:
       - top-ups made by staff
       - top up an employee's line
@@ -614,7 +616,7 @@
   it:
     question: Ho pagato la ricarica ma il credito non è arrivato
     answer:
-      "Controlla lo stato in Ricariche. Se è in attesa, la banca non ha ancora dato l'esito: non
+      "Controlla lo stato in Ricariche. Se è in corso, la banca non ha ancora dato l'esito: non
       pagare di nuovo, il credito arriva da solo alla conferma. Se un pagamento riuscito non può
       essere accreditato, viene rimborsato sulla carta."
     phrasings:
@@ -671,13 +673,14 @@
   screen: topUps
   fact: lastTopUp
   it:
-    question: 'La ricarica è ancora in attesa: cosa faccio?'
+    question: 'La ricarica è ancora in corso: cosa faccio?'
     answer:
-      "Se la banca chiede di approvare il pagamento, approvalo. Per il resto non serve fare nulla,
-      e puoi chiudere l'app: chiediamo l'esito finché non arriva, senza mai addebitare una seconda
-      volta."
+      "Se la banca chiede di autorizzare il pagamento, autorizzalo. Per il resto non serve fare
+      nulla, e puoi chiudere l'app: chiediamo l'esito finché non arriva, senza mai addebitare una
+      seconda volta."
     phrasings:
       - ricarica bloccata in sospeso
+      - ricarica ancora in attesa
       - la rotella del pagamento continua a girare
       - pagamento in elaborazione da ore
       - ricarica addebitata due volte
@@ -1745,8 +1748,10 @@
   screen: linkedSims
   it:
     question: Come collego un'altra SIM al mio accesso?
-    answer: In SIM collegate aggiungi il numero e inserisci il codice che gli arriva per SMS. Deve
-      essere una linea mobile attiva della tua azienda. Poi passi da una SIM all'altra in Home.
+    answer:
+      In Impostazioni apri SIM collegate, aggiungi il numero e inserisci il codice che gli arriva
+      per SMS. Deve essere una linea mobile attiva della tua azienda. Poi passi da una SIM all'altra
+      in Home.
     phrasings:
       - aggiungere una seconda sim
       - associare un altro numero
@@ -1770,8 +1775,8 @@
   en:
     question: How do I link another SIM to my login?
     answer:
-      In Linked SIMs add the number and enter the code that it gets by SMS. It must be an active
-      mobile line of your company. Then switch between SIMs on Home.
+      In Settings open Linked SIMs, add the number and enter the code that it gets by SMS. It must
+      be an active mobile line of your company. Then switch between SIMs on Home.
     phrasings:
       - add a second sim
       - attach another number
@@ -2512,7 +2517,7 @@
     question: Quante rate restano da pagare per un dispositivo?
     answer:
       In Dispositivi vedi se è stato pagato in un'unica soluzione o a rate, quante ne sono state
-      pagate e quante ne restano, e se i pagamenti sono regolari, in ritardo o conclusi.
+      pagate e quante ne restano, e se è in regola, in ritardo o saldato.
     phrasings:
       - rate residue dell'iphone
       - quando finiamo di pagare i telefoni

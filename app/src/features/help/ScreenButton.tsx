@@ -7,6 +7,7 @@ import { apiQuery } from '../../api/queries';
 import type { TabParams } from '../../navigation/screen';
 import { Button } from '../../ui/Button';
 import { useChosenLineId } from '../sims/chosen-line';
+import { topUpRefusal } from '../top-ups/eligibility';
 
 /** Opens the screen that an answer is about. It draws nothing if this user has no such screen. */
 export function ScreenButton({ screen }: { screen: FaqScreen }) {
@@ -37,15 +38,19 @@ function useDestinations(): Destinations {
     const lines: Destinations['lines'] = [t`Choose a line`, tab('Lines')];
     return {
       ...common,
+      home: [t`Go to Home`, tab('ManagerHome')],
       lines,
       usage: lines,
       offer: lines,
       sim: lines,
       topUps: [t`See the top-ups`, () => navigation.navigate('CompanyTopUps')],
       invoices: [t`See the invoices`, tab('Invoices')],
+      fixedLines: [t`See the requests`, () => navigation.navigate('FixedLineRequests')],
+      devices: [t`See the devices`, () => navigation.navigate('Devices')],
     };
   }
 
+  const canTopUp = line !== undefined && !topUpRefusal(line);
   return {
     ...common,
     home: [t`Go to Home`, tab('Home')],
@@ -53,8 +58,8 @@ function useDestinations(): Destinations {
     offer: [t`See offer and options`, () => navigation.navigate('Offer', params)],
     sim: [t`See SIM details`, () => navigation.navigate('Sim', params)],
     linkedSims: [t`See linked SIMs`, () => navigation.navigate('LinkedSims')],
+    ...(canTopUp && { topUp: [t`Top up`, () => navigation.navigate('TopUp', params)] }),
     ...(line?.simType === 'prepaidBusiness' && {
-      topUp: [t`Top up`, () => navigation.navigate('TopUp', params)],
       topUps: [t`See the top-ups`, () => navigation.navigate('TopUps', params)],
     }),
   };
