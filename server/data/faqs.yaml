@@ -7,8 +7,8 @@
   fact: credit
   it:
     question: Quanto credito mi resta?
-    answer: "Il credito residuo è in Home, accanto alla data di rinnovo. Lo hanno solo le SIM
-      ricaricabili: se non lo vedi, i costi della tua linea finiscono nella fattura dell'azienda."
+    answer: 'Il credito residuo è in Home, accanto alla data di rinnovo. Lo hanno solo le SIM
+      ricaricabili: se non lo vedi, i costi della tua linea finiscono nella fattura dell’azienda.'
     phrasings:
       - credito residuo
       - saldo
@@ -52,8 +52,8 @@
   en:
     question: How much credit do I have left?
     answer:
-      "Your remaining credit is on Home, next to the renewal date. Only prepaid SIMs have credit:
-      if you see none, your line's costs go on the company's invoice."
+      'Your remaining credit is on Home, next to the renewal date. Only prepaid SIMs have credit:
+      if you see none, your line’s costs go on the company’s invoice.'
     phrasings:
       - check my balance
       - remaining credit
@@ -121,7 +121,7 @@
     question: Perché il credito è sceso?
     answer:
       In Consumi e addebiti trovi ogni addebito e accredito della linea, con data e importo. Le
-      cause più comuni sono il rinnovo dell'offerta, il canone di un'opzione e il traffico non
+      cause più comuni sono il rinnovo dell’offerta, il canone di un’opzione e il traffico non
       incluso.
     phrasings:
       - mi avete scalato dei soldi
@@ -138,7 +138,7 @@
     question: Why has the credit gone down?
     answer:
       Usage and charges lists every charge and credit on the line, with its date and amount. The
-      usual causes are the offer's renewal, an option's fee and traffic that is not included.
+      usual causes are the offer’s renewal, an option’s fee and traffic that is not included.
     phrasings:
       - my credit disappeared
       - where did my money go
@@ -157,7 +157,7 @@
   it:
     question: Il credito basta per il rinnovo?
     answer:
-      Home ti avvisa quando il credito non copre il prossimo rinnovo, cioè il canone dell'offerta
+      Home ti avvisa quando il credito non copre il prossimo rinnovo, cioè il canone dell’offerta
       più quello delle opzioni attive. In quel caso ricarica prima della data di rinnovo.
     phrasings:
       - ho abbastanza soldi per il rinnovo
@@ -166,8 +166,8 @@
   en:
     question: Is my credit enough for the renewal?
     answer:
-      "Home warns you when your credit will not cover the next renewal: the offer's fee plus those
-      of the active options. If it does, top up before the renewal date."
+      'Home warns you when your credit will not cover the next renewal: the offer’s fee plus those
+      of the active options. If it does, top up before the renewal date.'
     phrasings:
       - do I have enough money for next month
       - balance too low to renew
@@ -181,7 +181,7 @@
   it:
     question: Quanti giga, minuti e SMS mi restano?
     answer: Home mostra quanto hai usato e quanto resta di dati, minuti e SMS nel ciclo in corso. I
-      totali comprendono l'offerta e le opzioni attive.
+      totali comprendono l’offerta e le opzioni attive.
     phrasings:
       - giga rimasti
       - quanti giga ho
@@ -260,8 +260,8 @@
   it:
     question: Dove vedo i consumi giorno per giorno e gli addebiti?
     answer:
-      In Consumi e addebiti della linea c'è il grafico dei dati usati ogni giorno, con il roaming
-      a parte, e l'elenco di addebiti e accrediti. Scegli un altro mese per vedere il passato.
+      In Consumi e addebiti della linea c’è il grafico dei dati usati ogni giorno, con il roaming
+      a parte, e l’elenco di addebiti e accrediti. Scegli un altro mese per vedere il passato.
     phrasings:
       - dettaglio del traffico
       - consumi del mese scorso
@@ -286,7 +286,7 @@
   en:
     question: Where do I see usage day by day, and the charges?
     answer:
-      A line's Usage and charges has a chart of the data used each day, with roaming set apart,
+      A line’s Usage and charges has a chart of the data used each day, with roaming set apart,
       and the list of charges and credits. Choose another month to look back.
     phrasings:
       - usage history
@@ -333,7 +333,7 @@
   en:
     question: How much are the lines and the shared data pool using?
     answer: Home shows what is left of the shared pool and the lines that use most of it. For one
-      number's data, minutes and SMS, open it from Lines.
+      number’s data, minutes and SMS, open it from Lines.
     phrasings:
       - who uses the most data
       - an employee's usage
@@ -354,7 +354,7 @@
   it:
     question: Quando si azzerano i contatori?
     answer: Dati, minuti e SMS ripartono da zero ogni mese, nel giorno di rinnovo della linea. Il
-      traffico più recente può comparire con un po' di ritardo.
+      traffico più recente può comparire con un po’ di ritardo.
     phrasings:
       - quando tornano i giga
       - quando ripartono i minuti
@@ -364,7 +364,7 @@
       - i giga non usati si accumulano
   en:
     question: When do the counters reset?
-    answer: Data, minutes and SMS start again from zero each month, on the line's renewal day. The
+    answer: Data, minutes and SMS start again from zero each month, on the line’s renewal day. The
       latest traffic can take a little while to show.
     phrasings:
       - when does my data reset
@@ -464,7 +464,7 @@
     question: Dove trovo le ricariche che ho fatto?
     answer:
       In Ricariche trovi data, importo, canale e stato di ognuna. Toccane una per il dettaglio,
-      con l'identificativo della transazione.
+      con l’identificativo della transazione.
     phrasings:
       - storico ricariche
       - ultima ricarica
@@ -497,7 +497,7 @@
   it:
     question: Perché non vedo il pulsante Ricarica?
     answer: Si ricaricano solo le SIM ricaricabili business attive. Le SIM standard sono pagate
-      dall'azienda in fattura. Il tipo della tua è in Dettagli della SIM.
+      dall’azienda in fattura. Il tipo della tua è in Dettagli della SIM.
     phrasings:
       - la mia sim si può ricaricare
       - manca il tasto per ricaricare
@@ -551,7 +551,7 @@
     question: Perché la ricarica non è riuscita?
     answer: Apri la ricarica in Ricariche per leggere il motivo. Una ricarica fallita non cambia il
       credito. Se la carta è stata rifiutata, controlla numero, scadenza e codice di sicurezza,
-      oppure prova con un'altra.
+      oppure prova con un’altra.
     phrasings:
       - ricarica fallita
       - carta rifiutata
@@ -616,9 +616,9 @@
   it:
     question: Ho pagato la ricarica ma il credito non è arrivato
     answer:
-      "Controlla lo stato in Ricariche. Se è in corso, la banca non ha ancora dato l'esito: non
+      'Controlla lo stato in Ricariche. Se è in corso, la banca non ha ancora dato l’esito: non
       pagare di nuovo, il credito arriva da solo alla conferma. Se un pagamento riuscito non può
-      essere accreditato, viene rimborsato sulla carta."
+      essere accreditato, viene rimborsato sulla carta.'
     phrasings:
       - ricarica non accreditata
       - ho ricaricato ma il saldo è uguale
@@ -675,9 +675,9 @@
   it:
     question: 'La ricarica è ancora in corso: cosa faccio?'
     answer:
-      "Se la banca chiede di autorizzare il pagamento, autorizzalo. Per il resto non serve fare
-      nulla, e puoi chiudere l'app: chiediamo l'esito finché non arriva, senza mai addebitare una
-      seconda volta."
+      'Se la banca chiede di autorizzare il pagamento, autorizzalo. Per il resto non serve fare
+      nulla, e puoi chiudere l’app: chiediamo l’esito finché non arriva, senza mai addebitare una
+      seconda volta.'
     phrasings:
       - ricarica bloccata in sospeso
       - ricarica ancora in attesa
@@ -708,9 +708,9 @@
   category: offer
   screen: offer
   it:
-    question: Qual è l'offerta della linea e cosa comprende?
+    question: Qual è l’offerta della linea e cosa comprende?
     answer:
-      In Offerta e opzioni trovi il nome dell'offerta, il canone mensile, i giga, i minuti e gli
+      In Offerta e opzioni trovi il nome dell’offerta, il canone mensile, i giga, i minuti e gli
       SMS inclusi e le opzioni attive.
     phrasings:
       - che piano ho
@@ -734,7 +734,7 @@
       - offerta
   en:
     question: Which offer is the line on, and what does it include?
-    answer: Offer and options shows the offer's name, its monthly fee, the data, minutes and SMS
+    answer: Offer and options shows the offer’s name, its monthly fee, the data, minutes and SMS
       included, and the active options.
     phrasings:
       - what plan am I on
@@ -763,9 +763,9 @@
   screen: offer
   fact: renewal
   it:
-    question: Quando si rinnova l'offerta?
+    question: Quando si rinnova l’offerta?
     answer:
-      L'offerta si rinnova ogni mese nello stesso giorno, o nell'ultimo se il mese è più corto. La
+      L’offerta si rinnova ogni mese nello stesso giorno, o nell’ultimo se il mese è più corto. La
       prossima data è nel riepilogo della linea.
     phrasings:
       - data di rinnovo
@@ -777,7 +777,7 @@
     question: When does the offer renew?
     answer:
       The offer renews on the same day each month, or on the last day of a shorter month. The next
-      date is in the line's summary.
+      date is in the line’s summary.
     phrasings:
       - renewal date
       - when does my plan expire
@@ -816,7 +816,7 @@
     question: How do I change offer?
     answer:
       In Offer and options tap Change offer, compare the choices with recent usage and confirm.
-      Only prepaid business SIMs can do this; for the others, the company's manager needs to ask an
+      Only prepaid business SIMs can do this; for the others, the company’s manager needs to ask an
       agent.
     phrasings:
       - I want to switch plan
@@ -847,7 +847,7 @@
   it:
     question: 'Ho chiesto un cambio offerta: quando sarà attivo?'
     answer:
-      La richiesta resta in attesa finché non la confermiamo, e intanto vale l'offerta attuale. In
+      La richiesta resta in attesa finché non la confermiamo, e intanto vale l’offerta attuale. In
       Offerta e opzioni vedi se è stata completata o rifiutata, con il motivo.
     phrasings:
       - cambio piano ancora in attesa
@@ -892,10 +892,10 @@
   roles: [employee]
   screen: offer
   it:
-    question: Come attivo un'opzione o aggiungo giga?
+    question: Come attivo un’opzione o aggiungo giga?
     answer:
-      "Con una SIM ricaricabile business apri Offerta e opzioni, scegli l'opzione e conferma: il
-      costo è mostrato prima. Con una SIM standard le opzioni le attiva il referente aziendale."
+      'Con una SIM ricaricabile business apri Offerta e opzioni, scegli l’opzione e conferma: il
+      costo è mostrato prima. Con una SIM standard le opzioni le attiva il referente aziendale.'
     phrasings:
       - comprare giga extra
       - mi servono più giga
@@ -921,8 +921,8 @@
   en:
     question: How do I add an option or more data?
     answer:
-      "With a prepaid business SIM, open Offer and options, choose the option and confirm: the fee
-      is shown first. With a standard SIM, your company's manager activates options."
+      'With a prepaid business SIM, open Offer and options, choose the option and confirm: the fee
+      is shown first. With a standard SIM, your company’s manager activates options.'
     phrasings:
       - buy extra data
       - I need more gigs
@@ -952,9 +952,9 @@
   roles: [manager]
   screen: lines
   it:
-    question: Come attivo un'opzione su una linea?
+    question: Come attivo un’opzione su una linea?
     answer:
-      Apri la linea da Linee, vai in Offerta e opzioni, scegli l'opzione e conferma. Il costo è
+      Apri la linea da Linee, vai in Offerta e opzioni, scegli l’opzione e conferma. Il costo è
       mostrato prima, e la richiesta compare sulla linea con il suo stato.
     phrasings:
       - aggiungere giga a un dipendente
@@ -1002,7 +1002,7 @@
     question: Which options are active, and how do I remove one?
     answer:
       Offer and options lists the active options with their fees, and lets you remove them. The
-      company's manager can do so and, on a prepaid business SIM, so can its user.
+      company’s manager can do so and, on a prepaid business SIM, so can its user.
     phrasings:
       - cancel an add-on
       - turn off a pack
@@ -1020,9 +1020,9 @@
   category: options
   screen: offer
   it:
-    question: Perché l'opzione richiesta non è ancora attiva?
+    question: Perché l’opzione richiesta non è ancora attiva?
     answer:
-      Ogni richiesta resta in attesa finché non la confermiamo; poi l'opzione compare tra quelle
+      Ogni richiesta resta in attesa finché non la confermiamo; poi l’opzione compare tra quelle
       attive. Se è stata rifiutata trovi il motivo sulla linea. Non serve ripeterla.
     phrasings:
       - attivazione opzione in attesa
@@ -1046,7 +1046,7 @@
   it:
     question: Come ricevo un avviso prima di finire giga, minuti o SMS?
     answer:
-      Gli avvisi all'80% e al 100% di dati, minuti e SMS sono già attivi, e ognuno arriva una sola
+      Gli avvisi all’80% e al 100% di dati, minuti e SMS sono già attivi, e ognuno arriva una sola
       volta per ciclo. Puoi accenderli o spegnerli per ogni SIM.
     phrasings:
       - avvisami quando sto per finire i giga
@@ -1105,8 +1105,8 @@
   screen: settings
   it:
     question: Quali avvisi riceve il referente?
-    answer: Ti avvisiamo per fatture scadute, metodo di pagamento non valido, dati all'estero di una
-      linea all'80%, giga condivisi all'80% ed esauriti, linee fisse attivate, esito delle richieste
+    answer: Ti avvisiamo per fatture scadute, metodo di pagamento non valido, dati all’estero di una
+      linea all’80%, giga condivisi all’80% ed esauriti, linee fisse attivate, esito delle richieste
       e promozioni. Le soglie della singola SIM arrivano a chi la usa.
     phrasings:
       - avviso quando finiscono i giga condivisi
@@ -1120,9 +1120,9 @@
   en:
     question: Which alerts does a manager get?
     answer:
-      We tell you about overdue invoices, an invalid payment method, a line's data abroad at 80%,
+      We tell you about overdue invoices, an invalid payment method, a line’s data abroad at 80%,
       the shared pool at 80% and used up, activated fixed lines, decided requests and promotions. A
-      single SIM's thresholds go to its user.
+      single SIM’s thresholds go to its user.
     phrasings:
       - alert when the shared pool runs out
       - notify me of overdue invoices
@@ -1140,7 +1140,7 @@
     question: Perché non ricevo le notifiche?
     answer:
       Controlla che quel tipo di avviso sia attivo in Impostazioni e che il telefono consenta le
-      notifiche dell'app. Anche senza il permesso, gli avvisi restano nell'elenco delle notifiche.
+      notifiche dell’app. Anche senza il permesso, gli avvisi restano nell’elenco delle notifiche.
       Ciò che è illimitato non ha soglie.
     phrasings:
       - non mi arrivano gli avvisi
@@ -1152,7 +1152,7 @@
       - non sono stato informato del superamento
   en:
     question: Why am I not getting notifications?
-    answer: Check that the type of alert is on in Settings and that your phone allows the app's
+    answer: Check that the type of alert is on in Settings and that your phone allows the app’s
       notifications. Even without that permission, alerts stay in your inbox in the app. Unlimited
       allowances have no thresholds.
     phrasings:
@@ -1200,9 +1200,9 @@
   screen: abroad
   fact: countryPrices
   it:
-    question: Quanto costa usare il telefono all'estero?
-    answer: "In Estero cerca il paese: trovi la sua zona, i prezzi di chiamate, SMS e dati, e se è
-      incluso nell'offerta della SIM."
+    question: Quanto costa usare il telefono all’estero?
+    answer: 'In Estero cerca il paese: trovi la sua zona, i prezzi di chiamate, SMS e dati, e se è
+      incluso nell’offerta della SIM.'
     phrasings:
       - tariffe roaming
       - vado in Francia quanto pago
@@ -1235,7 +1235,7 @@
   en:
     question: What does it cost to use the phone abroad?
     answer: Search for the country in Abroad to see its zone, the prices of calls, SMS and data, and
-      whether the SIM's offer includes it.
+      whether the SIM’s offer includes it.
     phrasings:
       - roaming rates
       - I'm going to France what will I pay
@@ -1271,10 +1271,10 @@
   screen: abroad
   fact: countryPrices
   it:
-    question: Svizzera e Regno Unito sono inclusi come l'Unione Europea?
+    question: Svizzera e Regno Unito sono inclusi come l’Unione Europea?
     answer:
-      "No: non fanno parte della zona UE, quindi controlla i prezzi prima di partire. Estero ti
-      dice se un paese è incluso e quanti giga per l'estero restano sulla SIM."
+      'No: non fanno parte della zona UE, quindi controlla i prezzi prima di partire. Estero ti
+      dice se un paese è incluso e quanti giga per l’estero restano sulla SIM.'
     phrasings:
       - il roaming in Europa è gratis
       - quali paesi sono inclusi
@@ -1286,8 +1286,8 @@
       - paesi extra UE
   en:
     question: Are Switzerland and the United Kingdom included like the European Union?
-    answer: "No: they are not in the EU zone, so check the prices before you leave. Abroad tells you
-      whether a country is included and how much of the SIM's data abroad is left."
+    answer: 'No: they are not in the EU zone, so check the prices before you leave. Abroad tells you
+      whether a country is included and how much of the SIM’s data abroad is left.'
     phrasings:
       - is roaming free in Europe
       - which countries are included
@@ -1304,8 +1304,8 @@
   it:
     question: Quali operatori e servizi trovo in un altro paese?
     answer:
-      "In Estero ogni paese ha i suoi operatori partner e i servizi disponibili: voce, SMS, dati e
-      5G. Apri la schermata prima di partire e l'elenco resterà consultabile anche senza rete."
+      'In Estero ogni paese ha i suoi operatori partner e i servizi disponibili: voce, SMS, dati e
+      5G. Apri la schermata prima di partire e l’elenco resterà consultabile anche senza rete.'
     phrasings:
       - a quale rete mi aggancio in Austria
       - c'è il 5g in Corea
@@ -1330,7 +1330,7 @@
   category: roaming
   screen: abroad
   it:
-    question: "All'estero il telefono non si collega: cosa controllo?"
+    question: 'All’estero il telefono non si collega: cosa controllo?'
     answer:
       Attiva il roaming dati nelle impostazioni del telefono e riavvialo. Se non basta, scegli a
       mano uno degli operatori partner elencati in Estero. Con una SIM ricaricabile controlla anche
@@ -1345,7 +1345,7 @@
   en:
     question: 'My phone will not connect abroad: what should I check?'
     answer:
-      Turn on data roaming in the phone's settings and restart it. If that is not enough, pick by
+      Turn on data roaming in the phone’s settings and restart it. If that is not enough, pick by
       hand one of the partner operators listed in Abroad. With a prepaid SIM, check the credit too.
     phrasings:
       - I'm in Croatia and the internet doesn't work
@@ -1416,7 +1416,7 @@
   category: coverage
   screen: coverage
   it:
-    question: Dove c'è il 5G?
+    question: Dove c’è il 5G?
     answer: In Copertura scegli il livello 5G della mappa, o cerca un luogo. Per usarlo serve un
       telefono che lo supporti.
     phrasings:
@@ -1428,7 +1428,7 @@
   en:
     question: Where is there 5G?
     answer:
-      In Coverage choose the map's 5G layer, or search for a place. You need a phone that supports
+      In Coverage choose the map’s 5G layer, or search for a place. You need a phone that supports
       it.
     phrasings:
       - is 5g available in Turin
@@ -1550,9 +1550,9 @@
       - un collega ha dimenticato il pin
       - codici di sblocco delle schede
   en:
-    question: How do I get an employee's PUK?
+    question: How do I get an employee’s PUK?
     answer:
-      Open the line from Lines, go to SIM details and enter your password again. The SIM's user
+      Open the line from Lines, go to SIM details and enter your password again. The SIM’s user
       can also see it from their own login, on any device.
     phrasings:
       - puk of a company sim
@@ -1600,7 +1600,7 @@
   category: pin-puk
   screen: sim
   it:
-    question: Dove trovo l'ICCID e gli altri dati della SIM?
+    question: Dove trovo l’ICCID e gli altri dati della SIM?
     answer:
       Dettagli della SIM mostra numero, ICCID (il seriale stampato sulla scheda), tipo di SIM e
       data di attivazione.
@@ -1610,7 +1610,7 @@
       - che tipo di sim ho
       - quando è stata attivata la scheda
   en:
-    question: Where do I find the ICCID and the SIM's other details?
+    question: Where do I find the ICCID and the SIM’s other details?
     answer:
       SIM details shows the number, the ICCID (the serial printed on the card), the SIM type and
       the activation date.
@@ -1625,7 +1625,7 @@
   roles: [employee]
   screen: sim
   it:
-    question: "Ho perso il telefono o me l'hanno rubato: cosa faccio?"
+    question: 'Ho perso il telefono o me l’hanno rubato: cosa faccio?'
     answer: Accedi da un altro dispositivo e blocca subito la SIM da Dettagli della SIM, con la tua
       password, oppure chiedilo al referente aziendale. Risulta bloccata appena lo confermiamo. In
       caso di furto fai anche denuncia.
@@ -1659,7 +1659,7 @@
     question: 'My phone is lost or stolen: what do I do?'
     answer:
       Sign in from another device and block the SIM at once from SIM details, with your password,
-      or ask your company's manager to. It shows as blocked as soon as we confirm. Report a theft to
+      or ask your company’s manager to. It shows as blocked as soon as we confirm. Report a theft to
       the police too.
     phrasings:
       - lost sim
@@ -1709,7 +1709,7 @@
     question: 'An employee lost their phone: how do I block the SIM?'
     answer:
       Open the line from Lines and block the SIM. From then on it gets no sign-in codes, and its
-      user's password no longer works. It shows as blocked as soon as we confirm.
+      user’s password no longer works. It shows as blocked as soon as we confirm.
     phrasings:
       - a colleague's mobile was stolen
       - block a company line
@@ -1733,8 +1733,8 @@
       - sim smagnetizzata
   en:
     question: How do I get a replacement SIM, or restore one that was found?
-    answer: "The company's manager does it: from the blocked line they can order a replacement SIM,
-      which keeps the number, or unblock the one that was found."
+    answer: 'The company’s manager does it: from the blocked line they can order a replacement SIM,
+      which keeps the number, or unblock the one that was found.'
     phrasings:
       - duplicate sim
       - new sim card with the same number
@@ -1747,10 +1747,10 @@
   roles: [employee]
   screen: linkedSims
   it:
-    question: Come collego un'altra SIM al mio accesso?
+    question: Come collego un’altra SIM al mio accesso?
     answer:
       In Impostazioni apri SIM collegate, aggiungi il numero e inserisci il codice che gli arriva
-      per SMS. Deve essere una linea mobile attiva della tua azienda. Poi passi da una SIM all'altra
+      per SMS. Deve essere una linea mobile attiva della tua azienda. Poi passi da una SIM all’altra
       in Home.
     phrasings:
       - aggiungere una seconda sim
@@ -1804,7 +1804,7 @@
   screen: linkedSims
   it:
     question: Quante SIM posso collegare?
-    answer: Fino a due oltre alla tua, quindi tre in tutto. Per aggiungerne un'altra devi prima
+    answer: Fino a due oltre alla tua, quindi tre in tutto. Per aggiungerne un’altra devi prima
       rimuoverne una.
     phrasings:
       - numero massimo di sim
@@ -1831,9 +1831,9 @@
   it:
     question: Come rimuovo una SIM collegata?
     answer:
-      "In SIM collegate scegli la SIM e rimuovila: la linea resta attiva, solo non la vedi più. La
+      'In SIM collegate scegli la SIM e rimuovila: la linea resta attiva, solo non la vedi più. La
       tua SIM principale non si può rimuovere. Puoi anche vedere chi ha collegato la tua, e
-      togliergli l'accesso."
+      togliergli l’accesso.'
     phrasings:
       - scollegare una sim
       - togliere un numero dal mio account
@@ -1863,18 +1863,18 @@
   it:
     question: Un dipendente può gestire più SIM con un solo accesso?
     answer:
-      "Sì: da SIM collegate può aggiungere fino a due altre linee mobili attive dell'azienda, con
+      'Sì: da SIM collegate può aggiungere fino a due altre linee mobili attive dell’azienda, con
       il codice SMS che arriva a ciascuna, e rimuoverle quando vuole. A te non serve collegarle: le
-      vedi tutte in Linee."
+      vedi tutte in Linee.'
     phrasings:
       - associare due numeri a un collega
       - collegare una seconda sim a un dipendente
   en:
     question: Can an employee manage several SIMs with one login?
     answer:
-      "Yes: in Linked SIMs they can add up to two more of the company's active mobile lines, with
+      'Yes: in Linked SIMs they can add up to two more of the company’s active mobile lines, with
       the SMS code that each gets, and remove them at any time. You need not link any: you see them
-      all in Lines."
+      all in Lines.'
     phrasings:
       - link two numbers to a colleague
       - give an employee a second sim on their account
@@ -1937,9 +1937,9 @@
   roles: [manager]
   it:
     question: Come recupera la password un referente, e come se ne registra uno nuovo?
-    answer: "Nella schermata di accesso scegli Referente e tocca «Password dimenticata?»: ricevi
-      un'e-mail per impostarne una nuova. I nuovi referenti si registrano sul portale web, che si
-      apre dalla stessa schermata."
+    answer: 'Nella schermata di accesso scegli Referente e tocca «Password dimenticata?»: ricevi
+      un’e-mail per impostarne una nuova. I nuovi referenti si registrano sul portale web, che si
+      apre dalla stessa schermata.'
     phrasings:
       - ho dimenticato la password
       - non riesco ad accedere come amministratore
@@ -1967,7 +1967,7 @@
     question: Come cambio la password?
     answer:
       La cambi in Impostazioni. Servono almeno 8 caratteri, tra cui una cifra, e non può essere
-      una di quelle più comuni. Dopo il cambio va rifatto l'accesso su ogni dispositivo.
+      una di quelle più comuni. Dopo il cambio va rifatto l’accesso su ogni dispositivo.
     phrasings:
       - modificare la password
       - voglio una nuova password
@@ -1991,8 +1991,8 @@
   screen: settings
   it:
     question: Perché devo accedere di nuovo?
-    answer: "L'accesso dura 30 giorni, e finisce prima se la password cambia o se esci da tutti i
-      dispositivi. Rientra con le tue credenziali: non perdi nulla."
+    answer: 'L’accesso dura 30 giorni, e finisce prima se la password cambia o se esci da tutti i
+      dispositivi. Rientra con le tue credenziali: non perdi nulla.'
     phrasings:
       - sessione scaduta
       - l'app mi ha buttato fuori
@@ -2014,11 +2014,11 @@
   category: password
   roles: [employee]
   it:
-    question: "L'accesso automatico o il codice SMS non funzionano: perché?"
+    question: 'L’accesso automatico o il codice SMS non funzionano: perché?'
     answer:
-      L'accesso automatico funziona solo sulla nostra rete mobile, non in Wi-Fi o da un hotspot;
+      L’accesso automatico funziona solo sulla nostra rete mobile, non in Wi-Fi o da un hotspot;
       altrimenti ti mandiamo un codice per SMS. Il codice vale 5 minuti e puoi chiederne fino a 5
-      all'ora.
+      all’ora.
     phrasings:
       - non mi arriva il codice di verifica
       - otp scaduto
@@ -2047,7 +2047,7 @@
     question: Dove trovo le fatture?
     answer:
       In Fatture trovi numero, data, importo, scadenza e stato di ognuna. Aprine una per vedere le
-      voci, l'IVA e il PDF, che puoi anche scaricare.
+      voci, l’IVA e il PDF, che puoi anche scaricare.
     phrasings:
       - ultima fattura
       - scaricare la bolletta in pdf
@@ -2210,7 +2210,7 @@
   it:
     question: Posso vedere le fatture della mia linea?
     answer:
-      Le fatture sono intestate all'azienda e le vede solo il referente. Tu trovi i costi della
+      Le fatture sono intestate all’azienda e le vede solo il referente. Tu trovi i costi della
       tua linea in Consumi e addebiti.
     phrasings:
       - dov'è la mia bolletta
@@ -2218,7 +2218,7 @@
   en:
     question: Can I see the invoices for my line?
     answer: Invoices are made out to the company, and only its manager sees them. You find your own
-      line's costs in Usage and charges.
+      line’s costs in Usage and charges.
     phrasings:
       - where is my bill
       - who pays my phone bill
@@ -2231,7 +2231,7 @@
     question: Come invio una fattura per e-mail?
     answer:
       Apri la fattura, tocca Invia e scrivi o incolla fino a 5 indirizzi. Alleghiamo il PDF e, se
-      c'è, l'XML della fattura elettronica.
+      c’è, l’XML della fattura elettronica.
     phrasings:
       - mandare la fattura al commercialista
       - inoltrare la bolletta alla contabilità
@@ -2253,7 +2253,7 @@
     question: How do I send an invoice by e-mail?
     answer:
       Open the invoice, tap Send and type or paste up to 5 addresses. We attach the PDF and, where
-      there is one, the e-invoice's XML.
+      there is one, the e-invoice’s XML.
     phrasings:
       - send the invoice to our accountant
       - forward the bill to accounting
@@ -2304,8 +2304,8 @@
   it:
     question: 'La fattura inviata non è arrivata: cosa controllo?'
     answer:
-      Sulla fattura vedi se l'invio è in coda, riuscito o fallito. Uno in coda viene ritentato da
-      solo. Se risulta riuscito, controlla l'indirizzo e fai guardare nello spam; se è fallito,
+      Sulla fattura vedi se l’invio è in coda, riuscito o fallito. Uno in coda viene ritentato da
+      solo. Se risulta riuscito, controlla l’indirizzo e fai guardare nello spam; se è fallito,
       ripetilo.
     phrasings:
       - il commercialista non ha ricevuto la mail
@@ -2315,7 +2315,7 @@
   en:
     question: 'A sent invoice has not arrived: what should I check?'
     answer: The invoice shows whether the send is queued, sent or failed. A queued one is retried by
-      itself. If it was sent, check the address and the recipient's spam folder; if it failed, send
+      itself. If it was sent, check the address and the recipient’s spam folder; if it failed, send
       it again.
     phrasings:
       - the accountant never got the email
@@ -2328,14 +2328,14 @@
   roles: [employee]
   it:
     question: Posso inviare una fattura alla contabilità?
-    answer: Può farlo solo il referente aziendale, che dall'app invia ogni fattura per e-mail a un
+    answer: Può farlo solo il referente aziendale, che dall’app invia ogni fattura per e-mail a un
       massimo di 5 indirizzi. Digli quale fattura serve e a chi.
     phrasings:
       - farmi mandare la fattura
   en:
     question: Can I send an invoice to accounting?
-    answer: "Only your company's manager can: from the app they e-mail any invoice to as many as 5
-      addresses. Tell them which invoice is needed and by whom."
+    answer: 'Only your company’s manager can: from the app they e-mail any invoice to as many as 5
+      addresses. Tell them which invoice is needed and by whom.'
     phrasings:
       - have the invoice sent to me
 
@@ -2345,7 +2345,7 @@
   screen: fixedLines
   fact: fixedLineRequest
   it:
-    question: A che punto è l'attivazione della linea fissa?
+    question: A che punto è l’attivazione della linea fissa?
     answer: 'Ogni richiesta di linea fissa mostra la fase raggiunta: ricevuta, verifica tecnica,
       programmata, attivata. Ti avvisiamo quando la linea è attiva.'
     phrasings:
@@ -2393,7 +2393,7 @@
   fact: fixedLineRequest
   it:
     question: Quando viene il tecnico?
-    answer: La data compare sulla richiesta quando, finita la verifica tecnica, l'attivazione viene
+    answer: La data compare sulla richiesta quando, finita la verifica tecnica, l’attivazione viene
       programmata. Per spostarla chiedi di un operatore.
     phrasings:
       - appuntamento per l'installazione
@@ -2423,7 +2423,7 @@
   it:
     question: Come chiedo una nuova linea fissa, o perché una richiesta è annullata?
     answer:
-      Nell'app segui le richieste già fatte, comprese quelle annullate, e trovi le linee fisse in
+      Nell’app segui le richieste già fatte, comprese quelle annullate, e trovi le linee fisse in
       Linee. Per una nuova linea, un trasloco, un guasto o il motivo di un annullamento chiedi di un
       operatore.
     phrasings:
@@ -2451,15 +2451,15 @@
   category: fixed-line
   roles: [employee]
   it:
-    question: Posso seguire l'attivazione di una linea fissa?
+    question: Posso seguire l’attivazione di una linea fissa?
     answer:
       Le linee fisse e le loro richieste le vede solo il referente aziendale. Può dirti a che fase
-      è arrivata l'attivazione e per quale data è programmata.
+      è arrivata l’attivazione e per quale data è programmata.
     phrasings:
       - chi segue il fisso dell'ufficio
   en:
-    question: Can I follow a fixed line's activation?
-    answer: Only your company's manager sees fixed lines and their requests. They can tell you which
+    question: Can I follow a fixed line’s activation?
+    answer: Only your company’s manager sees fixed lines and their requests. They can tell you which
       step the activation has reached and the date that it is scheduled for.
     phrasings:
       - who handles the office landline
@@ -2471,7 +2471,7 @@
   it:
     question: Dove vedo i telefoni e gli altri dispositivi aziendali?
     answer:
-      In Dispositivi trovi per ognuno il modello, l'IMEI in parte nascosto, la linea associata e
+      In Dispositivi trovi per ognuno il modello, l’IMEI in parte nascosto, la linea associata e
       la modalità di pagamento.
     phrasings:
       - elenco degli smartphone aziendali
@@ -2490,8 +2490,8 @@
       - dispositivi
       - quanti telefoni abbiamo in azienda
   en:
-    question: Where do I see the company's phones and other devices?
-    answer: Devices shows each one's model, partly hidden IMEI, linked line and payment mode.
+    question: Where do I see the company’s phones and other devices?
+    answer: Devices shows each one’s model, partly hidden IMEI, linked line and payment mode.
     phrasings:
       - list of company handsets
       - which model does an employee have
@@ -2516,7 +2516,7 @@
   it:
     question: Quante rate restano da pagare per un dispositivo?
     answer:
-      In Dispositivi vedi se è stato pagato in un'unica soluzione o a rate, quante ne sono state
+      In Dispositivi vedi se è stato pagato in un’unica soluzione o a rate, quante ne sono state
       pagate e quante ne restano, e se è in regola, in ritardo o saldato.
     phrasings:
       - rate residue dell'iphone
@@ -2562,19 +2562,19 @@
   it:
     question: Posso vedere le rate o i dati del mio telefono aziendale?
     answer:
-      "I dispositivi, con modello, IMEI e rate, li vede solo il referente aziendale: rivolgiti a
-      lui o lei anche per un guasto o una sostituzione. Per leggere l'IMEI del tuo telefono digita
-      *#06#."
+      'I dispositivi, con modello, IMEI e rate, li vede solo il referente aziendale: rivolgiti a
+      lui o lei anche per un guasto o una sostituzione. Per leggere l’IMEI del tuo telefono digita
+      *#06#.'
     phrasings:
       - il mio smartphone è a rate
       - vorrei un telefono nuovo
       - schermo del cellulare rotto
       - cambiare telefono
   en:
-    question: Can I see my company phone's instalments or details?
+    question: Can I see my company phone’s instalments or details?
     answer:
-      "Only your company's manager sees devices, with their model, IMEI and instalments: ask them
-      about a fault or a new one too. To read your own phone's IMEI, dial *#06#."
+      'Only your company’s manager sees devices, with their model, IMEI and instalments: ask them
+      about a fault or a new one too. To read your own phone’s IMEI, dial *#06#.'
     phrasings:
       - is my handset paid off
       - I'd like a new phone
@@ -2584,8 +2584,8 @@
 - id: app-data-free
   category: app-data
   it:
-    question: L'app consuma i miei giga?
-    answer: No. Sulla nostra rete il traffico dell'app non viene scalato dai giga dell'offerta. Il
+    question: L’app consuma i miei giga?
+    answer: No. Sulla nostra rete il traffico dell’app non viene scalato dai giga dell’offerta. Il
       portale web e la pagina di conferma della banca si aprono nel browser, e contano come normale
       navigazione.
     phrasings:
@@ -2612,8 +2612,8 @@
       - tenere aperta l'app consuma
   en:
     question: Does the app use my data allowance?
-    answer: No. On our network the app's traffic does not count against your offer's data. The web
-      portal and the bank's approval page open in the browser, and count as ordinary browsing.
+    answer: No. On our network the app’s traffic does not count against your offer’s data. The web
+      portal and the bank’s approval page open in the browser, and count as ordinary browsing.
     phrasings:
       - does using this application eat my data
       - is the app zero rated
@@ -2637,9 +2637,9 @@
 - id: app-price
   category: app-data
   it:
-    question: L'app è gratuita?
+    question: L’app è gratuita?
     answer:
-      Sì, per dipendenti e referenti. Paghi solo ciò che ordini, come una ricarica o un'opzione, e
+      Sì, per dipendenti e referenti. Paghi solo ciò che ordini, come una ricarica o un’opzione, e
       il prezzo è sempre mostrato prima della conferma.
     phrasings:
       - l'applicazione si paga
@@ -2657,9 +2657,9 @@
 - id: app-offline
   category: app-data
   it:
-    question: Posso usare l'app senza giga o senza rete?
-    answer: Sulla nostra rete l'app non usa i tuoi giga. Senza connessione mostra gli ultimi dati
-      salvati, con l'ora dell'aggiornamento; ricariche, opzioni, invii e chat tornano disponibili
+    question: Posso usare l’app senza giga o senza rete?
+    answer: Sulla nostra rete l’app non usa i tuoi giga. Senza connessione mostra gli ultimi dati
+      salvati, con l’ora dell’aggiornamento; ricariche, opzioni, invii e chat tornano disponibili
       con la rete.
     phrasings:
       - l'app funziona se ho finito i dati
@@ -2724,8 +2724,8 @@
   en:
     question: How do I talk to a person?
     answer:
-      "In Help's chat, write that you want an agent: you join the queue and a person answers, who
-      already sees the conversation."
+      'In Help’s chat, write that you want an agent: you join the queue and a person answers, who
+      already sees the conversation.'
     phrasings:
       - agent
       - I want to speak to an operator
@@ -2766,7 +2766,7 @@
 - id: agent-wait
   category: agent
   it:
-    question: Devo restare in chat mentre aspetto l'operatore?
+    question: Devo restare in chat mentre aspetto l’operatore?
     answer: No. La chat mostra se sei in coda o se un operatore ti sta seguendo. Se esci, la
       conversazione resta salvata e la risposta ti arriva tra le notifiche.
     phrasings:
@@ -2788,7 +2788,7 @@
   it:
     question: Come faccio un reclamo?
     answer:
-      Chiedi un operatore nella chat di Aiuto e descrivi l'accaduto, con il numero della linea o
+      Chiedi un operatore nella chat di Aiuto e descrivi l’accaduto, con il numero della linea o
       della fattura. Non scrivere mai password, PIN, PUK o dati della carta.
     phrasings:
       - voglio reclamare
@@ -2797,7 +2797,7 @@
   en:
     question: How do I make a complaint?
     answer:
-      Ask for an agent in Help's chat and describe what happened, with the line's or the invoice's
+      Ask for an agent in Help’s chat and describe what happened, with the line’s or the invoice’s
       number. Never write a password, PIN, PUK or card details.
     phrasings:
       - I want to complain

@@ -1,6 +1,6 @@
 import { faqCategories } from '@telecom/contract/features/help/rules';
 import { currentMatcher } from '@telecom/server/features/help/current-matcher';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { worldForFile } from '../../support/api-world.ts';

@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     borderRadius: radius.section,
   },
-  answer: { paddingBottom: space.lg },
+  answer: { paddingTop: space.xs, paddingBottom: space.lg },
 });

@@ -2,8 +2,9 @@ import type { Vocabulary } from './vocabulary.ts';
 import { createSpeller, stemOf, wordsOf } from './words.ts';
 
 const LONGEST_PHRASE = 4;
-/** Bounds the time of a search. A longer text is judged by its start. */
+/** These bound the time of a search. A longer text is judged by its start. */
 const MOST_WORDS = 60;
+const MOST_CORRECTIONS = 10;
 /** Up to this many words, the last may be one that is still being typed. */
 const KEYWORD_SEARCH = 2;
 
@@ -42,14 +43,18 @@ export function createTermReader({ ignored, synonyms }: Vocabulary, knownTexts: 
     return [...terms];
   }
 
-  function respell(word: string, at: number, { length }: string[]): string {
-    if (speller.knows(word)) return word;
-    const mayBeUnfinished = at === length - 1 && length <= KEYWORD_SEARCH;
-    return (mayBeUnfinished ? speller.complete(word) : undefined) ?? speller.correct(word) ?? word;
+  function respell(words: string[]): string[] {
+    let corrections = 0;
+    return words.map((word, at) => {
+      if (speller.knows(word) || ++corrections > MOST_CORRECTIONS) return word;
+      const mayBeUnfinished = at === words.length - 1 && words.length <= KEYWORD_SEARCH;
+      const completed = mayBeUnfinished ? speller.complete(word) : undefined;
+      return completed ?? speller.correct(word) ?? word;
+    });
   }
 
   return {
     ofKnownText: (text: string) => termsOf(wordsOf(text)),
-    ofTypedText: (text: string) => termsOf(wordsOf(text).slice(0, MOST_WORDS).map(respell)),
+    ofTypedText: (text: string) => termsOf(respell(wordsOf(text).slice(0, MOST_WORDS))),
   };
 }
