@@ -8,8 +8,8 @@ import {
   text,
 } from '../support/browser.ts';
 import { refusal } from '../support/client.ts';
+import { topUp } from '../support/payments.ts';
 import { anOffer, anOption, aUsage } from '../support/records.ts';
-import { topUp } from '../support/top-ups.ts';
 
 const row = (page, name) => page.getByRole('button', { name });
 const order = (page, name) => page.getByRole('listitem').filter({ hasText: name });
