@@ -6,6 +6,8 @@ import type { Clock } from './clock.ts';
 import type { Db } from './db/database.ts';
 import type { Limiter } from './http/limiter.ts';
 import type { Tokens } from './http/tokens.ts';
+import type { Connections } from './live/connections.ts';
+import type { Hub } from './live/hub.ts';
 import type { Mailer } from './mail.ts';
 import type { Operator } from './operator.ts';
 import type { Settings } from './settings.ts';
@@ -18,6 +20,8 @@ export interface Context {
   /** The connections under `db`, for prepared statements and `COPY`. */
   pool: pg.Pool;
   queue: PgBoss;
+  hub: Hub;
+  connections: Connections;
   mailer: Mailer;
   limiter: Limiter;
   tokens: Tokens;

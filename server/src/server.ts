@@ -14,6 +14,8 @@ import { createTokens } from './http/tokens.ts';
 import { startWorker } from './jobs/job.ts';
 import { createQueue } from './jobs/queue.ts';
 import { scheduleSweep } from './jobs/sweep.ts';
+import { watchConnections } from './live/connections.ts';
+import { openHub } from './live/hub.ts';
 import { createLog } from './log.ts';
 import { createMailer } from './mail.ts';
 import type { Operator } from './operator.ts';
@@ -44,6 +46,11 @@ export async function startServer({ settings, operator, clock, logStream }: Serv
   starting.defer(() => queue.stop({ timeout: 20_000 }));
   await queue.start();
 
+  const hub = openHub(settings.databaseUrl, log);
+  starting.defer(() => hub.close());
+  const connections = watchConnections({ db, clock, log });
+  starting.defer(() => connections.closeAll());
+
   const limiter = createLimiter(pool, settings.limits);
   const tokens = createTokens(settings.sessionSecret);
   const context: Context = {
@@ -53,6 +60,8 @@ export async function startServer({ settings, operator, clock, logStream }: Serv
     db,
     pool,
     queue,
+    hub,
+    connections,
     mailer: createMailer(settings),
     limiter,
     tokens,
@@ -62,6 +71,8 @@ export async function startServer({ settings, operator, clock, logStream }: Serv
   for (const sweep of sweeps) await scheduleSweep(context, sweep);
 
   const http = await createHttpServer(context, { handlers, findCaller });
+  // Open streams would keep the server from ever closing.
+  http.addHook('preClose', async () => connections.closeAll());
   starting.defer(() => http.close());
   const url = await http
     .listen({ host: settings.host, port: settings.port })
