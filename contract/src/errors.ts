@@ -1,4 +1,5 @@
 import { accountErrors } from './features/accounts/errors.ts';
+import { chatErrors } from './features/chat/errors.ts';
 import { coverageErrors } from './features/coverage/errors.ts';
 import { invoiceErrors } from './features/invoices/errors.ts';
 import { lineErrors } from './features/lines/errors.ts';
@@ -55,6 +56,7 @@ export const errors = {
     it: 'Il servizio non è disponibile. Riprova tra poco.',
   },
   ...accountErrors,
+  ...chatErrors,
   ...lineErrors,
   ...coverageErrors,
   ...invoiceErrors,

@@ -1,5 +1,6 @@
 import { abroadRoutes } from './features/abroad/routes.ts';
 import { accountRoutes } from './features/accounts/routes.ts';
+import { chatRoutes } from './features/chat/routes.ts';
 import { companyRoutes } from './features/company/routes.ts';
 import { coverageRoutes } from './features/coverage/routes.ts';
 import { deviceRoutes } from './features/devices/routes.ts';
@@ -9,6 +10,7 @@ import { fixedLineRoutes } from './features/fixed-lines/routes.ts';
 import { helpRoutes } from './features/help/routes.ts';
 import { invoiceRoutes } from './features/invoices/routes.ts';
 import { lineRoutes } from './features/lines/routes.ts';
+import { notificationRoutes } from './features/notifications/routes.ts';
 import { offerRoutes } from './features/offers/routes.ts';
 import { orderRoutes } from './features/orders/routes.ts';
 import { simRoutes } from './features/sims/routes.ts';
@@ -32,6 +34,8 @@ export const routes = {
   ...coverageRoutes,
   ...abroadRoutes,
   ...helpRoutes,
+  ...notificationRoutes,
+  ...chatRoutes,
   ...systemRoutes,
 };
 

@@ -15,6 +15,8 @@ export interface EndpointSchema {
   output?: z.ZodType;
   /** In place of `output`: the media type of the file that the reply is. */
   produces?: string;
+  /** In place of `output`: the reply stays open, as server-sent events or as a WebSocket. */
+  opens?: 'stream' | 'socket';
   /** Valid input, shown on the API page and sent by the test that walks every endpoint. */
   example?: { query?: object; headers?: object; body?: object };
 }

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import { abroadSchemas } from './features/abroad/schemas.ts';
 import { accountSchemas } from './features/accounts/schemas.ts';
+import { chatSchemas } from './features/chat/schemas.ts';
 import { companySchemas } from './features/company/schemas.ts';
 import { coverageSchemas } from './features/coverage/schemas.ts';
 import { deviceSchemas } from './features/devices/schemas.ts';
@@ -10,6 +11,7 @@ import { fixedLineSchemas } from './features/fixed-lines/schemas.ts';
 import { helpSchemas } from './features/help/schemas.ts';
 import { invoiceSchemas } from './features/invoices/schemas.ts';
 import { lineSchemas } from './features/lines/schemas.ts';
+import { notificationSchemas } from './features/notifications/schemas.ts';
 import { offerSchemas } from './features/offers/schemas.ts';
 import { orderSchemas } from './features/orders/schemas.ts';
 import { simSchemas } from './features/sims/schemas.ts';
@@ -34,6 +36,8 @@ export const schemas = {
   ...coverageSchemas,
   ...abroadSchemas,
   ...helpSchemas,
+  ...notificationSchemas,
+  ...chatSchemas,
   ...systemSchemas,
 };
 

@@ -13,6 +13,7 @@ export const defaultLimits = {
   wrongPasswordsPerGuesser: { count: 10, seconds: 15 * MINUTE },
   wrongPasswordsPerUser: { count: 5, seconds: 15 * MINUTE },
   revealsPerUser: { count: 30, seconds: HOUR },
+  chatMessagesPerUser: { count: 60, seconds: MINUTE },
   topUpsPerUser: { count: 60, seconds: HOUR },
   invoiceSendsPerCompany: { count: 200, seconds: DAY },
   // High, because a mobile network puts many honest users behind one address.

@@ -1,6 +1,7 @@
 import type { ScreenDefinition } from '../navigation/screen';
 import { abroadScreens } from './abroad/screens';
 import { accountScreens } from './accounts/screens';
+import { chatScreens } from './chat/screens';
 import { companyScreens } from './company/screens';
 import { coverageScreens } from './coverage/screens';
 import { deviceScreens } from './devices/screens';
@@ -9,6 +10,7 @@ import { helpScreens } from './help/screens';
 import { homeScreens } from './home/screens';
 import { invoiceScreens } from './invoices/screens';
 import { lineScreens } from './lines/screens';
+import { notificationScreens } from './notifications/screens';
 import { offerScreens } from './offers/screens';
 import { simScreens } from './sims/screens';
 import { topUpScreens } from './top-ups/screens';
@@ -29,5 +31,7 @@ export const screens: ScreenDefinition[] = [
   ...coverageScreens,
   ...abroadScreens,
   ...helpScreens,
+  ...notificationScreens,
+  ...chatScreens,
   ...accountScreens,
 ];

@@ -1,10 +1,12 @@
 import type { AbroadTables } from './tables/abroad.ts';
 import type { AccountTables } from './tables/accounts.ts';
 import type { BillingMirrorTables } from './tables/billing-mirror.ts';
+import type { ChatTables } from './tables/chat.ts';
 import type { CompanyTables } from './tables/company.ts';
 import type { CoverageTables } from './tables/coverage.ts';
 import type { HelpTables } from './tables/help.ts';
 import type { InvoiceTables } from './tables/invoices.ts';
+import type { NotificationTables } from './tables/notifications.ts';
 import type { OrderTables } from './tables/orders.ts';
 import type { TopUpTables } from './tables/top-ups.ts';
 import type { UsageTables } from './tables/usage.ts';
@@ -14,6 +16,8 @@ export interface Tables
   extends
     AccountTables,
     BillingMirrorTables,
+    ChatTables,
+    NotificationTables,
     UsageTables,
     OrderTables,
     TopUpTables,

@@ -1,5 +1,6 @@
 import { abroadHandlers } from './abroad/handlers.ts';
 import { accountHandlers } from './accounts/handlers.ts';
+import { chatHandlers } from './chat/handlers.ts';
 import { companyHandlers } from './company/handlers.ts';
 import { coverageHandlers } from './coverage/handlers.ts';
 import { deviceHandlers } from './devices/handlers.ts';
@@ -8,6 +9,7 @@ import { fixedLineHandlers } from './fixed-lines/handlers.ts';
 import { helpHandlers } from './help/handlers.ts';
 import { invoiceHandlers } from './invoices/handlers.ts';
 import { lineHandlers } from './lines/handlers.ts';
+import { notificationHandlers } from './notifications/handlers.ts';
 import { offerHandlers } from './offers/handlers.ts';
 import { orderHandlers } from './orders/handlers.ts';
 import { simHandlers } from './sims/handlers.ts';
@@ -31,5 +33,7 @@ export const handlers = {
   ...coverageHandlers,
   ...abroadHandlers,
   ...helpHandlers,
+  ...notificationHandlers,
+  ...chatHandlers,
   ...systemHandlers,
 };

@@ -1,8 +1,10 @@
 import type { Work } from '../jobs/work.ts';
 import { forgetExpired } from './accounts/forget-expired.ts';
+import { chatWork } from './chat/jobs.ts';
 import { rankPoolLines } from './company/heaviest-lines.ts';
 import { syncBilling } from './feed/sync.ts';
 import { invoiceWork } from './invoices/jobs.ts';
+import { notificationWork } from './notifications/jobs.ts';
 import { orderWork } from './orders/jobs.ts';
 import { topUpWork } from './top-ups/jobs.ts';
 
@@ -12,6 +14,8 @@ const work: Work[] = [
   ...topUpWork,
   ...invoiceWork,
   rankPoolLines,
+  ...notificationWork,
+  ...chatWork,
   forgetExpired,
 ];
 

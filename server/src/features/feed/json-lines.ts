@@ -48,7 +48,7 @@ async function* readLines(bytes: AsyncIterable<Uint8Array> | Iterable<Uint8Array
 
 function parseOrKeep(line: string): unknown {
   try {
-    return JSON.parse(line);
+    return JSON.parse(line.trimEnd().replace(/,$/, ''));
   } catch {
     return line;
   }

@@ -1,0 +1,5 @@
+import type { chatRoutes } from '@telecom/contract/features/chat/routes';
+
+import type { HandlersFor } from '../../http/handler.ts';
+
+export const chatHandlers: HandlersFor<typeof chatRoutes> = {};

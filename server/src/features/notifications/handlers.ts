@@ -1,0 +1,5 @@
+import type { notificationRoutes } from '@telecom/contract/features/notifications/routes';
+
+import type { HandlersFor } from '../../http/handler.ts';
+
+export const notificationHandlers: HandlersFor<typeof notificationRoutes> = {};
