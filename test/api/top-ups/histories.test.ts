@@ -19,7 +19,7 @@ import {
 
 const world = await worldForFile();
 const { given, gateway, orderDesk, billing, clock } = world;
-const { charge } = gateway;
+const charge = gateway.charge.bind(gateway);
 
 const lost = () => Promise.reject(new Error('connection reset'));
 const connections = {

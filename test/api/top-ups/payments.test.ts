@@ -8,7 +8,7 @@ import { cards, creditOf, takenIn, topUp, topUpsOf, watchLedger } from '../../su
 
 const world = await worldForFile({ limits: { topUpsPerUser: { count: 12, seconds: 3600 } } });
 const { given, gateway } = world;
-const { charge } = gateway;
+const charge = gateway.charge.bind(gateway);
 
 let employee, ledger;
 beforeEach(async () => {

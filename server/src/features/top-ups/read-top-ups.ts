@@ -9,13 +9,20 @@ import { visibleLines } from '../lines/scope.ts';
 
 /** The top-ups that the caller may see, in the shape of the contract's `topUp`. */
 export function visibleTopUps(db: Db, caller: Caller) {
-  return visibleLines(db, caller)
-    .innerJoin('topUps', 'topUps.lineId', 'lines.id')
+  // The limit keeps this a look-up for each top-up. As a plain join, PostgreSQL pairs all the lines
+  // of a small company with all its top-ups.
+  const line = visibleLines(db, caller)
+    .where('lines.id', '=', sql.ref<string>('topUps.lineId'))
+    .select(['lines.number as lineNumber', 'simLinks.historyFrom'])
+    .limit(1);
+
+  return db
+    .selectFrom('topUps')
+    .crossJoinLateral(line.as('line'))
     .where('topUps.companyId', '=', caller.companyId)
-    .where('topUps.createdAt', '>=', startOf(sql.ref('simLinks.historyFrom')))
-    .select(['topUps.id', 'topUps.lineId', 'lines.number as lineNumber', 'topUps.status'])
+    .where('topUps.createdAt', '>=', startOf(sql.ref('line.historyFrom')))
+    .select(['id', 'lineId', 'lineNumber', 'status', 'createdAt', 'refundedAt'])
     .select(['amountCents', 'channel', 'failureReason', 'paymentRef'])
-    .select(['topUps.createdAt', 'refundedAt'])
     .select(
       sql<string | null>`
         case when requested_by = ${caller.userId} then approval_url end
