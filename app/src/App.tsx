@@ -6,13 +6,12 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { QueryProvider } from './api/QueryProvider';
 import { restoreSession, useSession } from './api/session';
 import { loadFonts } from './device/fonts';
-import { usePreferences } from './device/preferences';
 import { ConfirmationPrompt } from './features/accounts/ConfirmationPrompt';
 import { screens } from './features/screens';
 import { LanguageProvider } from './i18n/LanguageProvider';
+import { useAudience } from './navigation/audience';
 import { rememberOpeningLink } from './navigation/linking';
 import { Navigator } from './navigation/Navigator';
-import type { Audience } from './navigation/screen';
 import { ErrorBoundary } from './ui/ErrorBoundary';
 import { InterruptedBy } from './ui/Interruption';
 import { ToastHost } from './ui/Toast';
@@ -49,11 +48,4 @@ export function App() {
       </LanguageProvider>
     </SafeAreaProvider>
   );
-}
-
-function useAudience(): Audience {
-  const user = useSession((state) => state.session?.user);
-  const offerFamily = usePreferences((state) => state.offerFamily);
-  if (!user) return offerFamily ? 'signedOut' : 'newcomer';
-  return user.offerFamily === offerFamily ? user.role : 'otherFamily';
 }

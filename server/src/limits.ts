@@ -18,6 +18,7 @@ export const defaultLimits = {
   invoiceSendsPerCompany: { count: 200, seconds: DAY },
   // High, because a mobile network puts many honest users behind one address.
   codesPerAddress: { count: 2000, seconds: HOUR },
+  networkSignInsPerAddress: { count: 2000, seconds: 15 * MINUTE },
   wrongPasswordsPerAddress: { count: 1000, seconds: 15 * MINUTE },
 } satisfies Record<string, Limit>;
 

@@ -11,6 +11,8 @@ import { schemas } from '@telecom/contract/schemas';
 import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
 
 import type { Context } from '../context.ts';
+import { serveEventStream } from '../live/event-stream.ts';
+import { serveSocket } from '../live/socket.ts';
 import { requireInternalToken, requireRole, requireSessionId } from './access.ts';
 import type { HandlersFor, SessionCaller } from './handler.ts';
 import { clientOf, inputReader } from './input.ts';
@@ -24,6 +26,8 @@ export interface Api {
 
 /** Each handler is typed by its own endpoint; here, its schemas vouch for the request instead. */
 type AnyHandler = (context: Context, request: object) => Promise<unknown>;
+
+const liveServers = { stream: serveEventStream, socket: serveSocket };
 
 const apiHeaders = {
   'cache-control': 'no-store',
@@ -45,7 +49,8 @@ export function serveApi(app: FastifyInstance, context: Context, api: Api): void
       handler: async (request, reply) => write(reply.headers(apiHeaders), await handle(request)),
     };
 
-    if (schema.rawBody) app.register(async (scope) => void keepBodiesRaw(scope).route(route));
+    if (schema.opens) app.register(liveServers[schema.opens], { url: route.url, handle });
+    else if (schema.rawBody) app.register(async (scope) => void keepBodiesRaw(scope).route(route));
     else app.route(route);
   }
 }

@@ -1,9 +1,11 @@
 import type { Language } from '@telecom/contract/language';
 import type { Role } from '@telecom/contract/route';
 import type { EndpointName, routes } from '@telecom/contract/routes';
-import type { Reply, ParsedInput } from '@telecom/contract/schemas';
+import type { Reply, ParsedInput, schemas } from '@telecom/contract/schemas';
 
 import type { Context } from '../context.ts';
+import type { EventStream } from '../live/event-stream.ts';
+import type { SocketRoom } from '../live/socket.ts';
 
 /** A signed-in user, whose session was checked for this request. */
 export interface Caller {
@@ -43,8 +45,19 @@ type OneTripHandler<Name extends EndpointName> = (typeof routes)[Name]['method']
   ? { inOneTrip: (context: Context, request: OneTripRequest<Name>) => Promise<Reply<Name>> }
   : never;
 
+interface Opened {
+  stream: EventStream;
+  socket: SocketRoom;
+}
+
+type Result<Name extends EndpointName> = (typeof schemas)[Name] extends {
+  opens: infer Kind extends keyof Opened;
+}
+  ? Opened[Kind]
+  : Reply<Name>;
+
 export type Handler<Name extends EndpointName> =
-  | ((context: Context, request: Request<Name>) => Promise<Reply<Name>>)
+  | ((context: Context, request: Request<Name>) => Promise<Result<Name>>)
   | OneTripHandler<Name>;
 
 export type HandlersFor<Routes> = { [Name in keyof Routes & EndpointName]: Handler<Name> };

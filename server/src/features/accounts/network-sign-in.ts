@@ -1,6 +1,5 @@
-import { setTimeout } from 'node:timers/promises';
-
 import { toE164 } from '@telecom/contract/phone';
+import pTimeout from 'p-timeout';
 
 import type { Context } from '../../context.ts';
 import type { Client, Request } from '../../http/handler.ts';
@@ -16,6 +15,7 @@ export async function signInByNetwork(
   context: Context,
   { body: { consent }, client }: Request<'signInByNetwork'>,
 ) {
+  await context.limiter.take('networkSignInsPerAddress', client.address);
   const number = await vouchedNumber(context, client);
   if (!number) throw new Refusal('numberNotRecognised');
 
@@ -34,10 +34,10 @@ export async function signInByNetwork(
 
 async function vouchedNumber({ operator, log }: Context, { address, headers }: Client) {
   try {
-    const number = await Promise.race([
-      operator.network?.numberOf({ address, headers }),
-      setTimeout(NETWORK_PATIENCE_MS, null, { ref: false }),
-    ]);
+    const number = await pTimeout(
+      Promise.resolve(operator.network?.numberOf({ address, headers })),
+      { milliseconds: NETWORK_PATIENCE_MS, message: false },
+    );
     return number ? toE164(number) : null;
   } catch (error) {
     log.error({ cause: errorCode(error) }, 'the network identity failed');
