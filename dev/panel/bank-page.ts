@@ -1,7 +1,7 @@
 import { formatEuros } from '@telecom/contract/money';
 import { html } from 'htm/preact';
-import { render } from 'preact-render-to-string';
 
+import { htmlPage } from '../html-page.ts';
 import type { Payment } from '../stand-ins/ledger.ts';
 
 // It looks unlike the app and the panel, since it belongs to neither.
@@ -27,21 +27,13 @@ export function renderBankPage({ stage, amountCents }: Payment): string {
     The payment of <b>${amount}</b> ${verdict}. Close this page to go back to the app.
   </p>`;
 
-  return `<!doctype html>${render(html`
-    <html lang="en">
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>Test Bank</title>
-        <link rel="icon" href="data:," />
-        <style dangerouslySetInnerHTML=${{ __html: styles }} />
-      </head>
-      <body>
-        <main>
-          <h1>Test Bank</h1>
-          ${stage === 'approval' ? question : outcome}
-        </main>
-      </body>
-    </html>
-  `)}`;
+  return htmlPage(
+    { title: 'Test Bank', styles },
+    html`
+      <main>
+        <h1>Test Bank</h1>
+        ${stage === 'approval' ? question : outcome}
+      </main>
+    `,
+  );
 }

@@ -1,14 +1,9 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
-
 import type { OfferFamily } from '@telecom/contract/features/accounts/rules';
 import { html } from 'htm/preact';
-import { render } from 'preact-render-to-string';
 
 import { companies } from '../demo/fleet.ts';
-import { runInBrowser } from '../panel/in-browser.ts';
-
-const panelStyles = await readFile(join(import.meta.dirname, '../panel/panel.css'), 'utf8');
+import { htmlPage } from '../html-page.ts';
+import { formScript, panelStyles } from '../panel/page.ts';
 
 export function renderPortal(family: OfferFamily): string {
   const title = `Business portal, offer family ${family}`;
@@ -63,13 +58,8 @@ export function renderPortal(family: OfferFamily): string {
     </main>
   `;
 
-  return `<!doctype html>
-    <html lang="en">
-    <meta charset="utf-8">
-    <meta name="viewport" content="width=device-width, initial-scale=1">
-    <title>${title}</title>
-    <link rel="icon" href="data:,">
-    <style>${panelStyles} body { max-width: 560px }</style>
-    ${render(content)}
-    <script>(${runInBrowser.toString()})()</script>`;
+  return htmlPage({ title, styles: `${panelStyles} body { max-width: 560px }` }, [
+    content,
+    formScript,
+  ]);
 }

@@ -103,8 +103,9 @@ test('after a sign-in under the other family, one tap switches', async ({ page, 
 test('an expired session leads back to Sign-in', async ({ page, world, given }) => {
   await signIn(page, await given.employee());
   await expect(text(page, 'Data left')).toBeVisible();
+  await page.goto('about:blank');
   await world.clock.moveTo('2027-02-08T10:00Z');
-  await page.reload();
+  await page.goto('/');
   await expect(text(page, 'Your session has ended. Sign in again.')).toBeVisible();
 });
 

@@ -1,5 +1,5 @@
-import { createContext, use } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, use, useSyncExternalStore } from 'react';
+import { Appearance, useWindowDimensions } from 'react-native';
 
 import { fontFamilies } from '../device/fonts';
 
@@ -83,10 +83,22 @@ const onDeep: Colors = {
 export type Mood = 'muted' | 'accent' | 'positive' | 'warning' | 'danger';
 export type Tone = Mood | 'ink' | 'onAccent';
 
+/** On the web, `useColorScheme` subscribes anew at each render, and can miss a change meanwhile. */
+export function useTheme(): 'light' | 'dark' {
+  return useSyncExternalStore(onThemeChange, () =>
+    Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
+  );
+}
+
+function onThemeChange(listener: () => void) {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
 export const OnDeepPanel = createContext(false);
 
 export function useColors(): Colors {
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useTheme() === 'dark';
   if (use(OnDeepPanel)) return onDeep;
   return isDark ? dark : light;
 }
@@ -98,7 +110,7 @@ const seriesColors = {
 };
 
 export function useSeriesColors(): string[] {
-  return seriesColors[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  return seriesColors[useTheme()];
 }
 
 /** Whether the window has room for the desktop layout. */

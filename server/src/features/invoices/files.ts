@@ -1,5 +1,5 @@
 // An invoice's files are fetched from billing when first wanted, and kept until it is corrected.
-import { once } from 'node:events';
+import pTimeout from 'p-timeout';
 
 import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
@@ -71,12 +71,10 @@ async function fetchFiles(context: Context, { id, edition }: Edition) {
 }
 
 async function askArchive({ operator, log }: Context, invoiceId: string) {
-  const deadline = AbortSignal.timeout(ARCHIVE_TIMEOUT_MS);
   try {
-    return await Promise.race([
-      operator.backOffice.invoiceFiles(invoiceId),
-      once(deadline, 'abort').then(() => Promise.reject(deadline.reason)),
-    ]);
+    return await pTimeout(operator.backOffice.invoiceFiles(invoiceId), {
+      milliseconds: ARCHIVE_TIMEOUT_MS,
+    });
   } catch (err) {
     log.error({ err, invoiceId }, 'invoice archive failed');
     throw new Refusal('unavailable');
