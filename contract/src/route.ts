@@ -1,10 +1,12 @@
-export const roles = ['employee', 'manager'] as const;
+export const customers = ['employee', 'manager'] as const;
+export type CustomerRole = (typeof customers)[number];
+
+/** An agent is one of the operator's support staff, and belongs to no company. */
+export const roles = [...customers, 'agent'] as const;
 export type Role = (typeof roles)[number];
 
 /** Who may call: anyone, the operator's own systems, or signed-in users with one of these roles. */
 export type Access = 'public' | 'internal' | readonly Role[];
-
-export const customers = ['employee', 'manager'] as const;
 
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

@@ -21,6 +21,7 @@ export const demoLogins = [
     about: 'manager, family B, 400 lines',
     manages: companies.logistica,
   },
+  { name: 'sara@operatore.example', about: 'support agent, at /agent', isAgent: true },
 ];
 
 export const unregisteredNumbers = ['348 100 0003', '348 100 0004', '348 100 0005'];
@@ -28,9 +29,11 @@ export const unregisteredNumbers = ['348 100 0003', '348 100 0004', '348 100 000
 /** Creates the logins as their users and the portal would: through the API. */
 export async function createDemoLogins(world: World): Promise<void> {
   const password = DEMO_PASSWORD;
-  for (const { name, manages } of demoLogins) {
+  for (const { name, manages, isAgent } of demoLogins) {
     if (manages) {
       await post(world, 'createManager', { vatNumber: manages.vatNumber, email: name, password });
+    } else if (isAgent) {
+      await post(world, 'createAgent', { email: name, password });
     } else {
       await post(world, 'sendCode', { phone: name, purpose: 'register' });
       const code = world.sms.lastCodeFor(name);

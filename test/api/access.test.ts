@@ -13,7 +13,7 @@ const { given } = world;
 
 const employee = await given.employee();
 const { companyId } = employee.line;
-const owners = { employee, manager: await given.managerOf(companyId) };
+const owners = { employee, manager: await given.managerOf(companyId), agent: await given.agent() };
 const ids = await createOwnedIds(world, owners);
 
 const colleague = await given.employee({ companyId });
@@ -22,6 +22,7 @@ const outsiders = {
   'a colleague': colleague,
   "another company's employee": stranger,
   "another company's manager": await given.managerOf(stranger.line.companyId),
+  'another agent': await given.agent(),
 };
 
 const signInAgain = ({ user }) =>

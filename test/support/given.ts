@@ -63,6 +63,13 @@ export function createGiven(world, { api, internal }) {
       return given.signIn({ email });
     },
 
+    /** A client signed in as a new support agent. */
+    async agent() {
+      const email = `agent-${randomUUID().slice(0, 8)}@example.com`;
+      bodyOf(await internal.post('/internal/agents', { email, password: PASSWORD }));
+      return given.signIn({ email });
+    },
+
     /** A client with a new session of an existing login: `{ phone }` or `{ email }`. */
     signIn: async (login) =>
       signedIn(bodyOf(await api.post('/auth/login', { password: PASSWORD, ...login }))),

@@ -1,5 +1,5 @@
 import type { Language } from '@telecom/contract/language';
-import type { Role } from '@telecom/contract/route';
+import type { CustomerRole, Role } from '@telecom/contract/route';
 import type { EndpointName, routes } from '@telecom/contract/routes';
 import type { Reply, ParsedInput, schemas } from '@telecom/contract/schemas';
 
@@ -7,17 +7,24 @@ import type { Context } from '../context.ts';
 import type { EventStream } from '../live/event-stream.ts';
 import type { SocketRoom } from '../live/socket.ts';
 
-/** A signed-in user, whose session was checked for this request. */
+/** A signed-in customer, whose session was checked for this request. */
 export interface Caller {
   sessionId: string;
   userId: string;
-  role: Role;
+  role: CustomerRole;
   companyId: string;
 }
 
-export interface SessionCaller extends Caller {
-  needsConfirmation: boolean;
+export interface AgentCaller {
+  sessionId: string;
+  userId: string;
+  role: 'agent';
 }
+
+export type AnyCaller = Caller | AgentCaller;
+export type SessionCaller = AnyCaller & { needsConfirmation: boolean };
+
+type CallerWith<Allowed> = Allowed extends 'agent' ? AgentCaller : Caller;
 
 export interface Client {
   address: string;
@@ -28,7 +35,9 @@ export interface Client {
 
 export type Request<Name extends EndpointName> = ParsedInput<Name> & {
   client: Client;
-  caller: (typeof routes)[Name]['access'] extends string ? undefined : Caller;
+  caller: (typeof routes)[Name]['access'] extends readonly (infer Allowed)[]
+    ? CallerWith<Allowed>
+    : undefined;
 };
 
 /**

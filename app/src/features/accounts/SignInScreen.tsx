@@ -1,12 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
-import type { Input } from '@telecom/contract/schemas';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState } from 'react';
 
-import { call } from '../../api/call';
-import { beginSession } from '../../api/session';
 import { useAction } from '../../api/use-action';
 import { chooseOfferFamily, usePreferences } from '../../device/preferences';
 import { Button } from '../../ui/Button';
@@ -21,6 +18,7 @@ import { EntryScreen } from './EntryScreen';
 import { EmailField, PasswordField, PhoneField } from './fields';
 import { openPortal } from './open-portal';
 import { SessionEndNotice } from './SessionEndNotice';
+import { signIn } from './sign-in';
 
 export default function SignInScreen() {
   const { t } = useLingui();
@@ -47,11 +45,6 @@ export default function SignInScreen() {
       />
     </EntryScreen>
   );
-}
-
-function signIn(body: Input<'signInWithPassword'>['body']) {
-  const headers = { 'device-key': usePreferences.getState().deviceKey };
-  return call('signInWithPassword', { body, headers }).map(beginSession);
 }
 
 function EmployeeSignIn() {

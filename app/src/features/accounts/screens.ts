@@ -14,6 +14,7 @@ declare module '../../navigation/screen' {
     SmsReset: undefined;
     MailReset: undefined;
     Register: undefined;
+    AgentSignIn: { threadId?: string } | undefined;
     OtherFamily: undefined;
   }
   interface TabParams {
@@ -52,6 +53,13 @@ export const accountScreens: ScreenDefinition[] = [
     path: 'register',
     audiences: ['signedOut'],
     component: lazy(() => import('./RegisterScreen')),
+  },
+  {
+    name: 'AgentSignIn',
+    // The console's own addresses, so that signing in leads back to the same place.
+    path: 'agent/:threadId?',
+    audiences: ['newcomer', 'signedOut'],
+    component: lazy(() => import('./AgentSignInScreen')),
   },
   {
     name: 'OtherFamily',

@@ -36,4 +36,6 @@ export const accountRoutes = {
   getPortals: { method: 'GET', path: '/portals', access: 'public' },
   createManager: { method: 'POST', path: '/internal/managers', access: 'internal' },
   removeManager: { method: 'DELETE', path: '/internal/managers', access: 'internal' },
+  createAgent: { method: 'POST', path: '/internal/agents', access: 'internal' },
+  removeAgent: { method: 'DELETE', path: '/internal/agents', access: 'internal' },
 } as const satisfies Routes;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { roles } from '../../route.ts';
+import { customers } from '../../route.ts';
 import { billingId, email, text, vatNumber, type SchemasFor } from '../../schema.ts';
 import type { accountRoutes } from './routes.ts';
 import { CODE_PATTERN, offerFamilies, PASSWORD_MAX_LENGTH } from './rules.ts';
@@ -10,9 +10,9 @@ export const code = z.string().regex(CODE_PATTERN, 'must be the digits from the 
 export const password = text(PASSWORD_MAX_LENGTH);
 export const codeSent = z.object({ expiresInSeconds: z.int() });
 
-const user = z.object({
+export const user = z.object({
   id: z.uuid(),
-  role: z.enum(roles),
+  role: z.enum(customers),
   offerFamily: z.enum(offerFamilies),
   companyId: billingId,
   companyName: z.string(),
@@ -28,6 +28,9 @@ const session = z.object({
   deviceKey: z.string().describe('For the `Device-Key` header of later sign-ins.'),
 });
 export type Session = z.output<typeof session>;
+
+const agent = z.object({ id: z.uuid(), role: z.literal('agent'), email: z.string() });
+export type Agent = z.output<typeof agent>;
 
 export const accountSchemas = {
   sendCode: {
@@ -51,7 +54,7 @@ export const accountSchemas = {
     example: { body: { phone: '347 000 0000', code: '482913' } },
   },
   signInWithPassword: {
-    summary: 'Sign in with a password: employees by phone, managers by e-mail',
+    summary: 'Sign in with a password: employees by phone, managers and agents by e-mail',
     body: z.union([z.object({ phone, password }), z.object({ email, password })], {
       error: 'must hold a password, with a phone or a valid email',
     }),
@@ -62,7 +65,7 @@ export const accountSchemas = {
           "From an earlier sign-in. With it, other people's wrong guesses never block you.",
         ),
     }),
-    output: session,
+    output: session.extend({ user: z.discriminatedUnion('role', [user, agent]) }),
     example: { body: { phone: '347 000 0000', password: 'tramontana27' } },
   },
   signInByNetwork: {
@@ -138,5 +141,16 @@ export const accountSchemas = {
     summary: "Delete a manager's login, and end its sessions",
     query: z.object({ email }),
     example: { query: { email: 'anna@example.com' } },
+  },
+  createAgent: {
+    summary: "Create a support agent's login",
+    body: z.object({ email, password }),
+    output: agent,
+    example: { body: { email: 'sara@example.com', password: 'tramontana27' } },
+  },
+  removeAgent: {
+    summary: "Delete an agent's login, and end its sessions. Their chats go back to the queue",
+    query: z.object({ email }),
+    example: { query: { email: 'sara@example.com' } },
   },
 } satisfies SchemasFor<typeof accountRoutes>;

@@ -1,12 +1,13 @@
 create table users (
   id uuid primary key default gen_random_uuid(),
   role text not null,
-  company_id text collate "C" not null references companies,
+  company_id text collate "C" references companies,
   email text unique,
   password_hash text,
   consent_version text,
   consented_at timestamptz,
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  constraint only_agents_have_no_company check ((role = 'agent') = (company_id is null))
 );
 
 -- An employee's login belongs to their primary line, never to its number.

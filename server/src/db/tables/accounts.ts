@@ -5,7 +5,8 @@ export interface AccountTables {
   users: {
     id: Generated<string>;
     role: Role;
-    companyId: string;
+    /** Null for an agent. */
+    companyId: string | null;
     email: string | null;
     passwordHash: string | null;
     consentVersion: string | null;

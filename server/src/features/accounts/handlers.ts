@@ -2,7 +2,7 @@ import type { accountRoutes } from '@telecom/contract/features/accounts/routes';
 
 import type { HandlersFor } from '../../http/handler.ts';
 import { sendResetMail } from './mail-codes.ts';
-import { createManager, removeManager } from './managers.ts';
+import { createAgent, createManager, removeLogin } from './mail-logins.ts';
 import { signInByNetwork } from './network-sign-in.ts';
 import { confirmSession, sendOwnCode, setFirstPassword } from './own-codes.ts';
 import { changePassword, deleteLogin, getAccount } from './own-login.ts';
@@ -29,5 +29,7 @@ export const accountHandlers: HandlersFor<typeof accountRoutes> = {
   deleteLogin,
   getPortals: ({ settings }) => Promise.resolve(settings.portalUrls),
   createManager,
-  removeManager,
+  removeManager: ({ db }, { query }) => removeLogin(db, 'manager', query.email),
+  createAgent,
+  removeAgent: ({ db }, { query }) => removeLogin(db, 'agent', query.email),
 };

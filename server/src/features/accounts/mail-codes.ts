@@ -57,5 +57,9 @@ function bindingOf(email: string, user: { id: string } | undefined) {
 }
 
 function userWith(db: Db, email: string) {
-  return db.selectFrom('users').where('email', '=', email).select('id');
+  return db
+    .selectFrom('users')
+    .where('email', '=', email)
+    .where('role', '=', 'manager')
+    .select('id');
 }

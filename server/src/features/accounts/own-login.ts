@@ -1,7 +1,7 @@
 // What a signed-in user does with their password.
 import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
-import type { Caller, Request } from '../../http/handler.ts';
+import type { AnyCaller, Request } from '../../http/handler.ts';
 import { Refusal } from '../../http/refusal.ts';
 import { hashPassword, isRightPassword, requireGoodPassword } from './passwords.ts';
 import { endSessionsOf } from './sessions.ts';
@@ -13,7 +13,7 @@ export async function getAccount({ db }: Context, { caller }: Request<'getAccoun
 /** Refuses unless this is the caller's password. Gives the hash that it matched. */
 export async function requireOwnPassword(
   { db, limiter }: Context,
-  caller: Caller,
+  caller: AnyCaller,
   password: string,
 ): Promise<string> {
   const hash = await passwordHashOf(db, caller);
@@ -54,7 +54,7 @@ export async function deleteLogin(context: Context, { caller, body }: Request<'d
   await db.deleteFrom('users').where('id', '=', caller.userId).execute();
 }
 
-async function passwordHashOf(db: Db, { userId }: Caller): Promise<string | null> {
+async function passwordHashOf(db: Db, { userId }: AnyCaller): Promise<string | null> {
   const { passwordHash } = await db
     .selectFrom('users')
     .where('id', '=', userId)

@@ -7,7 +7,7 @@ import { Refusal } from '../../http/refusal.ts';
 import { isSameSecret } from '../../secrets.ts';
 import { mobileLineWithNumber } from '../lines/numbers.ts';
 import { isRightPassword } from './passwords.ts';
-import { deviceKeyOf, startSession } from './sessions.ts';
+import { deviceKeyOf, issueSession, startSession } from './sessions.ts';
 
 export async function signInWithPassword(
   context: Context,
@@ -15,7 +15,7 @@ export async function signInWithPassword(
 ) {
   const { db, limiter } = context;
   const [name, findLogin] =
-    'email' in body ? [body.email, findManager] : [toE164(body.phone) ?? '', findEmployee];
+    'email' in body ? [body.email, findByEmail] : [toE164(body.phone) ?? '', findEmployee];
   const login = await findLogin(db, name);
 
   // Guesses are counted for each guesser, never for the login alone, so a stranger cannot lock
@@ -35,15 +35,18 @@ export async function signInWithPassword(
     // Read again under lock: the password may have changed, or the line ceased, while hashing.
     const current = await findLogin(tx, name);
     if (current?.passwordHash !== login.passwordHash) throw new Refusal('wrongCredentials');
-    return startSession(context, tx, login.id);
+    const { id, role } = login;
+    if (role !== 'agent') return startSession(context, tx, id);
+    const keys = await issueSession(context, tx, { userId: id });
+    return { ...keys, user: { id, role, email: name } };
   });
 }
 
-function findManager(db: Db, email: string) {
+function findByEmail(db: Db, email: string) {
   return db
     .selectFrom('users')
     .where('email', '=', email)
-    .select(['id', 'passwordHash'])
+    .select(['id', 'role', 'passwordHash'])
     .forShare()
     .executeTakeFirst();
 }
@@ -53,7 +56,7 @@ function findEmployee(db: Db, number: string) {
     .innerJoin('simLinks', 'simLinks.lineId', 'lines.id')
     .innerJoin('users', 'users.id', 'simLinks.userId')
     .where('simLinks.isPrimary', '=', true)
-    .select(['users.id', 'users.passwordHash'])
+    .select(['users.id', 'users.role', 'users.passwordHash'])
     .forShare(['lines', 'users'])
     .executeTakeFirst();
 }

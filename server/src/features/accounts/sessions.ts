@@ -1,6 +1,6 @@
 import { DAY_MS } from '@telecom/contract/calendar';
 import type { Session } from '@telecom/contract/features/accounts/schemas';
-import type { Role } from '@telecom/contract/route';
+import type { CustomerRole } from '@telecom/contract/route';
 import { sql, type Expression } from 'kysely';
 
 import { fromNow } from '../../clock.ts';
@@ -18,16 +18,21 @@ export async function startSession(
   userId: string,
   { needsConfirmation = false } = {},
 ): Promise<Session> {
+  const keys = await issueSession(context, tx, { userId, needsConfirmation });
+  return { ...keys, user: await describeUser(tx, userId) };
+}
+
+export async function issueSession(
+  context: Context,
+  tx: Tx,
+  login: { userId: string; needsConfirmation?: boolean },
+) {
   const session = await tx
     .insertInto('sessions')
-    .values({ userId, needsConfirmation, expiresAt: fromNow(context.clock, SESSION_MS) })
+    .values({ ...login, expiresAt: fromNow(context.clock, SESSION_MS) })
     .returningAll()
     .executeTakeFirstOrThrow();
-  return {
-    token: context.tokens.issue(session),
-    user: await describeUser(tx, userId),
-    deviceKey: deviceKeyOf(context, userId),
-  };
+  return { token: context.tokens.issue(session), deviceKey: deviceKeyOf(context, login.userId) };
 }
 
 /** Shows that a device has signed in to this login before. It grants no access by itself. */
@@ -43,10 +48,10 @@ export function liveSession(db: Db, id: string | Expression<string>, now: Date |
     .where('sessions.expiresAt', '>', now);
 }
 
-/** The caller, for a subquery of `liveSession`. */
+/** The caller, for a subquery of `liveSession`. An agent's null company matches no row. */
 export const sessionUser = {
   userId: sql<string>`users.id`,
-  role: sql<Role>`users.role`,
+  role: sql<CustomerRole>`users.role`,
   companyId: sql<string>`users.company_id`,
 };
 
@@ -62,6 +67,7 @@ export function findCaller(
       'users.companyId',
       'sessions.needsConfirmation',
     ])
+    .$castTo<SessionCaller>()
     .executeTakeFirst();
 }
 

@@ -18,12 +18,13 @@ export function describeUser(db: Db, userId: string): Promise<User> {
       'users.id',
       'users.role',
       'users.email',
-      'users.companyId',
+      'companies.id as companyId',
       'companies.name as companyName',
       'companies.offerFamily',
       'lines.number as phone',
       'lines.id as primaryLineId',
     ])
+    .$narrowType<Pick<User, 'role'>>()
     .executeTakeFirstOrThrow();
 }
 

@@ -6,6 +6,7 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { call } from '../../../api/call';
 import { endSession } from '../../../api/session';
 import { useAction } from '../../../api/use-action';
+import { useAudience } from '../../../navigation/audience';
 import { SubmitButton } from '../../../ui/form/SubmitButton';
 import { useForm } from '../../../ui/form/use-form';
 import { QueryView } from '../../../ui/QueryView';
@@ -19,15 +20,18 @@ import { SheetRow } from './SheetRow';
 
 export function LeavingSection() {
   const { t } = useLingui();
+  const isCustomer = useAudience() !== 'agent';
   return (
     <Section gap="xs">
       <Row icon={LogOut} title={t`Sign out`} onPress={signOut} />
       <SheetRow icon={MonitorSmartphone} title={t`Sign out everywhere`}>
         {() => <SignOutEverywhere />}
       </SheetRow>
-      <SheetRow icon={UserRoundX} mood="danger" title={t`Delete my login`}>
-        {() => <DeleteLogin />}
-      </SheetRow>
+      {isCustomer && (
+        <SheetRow icon={UserRoundX} mood="danger" title={t`Delete my login`}>
+          {() => <DeleteLogin />}
+        </SheetRow>
+      )}
     </Section>
   );
 }
