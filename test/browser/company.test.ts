@@ -95,6 +95,10 @@ test("a manager's Home follows the pool, the payment method and the promotions",
   await expect(text(page, '10 GB in più su ogni linea mobile.')).toBeVisible();
   await button(page, 'Back').click();
 
+  await counter(page, 'Unpaid invoices 0').click();
+  await expect(page).toHaveURL('/invoices?status=unpaid');
+  await page.getByRole('link', { name: 'Home' }).click();
+
   await counter(page, 'Fixed lines 1').click();
   await expect(text(page, '02 6660 0001')).toBeVisible();
   await expect(text(page, '347 666 0001')).toBeHidden();
@@ -102,6 +106,9 @@ test("a manager's Home follows the pool, the payment method and the promotions",
   await button(page, 'Show all lines').click();
   await expect(page.getByRole('searchbox')).toHaveValue('');
   await expect(text(page, '347 666 0001')).toBeVisible();
+
+  await page.goto('/lines?status=ceased');
+  await expect(page.getByRole('radio', { name: 'Ceased' })).toBeInViewport({ ratio: 0.9 });
 });
 
 test('a manager sees how each device is paid, and opens its line', async ({ page, given }) => {

@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, type ComponentRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
 import type { ChoiceProps } from './Segmented';
 import { Stack } from './Stack';
@@ -16,6 +17,15 @@ export function Chips<Value>({
 }: ChoiceProps<Value> & { scrolls?: boolean }) {
   const colors = useColors();
   const slides = !useIsWide() && scrolls;
+  const line = useRef<ComponentRef<typeof ScrollView>>(null);
+  const window = useWindowDimensions();
+
+  // A choice that came from the URL may lie beyond the edge.
+  function bringIntoSight({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const x = layout.x + layout.width + space.huge - window.width;
+    if (x > 0) line.current?.scrollTo({ x, animated: false });
+  }
+
   const chips = (
     <Stack row wrap={!slides} gap="sm" role="radiogroup" aria-label={label}>
       {choices.map((choice) => {
@@ -28,6 +38,7 @@ export function Chips<Value>({
             key={choice.label}
             role="radio"
             aria-checked={isChosen}
+            onLayout={isChosen ? bringIntoSight : undefined}
             onPress={() => onChange(choice.value)}
             style={[styles.chip, look]}
           >
@@ -43,6 +54,7 @@ export function Chips<Value>({
   if (!slides) return chips;
   return (
     <ScrollView
+      ref={line}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
