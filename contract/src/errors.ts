@@ -1,11 +1,16 @@
 import { accountErrors } from './features/accounts/errors.ts';
+import { bulkChangeErrors } from './features/bulk-changes/errors.ts';
 import { chatErrors } from './features/chat/errors.ts';
 import { coverageErrors } from './features/coverage/errors.ts';
+import { custodyErrors } from './features/custody/errors.ts';
+import { holderErrors } from './features/holders/errors.ts';
 import { invoiceErrors } from './features/invoices/errors.ts';
 import { lineErrors } from './features/lines/errors.ts';
 import { offerErrors } from './features/offers/errors.ts';
 import { orderErrors } from './features/orders/errors.ts';
+import { savingErrors } from './features/savings/errors.ts';
 import { simErrors } from './features/sims/errors.ts';
+import { spendErrors } from './features/spend/errors.ts';
 import { topUpErrors } from './features/top-ups/errors.ts';
 
 /** Each stable error code, with its HTTP status and the sentence that the API and the app give. */
@@ -56,6 +61,11 @@ export const errors = {
     it: 'Il servizio non è disponibile. Riprova tra poco.',
   },
   ...accountErrors,
+  ...savingErrors,
+  ...spendErrors,
+  ...custodyErrors,
+  ...bulkChangeErrors,
+  ...holderErrors,
   ...chatErrors,
   ...lineErrors,
   ...coverageErrors,

@@ -2,19 +2,25 @@ import type { z } from 'zod';
 
 import { abroadSchemas } from './features/abroad/schemas.ts';
 import { accountSchemas } from './features/accounts/schemas.ts';
+import { activitySchemas } from './features/activity/schemas.ts';
+import { bulkChangeSchemas } from './features/bulk-changes/schemas.ts';
 import { chatSchemas } from './features/chat/schemas.ts';
 import { companySchemas } from './features/company/schemas.ts';
 import { coverageSchemas } from './features/coverage/schemas.ts';
+import { custodySchemas } from './features/custody/schemas.ts';
 import { deviceSchemas } from './features/devices/schemas.ts';
 import { feedSchemas } from './features/feed/schemas.ts';
 import { fixedLineSchemas } from './features/fixed-lines/schemas.ts';
 import { helpSchemas } from './features/help/schemas.ts';
+import { holderSchemas } from './features/holders/schemas.ts';
 import { invoiceSchemas } from './features/invoices/schemas.ts';
 import { lineSchemas } from './features/lines/schemas.ts';
 import { notificationSchemas } from './features/notifications/schemas.ts';
 import { offerSchemas } from './features/offers/schemas.ts';
 import { orderSchemas } from './features/orders/schemas.ts';
+import { savingSchemas } from './features/savings/schemas.ts';
 import { simSchemas } from './features/sims/schemas.ts';
+import { spendSchemas } from './features/spend/schemas.ts';
 import { systemSchemas } from './features/system/schemas.ts';
 import { topUpSchemas } from './features/top-ups/schemas.ts';
 import { usageSchemas } from './features/usage/schemas.ts';
@@ -38,6 +44,12 @@ export const schemas = {
   ...helpSchemas,
   ...notificationSchemas,
   ...chatSchemas,
+  ...holderSchemas,
+  ...bulkChangeSchemas,
+  ...custodySchemas,
+  ...activitySchemas,
+  ...spendSchemas,
+  ...savingSchemas,
   ...systemSchemas,
 };
 

@@ -8,6 +8,7 @@ import { demoCharges } from './charges.ts';
 import { demoCompany } from './company.ts';
 import { demoCoverage } from './coverage.ts';
 import { demoFleet } from './fleet.ts';
+import { demoHolders } from './holders.ts';
 import { demoInvoices } from './invoices.ts';
 import { demoLines } from './lines.ts';
 import { createDemoLogins } from './logins.ts';
@@ -20,6 +21,7 @@ const HISTORY_DAYS = 183;
 const parts: DemoPart[] = [
   demoLines,
   demoUsage,
+  demoHolders,
   demoCharges,
   demoTopUps,
   demoCompany,

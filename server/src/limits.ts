@@ -14,6 +14,7 @@ export const defaultLimits = {
   wrongPasswordsPerUser: { count: 5, seconds: 15 * MINUTE },
   revealsPerUser: { count: 30, seconds: HOUR },
   chatMessagesPerUser: { count: 60, seconds: MINUTE },
+  spreadsheetsPerUser: { count: 120, seconds: HOUR },
   topUpsPerUser: { count: 60, seconds: HOUR },
   invoiceSendsPerCompany: { count: 200, seconds: DAY },
   // High, because a mobile network puts many honest users behind one address.

@@ -2,14 +2,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer, type NavigationState, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Suspense, useState, type ComponentType, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 
 import { fontFamilies } from '../device/fonts';
 import { APP_NAME } from '../ui/Brand';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { Spinner } from '../ui/Spinner';
 import { Stack } from '../ui/Stack';
-import { useColors, useIsWide } from '../ui/theme';
+import { useColors, useIsWide, useTheme } from '../ui/theme';
 import { linkingFor, takeOpeningState } from './linking';
 import type { Audience, ScreenDefinition, TabDefinition } from './screen';
 import { Sidebar, TabBar } from './TabMenu';
@@ -46,7 +45,7 @@ export function Navigator({
         screenLayout={guardScreen}
         layout={({ children, state }) => (
           <Stack row grow align="stretch">
-            {hasSidebar && <Sidebar tabs={tabs} activeName={activeTabName(state)} />}
+            {hasSidebar && <Sidebar tabs={tabs} activeName={activeTabName(state, ownScreens)} />}
             <Stack grow>{children}</Stack>
           </Stack>
         )}
@@ -89,9 +88,15 @@ function guardScreen({ children }: { children: ReactNode }) {
   );
 }
 
-function activeTabName({ routes: [tabsRoute] }: NavigationState): string | undefined {
-  const tabs = tabsRoute?.state;
-  return tabs?.routes[tabs.index ?? 0]?.name;
+/** The tab last opened or, beneath a screen reached by a link, the one whose URL leads to it. */
+function activeTabName(
+  { routes: [tabsRoute, above] }: NavigationState,
+  screens: ScreenDefinition[],
+) {
+  const opened = tabsRoute?.state;
+  if (opened) return opened.routes[opened.index ?? 0]?.name;
+  const section = screens.find(({ name }) => name === above?.name)?.path.split('/')[0];
+  return screens.find(({ tab, path }) => tab && path === section)?.name;
 }
 
 function useNavigationTheme(): Theme {
@@ -99,7 +104,7 @@ function useNavigationTheme(): Theme {
   const regular = { fontFamily: fontFamilies.regular, fontWeight: 'normal' } as const;
   const bold = { ...regular, fontFamily: fontFamilies.semibold };
   return {
-    dark: useColorScheme() === 'dark',
+    dark: useTheme() === 'dark',
     colors: {
       primary: colors.accent,
       background: colors.ground,

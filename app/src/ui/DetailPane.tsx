@@ -8,6 +8,7 @@ import { space } from './theme';
 export function DetailPane({ label, children }: { label: string; children: ReactNode }) {
   return (
     <ScrollView
+      keyboardShouldPersistTaps="handled"
       role="region"
       aria-label={label}
       tabIndex={0}

@@ -1,0 +1,3 @@
+import type { ScreenDefinition } from '../../navigation/screen';
+
+export const holderScreens: ScreenDefinition[] = [];

@@ -1,0 +1,3 @@
+import type { DemoPart } from './part.ts';
+
+export const demoHolders: DemoPart = {};

@@ -1,0 +1,5 @@
+import type { activityRoutes } from '@telecom/contract/features/activity/routes';
+
+import type { HandlersFor } from '../../http/handler.ts';
+
+export const activityHandlers: HandlersFor<typeof activityRoutes> = {};

@@ -1,0 +1,5 @@
+import type { spendRoutes } from '@telecom/contract/features/spend/routes';
+
+import type { HandlersFor } from '../../http/handler.ts';
+
+export const spendHandlers: HandlersFor<typeof spendRoutes> = {};
