@@ -7,7 +7,10 @@ const columns = [{ name: 'town', aliases: ['città'] }, { name: 'note' }];
 const read = async (...chunks) => (await Array.fromAsync(readCsv(chunks, columns))).flat();
 
 test('any separator, line ending, title and cut between chunks gives the same cells', async () => {
-  const cell = fc.string({ unit: fc.constantFrom(...'aè€,;|"'), minLength: 1 });
+  const cell = fc.string({
+    unit: fc.constantFrom('a', 'è', '€', ',', ';', '|', '"'),
+    minLength: 1,
+  });
   const quote = (text) => `"${text.replaceAll('"', '""')}"`;
   await fc.assert(
     fc.asyncProperty(

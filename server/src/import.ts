@@ -25,7 +25,9 @@ await runCommand(async () => {
     const percent = Math.floor((100 * bytes.bytesRead) / Math.max(size, bytes.bytesRead, 1));
     // A planning file counts its records only at its end.
     const records = total.loaded + total.rejected;
-    console.error(`${percent}% read${records > 0 ? `, ${records} records so far` : ''}`);
+    console.error(
+      `${percent}% read, ${records > 0 ? `${records} records so far` : 'still working'}`,
+    );
   }, PROGRESS_EVERY_MS);
 
   function report({ loaded, changed, rejections }: ImportStep) {

@@ -9,6 +9,7 @@ test('an employee checks the coverage of a town', async () => {
   await type('Comune o indirizzo', 'bozen');
   await press('Bolzano (BZ)');
   expect(await screen.findByLabelText('4G Ottima')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: '4G' })).toBeChecked();
 });
 
 test('an employee looks up a country', async () => {

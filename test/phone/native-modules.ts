@@ -24,5 +24,7 @@ jest.mock('expo-localization', () => {
   return { getLocales: () => locales, useLocales: () => locales };
 });
 
+jest.mock('@expo/dom-webview', () => ({ WebView: () => null }));
+
 // The phone's XMLHttpRequest is native too, so requests go out through Node's HTTP.
 jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));

@@ -10,7 +10,7 @@ import {
 } from '@telecom/contract/features/coverage/rules';
 import { formatCount } from '@telecom/contract/quantity';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { lazy, Suspense, useEffect, useState, type ComponentType } from 'react';
+import { useState } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 
 import { apiQuery } from '../../api/queries';
@@ -21,19 +21,9 @@ import { Spinner } from '../../ui/Spinner';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { radius, useColors, useIsWide } from '../../ui/theme';
-import type { CoverageMapProps } from './map/CoverageMap';
+import { LazyMap } from './map/LazyMap';
 import { qualityNames } from './quality';
 import type { Spot } from './spot';
-
-// The map's library is large, so search and card neither wait for it nor fail with it.
-const CoverageMap = lazy<ComponentType<CoverageMapProps>>(() =>
-  import('./map/CoverageMap').catch(() => ({ default: NotLoaded })),
-);
-
-function NotLoaded({ onStatus }: CoverageMapProps) {
-  useEffect(() => onStatus('failed'), [onStatus]);
-  return null;
-}
 
 const layers = technologies.map((value) => ({ value, label: value }));
 
@@ -60,17 +50,15 @@ export function MapPanel({ spot, onTap }: { spot: Spot | null; onTap: (at: Posit
         <>
           <Segmented label={t`Layer of the map`} choices={layers} value={tech} onChange={setTech} />
           <View style={[styles.frame, { borderColor: colors.line }]}>
-            <Suspense>
-              <CoverageMap
-                origin={serverOrigin()}
-                layer={{ grid, tech, theme }}
-                spot={spot}
-                words={{ map: t`Coverage map`, zoomIn: t`Zoom in`, zoomOut: t`Zoom out` }}
-                onTap={onTap}
-                onStatus={setStatus}
-                dom={{ scrollEnabled: false, nestedScrollEnabled: true }}
-              />
-            </Suspense>
+            <LazyMap
+              origin={serverOrigin()}
+              layer={{ grid, tech, theme }}
+              spot={spot}
+              words={{ map: t`Coverage map`, zoomIn: t`Zoom in`, zoomOut: t`Zoom out` }}
+              onTap={onTap}
+              onStatus={setStatus}
+              dom={{ scrollEnabled: false, nestedScrollEnabled: true }}
+            />
             {status === 'loading' && (
               <View style={StyleSheet.absoluteFill}>
                 <Spinner fill />
