@@ -2,25 +2,31 @@
 import { addDays } from '@telecom/contract/calendar';
 import type { OrderType } from '@telecom/contract/features/orders/rules';
 import { todayInRome } from '@telecom/server/clock';
+import type { Tables } from '@telecom/server/db/tables';
 import { recordIsNewer } from '@telecom/server/features/orders/credit';
 import type { SubmittedOrder } from '@telecom/server/operator/order-desk';
 import { z } from 'zod';
 
+import { newSim } from './new-sim.ts';
 import type { Surroundings } from './surroundings.ts';
 
 type Effect = (world: Surroundings, order: SubmittedOrder) => Promise<Record<string, object>>;
 
-/** The record that each type of order changes, by kind. A credit travels in its decision. */
+/** The records that each type of order changes, by kind. A credit travels in its decision. */
 export const effects: Record<OrderType, Effect> = {
   credit: async () => ({}),
 
-  async changeOffer({ mirror }, { lineId, targetId }) {
-    const line = mirror.selectFrom('lines').where('id', '=', lineId).selectAll();
-    return { lines: { ...(await line.executeTakeFirstOrThrow()), offerId: targetId } };
-  },
+  changeOffer: async (world, { lineId, targetId }) => ({
+    lines: await lineWith(world, lineId, { offerId: targetId }),
+  }),
 
-  addOption: async ({ clock }, { lineId, targetId }) => ({
-    lineOptions: { lineId, optionId: targetId, activeFrom: todayInRome(clock) },
+  addOption: async ({ clock }, { lineId, targetId, endsOn }) => ({
+    lineOptions: {
+      lineId,
+      optionId: targetId,
+      activeFrom: todayInRome(clock),
+      activeUntil: endsOn,
+    },
   }),
 
   async removeOption({ mirror, clock }, { lineId, targetId }) {
@@ -32,7 +38,25 @@ export const effects: Record<OrderType, Effect> = {
       .executeTakeFirstOrThrow();
     return { lineOptions: { ...active, activeUntil: addDays(todayInRome(clock), -1) } };
   },
+
+  blockSim: async (world, { lineId }) => ({
+    lines: await lineWith(world, lineId, { status: 'suspended' }),
+  }),
+
+  unblockSim: async (world, { lineId }) => ({
+    lines: await lineWith(world, lineId, { status: 'active' }),
+  }),
+
+  replaceSim: async (world, { id, lineId }) => ({
+    sims: { lineId, ...newSim(id), activatedAt: todayInRome(world.clock) },
+    lines: await lineWith(world, lineId, { status: 'active' }),
+  }),
 };
+
+async function lineWith({ mirror }: Surroundings, id: string, changes: Partial<Tables['lines']>) {
+  const line = mirror.selectFrom('lines').where('id', '=', id).selectAll();
+  return { ...(await line.executeTakeFirstOrThrow()), ...changes };
+}
 
 const EVERYTHING = 2 ** 31;
 const time = z.coerce.date().nullish();

@@ -19,6 +19,9 @@ const verbs: Record<OrderType, string> = {
   changeOffer: 'change to',
   addOption: 'add',
   removeOption: 'remove',
+  blockSim: 'block the SIM',
+  unblockSim: 'unblock the SIM',
+  replaceSim: 'replace the SIM',
 };
 
 const policyNames = {
@@ -92,7 +95,8 @@ export const ordersSection: Section = {
   },
 };
 
-async function orderRow({ mirror }: World, { id, type, lineId, amountCents }: SubmittedOrder) {
+async function orderRow({ mirror }: World, order: SubmittedOrder) {
+  const { id, type, lineId, amountCents, endsOn } = order;
   const line = await mirror
     .selectFrom('lines')
     .where('id', '=', lineId)
@@ -103,7 +107,9 @@ async function orderRow({ mirror }: World, { id, type, lineId, amountCents }: Su
 
   return html`<tr>
     <td>
-      <p><b>${formatPhone(line.number)}</b>: ${verbs[type]} ${target}</p>
+      <p>
+        <b>${formatPhone(line.number)}</b>: ${verbs[type]} ${target} ${endsOn && `until ${endsOn}`}
+      </p>
       <button form="decide-order" name="done" value=${id}>Confirm</button>${' '}
       <button form="decide-order" name="rejected" value=${id} class="quiet">Reject</button>
     </td>

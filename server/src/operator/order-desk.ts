@@ -4,10 +4,12 @@ export interface SubmittedOrder {
   id: string;
   type: OrderType;
   lineId: string;
-  /** Billing's id of the offer or option; for a credit, the id of its top-up. */
+  /** Billing's id of the offer or option; for a credit, of its top-up; for a SIM, of its line. */
   targetId: string;
   /** Null unless it is a credit. */
   amountCents: number | null;
+  /** The last day of an option that is added for a limited time, as `YYYY-MM-DD`. */
+  endsOn: string | null;
 }
 
 export interface OrderDesk {

@@ -7,5 +7,5 @@ export type SimType = (typeof simTypes)[number];
 export const lineStatuses = ['active', 'suspended', 'pendingActivation', 'ceased'] as const;
 export type LineStatus = (typeof lineStatuses)[number];
 
-export const lineSorts = ['number', 'offer', 'status'] as const;
+export const lineSorts = ['number', 'holder', 'offer', 'status'] as const;
 export type LineSort = (typeof lineSorts)[number];

@@ -10,6 +10,7 @@ import {
   text,
   type SchemasFor,
 } from '../../schema.ts';
+import { LONGEST_LABEL } from '../holders/rules.ts';
 import type { lineRoutes } from './routes.ts';
 import { lineKinds, lineSorts, lineStatuses, simTypes } from './rules.ts';
 
@@ -22,13 +23,21 @@ const lineRow = z.object({
   simType: z.enum(simTypes).nullable(),
   status: z.enum(lineStatuses),
   offerName: z.string(),
+  holderName: z.string().nullable(),
+  costCentre: z.string().nullable(),
 });
 export type LineRow = z.output<typeof lineRow>;
 
-const lineFilter = z.object({
-  q: text(100).trim().optional().describe('A number in any usual spelling, or any part of one.'),
+export const lineFilter = z.object({
+  q: text(100)
+    .trim()
+    .optional()
+    .describe(
+      "Part of a number in any usual spelling, a holder's name, a cost centre or an ICCID.",
+    ),
   kind: z.enum(lineKinds).optional(),
   status: z.enum(lineStatuses).optional(),
+  costCentre: text(LONGEST_LABEL).min(1).optional(),
 });
 export type LineFilter = z.output<typeof lineFilter>;
 

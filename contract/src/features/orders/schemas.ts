@@ -3,12 +3,12 @@ import { z } from 'zod';
 import { instant, pageOf, pageQuery, type SchemasFor } from '../../schema.ts';
 import { lineParams } from '../lines/schemas.ts';
 import type { orderRoutes } from './routes.ts';
-import { customerOrderTypes, orderStatuses } from './rules.ts';
+import { orderStatuses, planOrderTypes } from './rules.ts';
 
 export const order = z.object({
   id: z.uuid(),
   lineId: z.string(),
-  type: z.enum(customerOrderTypes),
+  type: z.enum(planOrderTypes),
   targetId: z.string().describe('The offer or the option.'),
   targetName: z.string(),
   status: z.enum(orderStatuses),

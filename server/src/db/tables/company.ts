@@ -49,6 +49,8 @@ export interface CompanyTables {
   lineDirectory: LineGroup & {
     lineId: string;
     number: string;
+    costCentre: string | null;
+    holderKey: string;
     offerKey: string;
     statusKey: string;
     searchText: string;

@@ -10,6 +10,8 @@ export interface OrderTables {
     targetId: string;
     subject: string;
     amountCents: number | null;
+    endsOn: string | null;
+    bulkChangeId: string | null;
     status: Generated<OrderStatus>;
     reason: string | null;
     creditCents: number | null;

@@ -19,6 +19,7 @@ export type PageEntries = AliasableExpression<{ lineId: string; sortKey: string[
 /** Each has an index in which these columns follow company, kind and status. */
 const sortColumns = {
   number: ['number', 'lineId'],
+  holder: ['holderKey', 'number', 'lineId'],
   offer: ['offerKey', 'number', 'lineId'],
   status: ['statusKey', 'number', 'lineId'],
 } satisfies Record<LineSort, (keyof Entry)[]>;
@@ -46,7 +47,7 @@ export function firstEntries(db: Db, listing: Listing, entries: Entries = 'lineD
 /** As `firstEntries`, for a company of any size. */
 export function companyEntries(db: Db, companyId: string, listing: Listing): PageEntries {
   const walked = firstOfEachGroup(db, companyId, listing);
-  if (!listing.q) return walked;
+  if (!listing.q && !listing.costCentre) return walked;
 
   const matches = db
     .selectFrom('lineDirectory')

@@ -9,9 +9,16 @@ const eb = expressionBuilder<Tables, 'lineDirectory'>();
 /** The trigram index finds a shorter text only at the start of a word. */
 const TRIGRAM = 3;
 
+/** Fewer digits than this would turn up by chance in many ICCIDs. */
+const PART_OF_ICCID = 5;
+
 /** What a filter means, as a condition on `lineDirectory`. It says nothing of who may see a line. */
-export function matchesFilter({ q, kind, status }: LineFilter) {
-  const inGroup = eb.and({ 'lineDirectory.kind': kind, 'lineDirectory.status': status });
+export function matchesFilter({ q, kind, status, costCentre }: LineFilter) {
+  const inGroup = eb.and({
+    'lineDirectory.kind': kind,
+    'lineDirectory.status': status,
+    'lineDirectory.costCentre': costCentre,
+  });
   return q ? inGroup.and(matchesSearch(q)) : inGroup;
 }
 
@@ -36,8 +43,14 @@ function matchesNumber(digits: string) {
   return national ? contains(digits).or(startsAWord(national)) : contains(digits);
 }
 
-const contains = (text: string) =>
-  eb('lineDirectory.searchText', 'like', sql<string>`'%' || plain_words(${text}) || '%'`);
+function contains(text: string) {
+  const rest = text.length < PART_OF_ICCID ? '%#%' : '%';
+  return eb(
+    'lineDirectory.searchText',
+    'like',
+    sql<string>`'%' || plain_words(${text}) || ${rest}`,
+  );
+}
 
 const startsAWord = (text: string) =>
   eb('lineDirectory.searchText', 'like', sql<string>`'% ' || plain_words(${text}) || '%'`);

@@ -10,6 +10,7 @@ import type { Allowances } from '../../db/tables/billing-mirror.ts';
 import type { OneTripRequest } from '../../http/handler.ts';
 import { found } from '../../http/refusal.ts';
 import { liveSession, sessionUser } from '../accounts/sessions.ts';
+import { holdsTheLine } from '../holders/holder-of.ts';
 import { planOn } from '../offers/plan.ts';
 import { creditShown } from '../orders/credit.ts';
 import { visibleLines } from './scope.ts';
@@ -42,6 +43,7 @@ function summary(db: Db, lineId: Expression<string>, today: Expression<string>) 
   return visibleLines(db, sessionUser)
     .where('lines.id', '=', lineId)
     .innerJoin('offers', 'offers.id', 'lines.offerId')
+    .leftJoin('lineHolders', (join) => join.on(holdsTheLine))
     .crossJoinLateral(planOn(today))
     .leftJoin('cycleUsage', (join) =>
       join
@@ -56,6 +58,8 @@ function summary(db: Db, lineId: Expression<string>, today: Expression<string>) 
         'simType', lines.sim_type,
         'status', lines.status,
         'offerName', offers.name,
+        'holderName', line_holders.holder_name,
+        'costCentre', line_holders.cost_centre,
         'creditCents', case when lines.sim_type = 'prepaidBusiness' then ${creditShown} end,
         'monthlyFeeCents', plan.monthly_fee_cents,
         'today', ${today},

@@ -1,6 +1,7 @@
 import type { Context } from '../../context.ts';
 import type { Request } from '../../http/handler.ts';
 import { toPage } from '../../http/paging.ts';
+import { holdsTheLine } from '../holders/holder-of.ts';
 import { companyEntries, firstEntries, type PageEntries } from './directory.ts';
 import { visibleLines } from './scope.ts';
 
@@ -14,8 +15,9 @@ export async function listLines({ db }: Context, { caller, query }: Request<'lis
   const lines = await visible
     .innerJoin(entries.as('entry'), 'entry.lineId', 'lines.id')
     .innerJoin('offers', 'offers.id', 'lines.offerId')
+    .leftJoin('lineHolders', (join) => join.on(holdsTheLine))
     .select(['lines.id', 'number', 'kind', 'simType', 'status', 'offers.name as offerName'])
-    .select('entry.sortKey')
+    .select(['holderName', 'costCentre', 'entry.sortKey'])
     .orderBy('entry.sortKey', query.order)
     .execute();
   return toPage(lines, query.limit, (line) => line.sortKey);

@@ -10,7 +10,7 @@ export const submitOrder: Job<{ orderId: string }> = {
       .selectFrom('orders')
       .where('id', '=', orderId)
       .where('status', '=', 'pending')
-      .select(['id', 'type', 'lineId', 'targetId', 'amountCents'])
+      .select(['id', 'type', 'lineId', 'targetId', 'amountCents', 'endsOn'])
       .executeTakeFirst();
     if (order) await operator.backOffice.submitOrder(order);
   },

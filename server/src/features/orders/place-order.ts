@@ -21,6 +21,9 @@ const subjects: Record<OrderType, (targetId: string) => string> = {
   changeOffer: () => 'offer',
   addOption: (optionId) => `option ${optionId}`,
   removeOption: (optionId) => `option ${optionId}`,
+  blockSim: () => 'sim',
+  unblockSim: () => 'sim',
+  replaceSim: () => 'sim',
 };
 
 /**

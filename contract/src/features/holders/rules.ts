@@ -1,0 +1,2 @@
+/** Of a holder's name or a cost centre. */
+export const LONGEST_LABEL = 100;

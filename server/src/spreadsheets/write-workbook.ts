@@ -1,0 +1,22 @@
+import type { FileReply } from '@telecom/contract/schemas';
+
+import { runOnThread } from './threads.ts';
+import type { default as write, Sheet } from './write-workbook.thread.ts';
+
+export type { Sheet };
+
+/** An XLSX file. Text stays text, whatever it looks like: no cell is ever a formula. */
+export function writeWorkbook(sheets: Sheet[]): Promise<Uint8Array> {
+  return runOnThread<typeof write>(
+    new URL('write-workbook.thread.ts', import.meta.url).href,
+    sheets,
+  );
+}
+
+/** The reply of an endpoint that produces XLSX. `fileName` must be safe in a header. */
+export async function workbookReply(fileName: string, sheets: Sheet[]): Promise<FileReply> {
+  return {
+    content: await writeWorkbook(sheets),
+    headers: { 'content-disposition': `attachment; filename="${fileName}"` },
+  };
+}
