@@ -1,3 +1,4 @@
+import { globSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
 const require = createRequire(import.meta.url);
@@ -19,7 +20,7 @@ export default {
       preset: `jest-expo/${platform}`,
       roots: ['<rootDir>/test/phone'],
       testMatch: ['**/*.test.tsx'],
-      setupFiles: ['<rootDir>/test/phone/native-modules.ts'],
+      setupFiles: globSync('test/phone/mocks/*.ts').map((file) => `<rootDir>/${file}`),
       globalSetup: '<rootDir>/test/phone/start-server.mjs',
       globalTeardown: '<rootDir>/test/phone/stop-server.mjs',
       transform: { '\\.m?[jt]sx?$': [babel[0], { ...babel[1], caller }] },
@@ -27,7 +28,7 @@ export default {
       transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
         pattern.replace(
           '(?!(',
-          '(?!(@lingui|@messageformat|dinero.js|lucide-react-native|@shopify/flash-list|',
+          '(?!(@lingui|@messageformat|d3-|internmap|dinero.js|lucide-react-native|@shopify/flash-list|',
         ),
       ),
     };
