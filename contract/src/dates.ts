@@ -12,6 +12,8 @@ const styles = {
   date: { day: 'numeric', month: 'short', year: 'numeric' },
   /** gennaio 2027 */
   month: { month: 'long', year: 'numeric' },
+  /** gen */
+  shortMonth: { month: 'short' },
   /** 5 gen, 11:42 */
   moment: { day: 'numeric', month: 'short', hour: '2-digit', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

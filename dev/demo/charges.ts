@@ -1,10 +1,11 @@
 import { addDays } from '@telecom/contract/calendar';
+import { MB_PER_GB } from '@telecom/contract/quantity';
 
 import { seededRandom } from '../random.ts';
-import type { DemoLine } from './fleet.ts';
+import { isInService, type DemoLine } from './fleet.ts';
 import { isMobile } from './lines.ts';
 import type { DemoPart } from './part.ts';
-import { isAbroad } from './usage.ts';
+import { isAbroad, isForgotten, isPosted, usageOn } from './usage.ts';
 
 export const demoCharges: DemoPart = {
   onDay: ({ fleet }, day) => ({ charges: fleet.flatMap((line) => chargesOn(line, day)) }),
@@ -14,7 +15,7 @@ type Category = 'offer' | 'option' | 'roaming' | 'extraUsage' | 'oneOff';
 
 /** A charge is negative, and a credit positive. The category is the one its invoice row gets. */
 export function chargesOn(line: DemoLine, date: string) {
-  if (line.status !== 'active' || date < line.activatedOn) return [];
+  if (!isInService(line, date)) return [];
   const random = seededRandom('charges', line.id, date);
   const items: [Category, description: string, amountCents: number][] = [];
 
@@ -22,10 +23,13 @@ export function chargesOn(line: DemoLine, date: string) {
     items.push(['offer', `Canone ${line.offer.name}`, -line.offer.monthlyFeeCents]);
     for (const { name, feeCents } of line.options) items.push(['option', name, -feeCents]);
   }
-  if (isAbroad(line, date) && random.chance(0.4)) {
+  if (isPosted(line, date)) {
+    items.push(['roaming', 'Traffico in Svizzera', -costInSwitzerland(usageOn(line, date))]);
+  } else if (isAbroad(line, date) && random.chance(0.4)) {
     items.push(['roaming', 'Chiamate dall’estero fuori zona UE', -random.int(45, 380)]);
   }
-  if (isMobile(line) && line.offer.minutes !== 0 && random.chance(0.08 * line.appetite)) {
+  const makesCalls = isMobile(line) && line.offer.minutes !== 0 && !isForgotten(line, date);
+  if (makesCalls && random.chance(0.08 * line.appetite)) {
     const description = random.pick(['Chiamate internazionali', 'Numeri a tariffa speciale']);
     items.push(['extraUsage', description, -random.int(20, 240)]);
   }
@@ -40,6 +44,11 @@ export function chargesOn(line: DemoLine, date: string) {
     description,
     amountCents,
   }));
+}
+
+/** At the prices of its zone in `roaming-zones.csv`. */
+function costInSwitzerland({ dataMb, minutes, sms }: ReturnType<typeof usageOn>): number {
+  return Math.round((1000 * dataMb) / MB_PER_GB) + 50 * minutes + 20 * sms;
 }
 
 function renewsOn({ activatedOn }: DemoLine, date: string): boolean {

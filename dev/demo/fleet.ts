@@ -4,6 +4,7 @@ import type { LineStatus } from '@telecom/contract/features/lines/rules';
 import type { Tables } from '@telecom/server/db/tables';
 
 import { seededRandom } from '../random.ts';
+import { dayOfMonth, latestIssueDay } from './billing-months.ts';
 import { offers, options, type Offer, type Option } from './catalogue.ts';
 
 export const companies = {
@@ -36,11 +37,29 @@ export interface DemoLine {
   appetite: number;
   /** The share of weeks with a trip abroad. */
   travels: number;
+  /** The first day without service, of a line that ceased within the demo's history. */
+  ceasedOn?: string;
+  /** Nobody has used the line from this day on. */
+  forgottenOn?: string;
+  /** The first and last day of a stay outside the EU. */
+  posting?: [from: string, to: string];
+  /** Its appetite extends to what its options add. */
+  usesOptions?: boolean;
+}
+
+export function isInService({ status, activatedOn, ceasedOn }: DemoLine, day: string): boolean {
+  return day >= activatedOn && (ceasedOn ? day < ceasedOn : status === 'active');
 }
 
 /** The lines as they are on the day the demo first starts. */
 export function demoFleet(firstDay: string): DemoLine[] {
-  return [...studioLines(firstDay), ...logisticaLines(firstDay)];
+  return [
+    ...studioLines(firstDay),
+    ...logisticaLines(firstDay).map((line, index) => ({
+      ...line,
+      ...storyOf(line, index, firstDay),
+    })),
+  ];
 }
 
 /** A day two years back, such that `firstDay` is about this far into a cycle. */
@@ -87,6 +106,8 @@ const mobileOffers = [
   offers.ricarica20,
   offers.ricarica80,
 ];
+/** None of them has a device, whose instalments would be older than the line. */
+const NEWCOMERS = new Set([377, 378, 379, 381, 382]);
 const unusualStatuses: Record<number, LineStatus> = {
   17: 'suspended',
   41: 'ceased',
@@ -115,4 +136,22 @@ function logisticaLines(firstDay: string): DemoLine[] {
       travels: !isFixed && random.chance(0.15) ? random.between(0.1, 0.5) : 0,
     };
   });
+}
+
+/**
+ * What the large company's manager has to find. In the month of the latest invoice, some drivers
+ * spent two weeks on a contract in Switzerland, and a few people joined and left. Some SIMs have
+ * lain in a drawer for months, and some plans are too big.
+ */
+function storyOf(line: DemoLine, index: number, firstDay: string): Partial<DemoLine> {
+  const billed = (date: string) => dayOfMonth(latestIssueDay(firstDay), -1, date);
+  const isOnInvoice = line.offer.eligibleSimTypes.includes('standard');
+
+  if (line.status === 'ceased' && index < 200) return { ceasedOn: billed('01') };
+  if (line.status !== 'active' || index === 0) return {};
+  if (isOnInvoice && index % 25 === 6) return { posting: [billed('06'), billed('19')] };
+  if (isOnInvoice && index % 36 === 23) return { forgottenOn: addDays(firstDay, -130 - index) };
+  if (NEWCOMERS.has(index)) return { activatedOn: billed('09') };
+  if (line.offer === offers.ricarica80 && index % 5 === 0) return { appetite: 0.12 };
+  return line.options.length > 0 && index % 5 !== 0 ? { usesOptions: true, appetite: 0.92 } : {};
 }

@@ -3,12 +3,12 @@ import { addDays, daysBetween } from '@telecom/contract/calendar';
 import { invoiceCategories } from '@telecom/contract/features/invoices/rules';
 
 import { invoiceRecords, together, type BilledRow } from '../stand-ins/invoices/records.ts';
+import { dayOfMonth, ISSUE_DAY, latestIssueDay } from './billing-months.ts';
 import { chargesOn } from './charges.ts';
 import { instalmentsOn } from './devices.ts';
 import { companies } from './fleet.ts';
 import type { Demo, DemoPart } from './part.ts';
 
-const ISSUE_DAY = '05';
 const HISTORY_MONTHS = 12;
 
 /** The studio pays a month late, so it always has an overdue invoice. */
@@ -20,8 +20,7 @@ type Account = (typeof accounts)[number];
 
 export const demoInvoices: DemoPart = {
   atStart(demo) {
-    const hasIssuedThisMonth = demo.firstDay.slice(8) >= ISSUE_DAY;
-    const latest = dayOfMonth(demo.firstDay, hasIssuedThisMonth ? 0 : -1);
+    const latest = latestIssueDay(demo.firstDay);
     return together(
       accounts.flatMap((account) => [
         ...Array.from({ length: HISTORY_MONTHS }, (_, age) =>
@@ -109,11 +108,4 @@ function headingOf({ companyId, serial }: Account, issuedAt: string, withinMonth
     issuedAt,
     dueAt: issuedAt,
   };
-}
-
-/** A day of the month that lies so many months after the month of `day`. */
-function dayOfMonth(day: string, months: number, date = ISSUE_DAY): string {
-  const month = new Date(day.slice(0, 7));
-  month.setUTCMonth(month.getUTCMonth() + months);
-  return month.toISOString().slice(0, 8) + date;
 }

@@ -1,9 +1,20 @@
+import type { LineCause } from '@telecom/contract/features/spend/rules';
+import { lazy } from 'react';
+
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
   interface StackParams {
     Spend: undefined;
+    CauseLines: { invoiceId: string; cause: LineCause };
   }
 }
 
-export const spendScreens: ScreenDefinition[] = [];
+export const spendScreens: ScreenDefinition[] = [
+  {
+    name: 'CauseLines',
+    path: 'invoices/:invoiceId/difference/:cause',
+    audiences: ['manager'],
+    component: lazy(() => import('./CauseLinesScreen')),
+  },
+];

@@ -1,3 +1,9 @@
 import type { Routes } from '../../route.ts';
 
-export const savingRoutes = {} as const satisfies Routes;
+const access = ['manager'] as const;
+
+export const savingRoutes = {
+  listSavings: { method: 'GET', path: '/savings', access },
+  getSavingsTotal: { method: 'GET', path: '/savings/total', access },
+  keepAsItIs: { method: 'PUT', path: '/lines/{lineId}/savings/kept', access },
+} as const satisfies Routes;

@@ -1,3 +1,8 @@
 import type { Routes } from '../../route.ts';
 
-export const spendRoutes = {} as const satisfies Routes;
+const access = ['manager'] as const;
+
+export const spendRoutes = {
+  getDifference: { method: 'GET', path: '/invoices/{invoiceId}/difference', access },
+  listCauseLines: { method: 'GET', path: '/invoices/{invoiceId}/difference/lines', access },
+} as const satisfies Routes;

@@ -1,0 +1,31 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Saving } from '@telecom/contract/features/savings/schemas';
+import { formatEuros } from '@telecom/contract/money';
+import { formatPhone } from '@telecom/contract/phone';
+
+import { Badge } from '../../ui/Badge';
+import { Row } from '../../ui/Row';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { headline } from './words';
+
+export function SavingRow({ saving, onPress }: { saving: Saving; onPress: () => void }) {
+  const { t } = useLingui();
+  return (
+    <Row
+      title={t(headline(saving))}
+      subtitle={formatPhone(saving.number)}
+      trailing={
+        <Stack align="flex-end">
+          <Text variant="strong">{formatEuros(saving.yearlyCents)}</Text>
+          {saving.isOrdered ? (
+            <Badge mood="warning" label={t`Requested`} />
+          ) : (
+            <Text variant="caption" tone="muted">{t`a year`}</Text>
+          )}
+        </Stack>
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,7 @@
+import { invoiceCategories } from '../invoices/rules.ts';
+
+/** The causes that have lines behind them. */
+export const lineCauses = ['newLines', 'ceasedLines', ...invoiceCategories] as const;
+export type LineCause = (typeof lineCauses)[number];
+
+export const causes = [...lineCauses, 'tax', 'notItemised'] as const;

@@ -1,0 +1,9 @@
+-- Findings are worked out at each read. Only a manager's choice to keep things as they are is stored.
+create table kept_savings (
+  company_id text collate "C" not null references companies,
+  line_id text collate "C" not null references lines,
+  kind text not null,
+  -- Empty unless the finding is about an option.
+  option_id text collate "C" not null,
+  primary key (company_id, line_id, kind, option_id)
+);

@@ -1,0 +1,32 @@
+import { savingKinds } from '@telecom/contract/features/savings/rules';
+import { sumOf } from '@telecom/contract/money';
+import { sql } from 'kysely';
+
+import { todayInRome } from '../../clock.ts';
+import type { Context } from '../../context.ts';
+import type { Request } from '../../http/handler.ts';
+import { inAnalysis } from '../spend/analysis.ts';
+import { findingsOf } from './findings.ts';
+
+export async function getSavingsTotal(
+  { db, clock }: Context,
+  { caller }: Request<'getSavingsTotal'>,
+) {
+  const sums = await inAnalysis(db, (tx) =>
+    tx
+      .selectFrom(findingsOf(caller.companyId, todayInRome(clock)))
+      .select(['kind', 'isKept', sql<number>`count(*)`.as('count')])
+      .select(sql<number>`sum(yearly_cents)::bigint`.as('yearlyCents'))
+      .groupBy(['kind', 'isKept'])
+      .orderBy(sql`array_position(${savingKinds}::text[], kind)`)
+      .execute(),
+  );
+  const kinds = sums.filter(({ isKept }) => !isKept);
+  const count = sumOf(kinds, 'count');
+  return {
+    kinds,
+    count,
+    yearlyCents: sumOf(kinds, 'yearlyCents'),
+    keptCount: sumOf(sums, 'count') - count,
+  };
+}

@@ -1,0 +1,16 @@
+import { sql } from 'kysely';
+
+import type { Db, Tx } from '../../db/database.ts';
+
+/** For reads over a whole fleet. They see one snapshot, so their sums agree while a feed loads. */
+export function inAnalysis<Result>(db: Db, read: (tx: Tx) => Promise<Result>): Promise<Result> {
+  return db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .setAccessMode('read only')
+    .execute(async (tx) => {
+      // Compiling these statements takes longer than running them, and they group best in memory.
+      await sql`set local jit = off; set local work_mem = '64MB'`.execute(tx);
+      return read(tx);
+    });
+}

@@ -1,0 +1,78 @@
+import type { Difference } from '@telecom/contract/features/spend/schemas';
+import { sumOf } from '@telecom/contract/money';
+import { cents, text } from '@telecom/contract/schema';
+import { sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { z } from 'zod';
+
+import type { Context } from '../../context.ts';
+import type { Db } from '../../db/database.ts';
+import type { Request } from '../../http/handler.ts';
+import { readCursor, toPage } from '../../http/paging.ts';
+import { visibleLines } from '../lines/scope.ts';
+import { inAnalysis } from './analysis.ts';
+import { changesIn, comparisonOf, type Comparison } from './comparison.ts';
+
+export function getDifference({ db }: Context, { caller, params }: Request<'getDifference'>) {
+  return inAnalysis(db, async (tx) => {
+    const comparison = await comparisonOf(tx, caller, params.invoiceId);
+    if (!comparison) return { previous: null, differenceCents: 0, isItemised: false, causes: [] };
+
+    const { invoice, previous, isItemised } = comparison;
+    const differenceCents = invoice.amountCents - previous.amountCents;
+    const causes = isItemised ? await causesInRows(tx, comparison) : [];
+    if (invoice.vatCents !== null && previous.vatCents !== null) {
+      const taxCents = invoice.vatCents - previous.vatCents;
+      causes.push({ cause: 'tax', differenceCents: taxCents, lineCount: 0 });
+    }
+    const restCents = differenceCents - sumOf(causes, 'differenceCents');
+    causes.push({ cause: 'notItemised', differenceCents: restCents, lineCount: 0 });
+
+    return {
+      previous,
+      differenceCents,
+      isItemised,
+      causes: causes.filter((cause) => cause.differenceCents !== 0 || cause.lineCount > 0),
+    };
+  });
+}
+
+function causesInRows(db: Db, comparison: Comparison): Promise<Difference['causes']> {
+  return db
+    .selectFrom(changesIn(comparison))
+    .select(['cause', sql<number>`count(line_id)`.as('lineCount')])
+    .select(sql<number>`sum(difference_cents)::bigint`.as('differenceCents'))
+    .groupBy('cause')
+    .orderBy(sql`abs(sum(difference_cents)) desc, cause`)
+    .execute();
+}
+
+const sortKey = z.tuple([cents, text(64)]);
+const largestFirst = sql`-abs(difference_cents), coalesce(line_id, '')`;
+
+export async function listCauseLines(
+  { db }: Context,
+  { caller, params, query }: Request<'listCauseLines'>,
+) {
+  const changes = await inAnalysis(db, async (tx) => {
+    const comparison = await comparisonOf(tx, caller, params.invoiceId);
+    if (!comparison?.isItemised) return [];
+
+    const line = visibleLines(tx, caller)
+      .select(['lines.id', 'lines.number'])
+      .where('lines.id', '=', sql.ref<string>('change.lineId'));
+    let page = tx
+      .selectFrom(changesIn(comparison))
+      .where('cause', '=', query.cause)
+      .selectAll()
+      .select([sql<string>`coalesce(line_id, '')`.as('id'), jsonObjectFrom(line).as('line')])
+      .orderBy(largestFirst)
+      .limit(query.limit + 1);
+    if (query.cursor) {
+      const after = readCursor(query.cursor, sortKey);
+      page = page.where(sql<boolean>`(${largestFirst}) > (${sql.join(after)})`);
+    }
+    return page.execute();
+  });
+  return toPage(changes, query.limit, (last) => [-Math.abs(last.differenceCents), last.id]);
+}
