@@ -114,6 +114,7 @@ test('any filter, search and sort pages through just its lines, in order', async
 
   const ranks = {
     number: () => 0,
+    holder: () => 0,
     offer: (line) => offersInOrder.findIndex(({ id }) => id === line.offerId),
     status: (line) => statusesInOrder.indexOf(line.status),
   };
