@@ -25,7 +25,7 @@ test("a manager opens each of the company's screens", async () => {
   await press('Indietro');
 
   await press(/Linee mobili/);
-  await screen.findByLabelText('Cerca per numero');
+  await screen.findByLabelText('Cerca per nome, numero o ICCID');
   await press(/348 100 0002/);
   await expectText('Vela 12 Pro 256 GB');
 });

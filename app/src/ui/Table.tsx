@@ -16,6 +16,8 @@ interface RowsProps<Item, Sort> {
   columns: Column<Item, Sort>[];
   /** The row whose detail is showing. */
   openId?: string;
+  /** Given only while rows are being selected, which `onOpen` then does. */
+  isSelected?: (id: string) => boolean;
   onOpen: (item: Item) => void;
 }
 
@@ -39,6 +41,7 @@ export function Table<Item extends { id: string }, Sort>(props: Props<Item, Sort
           grow
           role="grid"
           aria-label={label}
+          aria-multiselectable={rows.isSelected && true}
           aria-rowcount={rows.query.hasNextPage ? -1 : items.length + 1}
           style={[styles.table, { backgroundColor: colors.surface }]}
         >
@@ -54,7 +57,7 @@ const atOnce = { minimumViewTime: 0 };
 
 // FlashList reuses its rows, so their order in the page is not the order that Tab should follow.
 function Rows<Item extends { id: string }, Sort>(props: RowsProps<Item, Sort>) {
-  const { query, columns, openId, onOpen } = props;
+  const { query, columns, openId, isSelected, onOpen } = props;
   const items = query.data ?? [];
   const [stop, setStop] = useState({ index: 0, takesFocus: false });
   const stopIndex = Math.max(0, Math.min(stop.index, items.length - 1));
@@ -81,6 +84,7 @@ function Rows<Item extends { id: string }, Sort>(props: RowsProps<Item, Sort>) {
           index={index}
           columns={columns}
           isOpen={item.id === openId}
+          isSelected={isSelected?.(item.id)}
           isTabStop={index === stopIndex}
           takesFocus={index === stopIndex && stop.takesFocus}
           onFocus={() => setStop({ index, takesFocus: false })}

@@ -17,6 +17,7 @@ interface Props<Item> {
   index: number;
   columns: Column<Item, unknown>[];
   isOpen: boolean;
+  isSelected?: boolean;
   isTabStop: boolean;
   takesFocus: boolean;
   onFocus: () => void;
@@ -27,7 +28,18 @@ interface Props<Item> {
 const arrowSteps: Record<string, number> = { ArrowUp: -1, ArrowDown: 1 };
 
 export function TableRow<Item>(props: Props<Item>) {
-  const { item, index, columns, isOpen, isTabStop, takesFocus, onFocus, onMove, onOpen } = props;
+  const {
+    item,
+    index,
+    columns,
+    isOpen,
+    isSelected,
+    isTabStop,
+    takesFocus,
+    onFocus,
+    onMove,
+    onOpen,
+  } = props;
   const colors = useColors();
   const ref = useRef<ComponentRef<typeof View>>(null);
   useEffect(() => {
@@ -39,10 +51,12 @@ export function TableRow<Item>(props: Props<Item>) {
     tabIndex: isTabStop ? 0 : -1,
     onFocus,
     onKeyDown(event: { nativeEvent: { key: string }; preventDefault(): void }) {
-      const step = arrowSteps[event.nativeEvent.key];
-      if (!step) return;
+      const { key } = event.nativeEvent;
+      const step = arrowSteps[key];
+      if (!step && key !== ' ') return;
       event.preventDefault();
-      onMove(index + step);
+      if (step) onMove(index + step);
+      else onOpen();
     },
   } as const;
 
@@ -52,9 +66,14 @@ export function TableRow<Item>(props: Props<Item>) {
       // Counted from 1, after the header.
       aria-rowindex={index + 2}
       aria-current={isOpen}
+      aria-selected={isSelected}
       onPress={onOpen}
       {...keyboard}
-      style={[rowStyles.row, rowStyles.inBody, isOpen && { backgroundColor: colors.accentSoft }]}
+      style={[
+        rowStyles.row,
+        rowStyles.inBody,
+        (isOpen || isSelected) && { backgroundColor: colors.accentSoft },
+      ]}
     >
       {columns.map(({ title, flex, cell }) => (
         <View key={title} role="cell" style={[rowStyles.cell, { flex }]}>

@@ -62,6 +62,9 @@ export const ordersSection: Section = {
           >Reason for a rejection<input name="reason" value=${DEFAULT_REASON}
         /></label>
       </form>
+      <form action="/orders/confirm-options">
+        <button class="quiet">Accept all option orders</button>
+      </form>
       <form action="/orders/credit-policy">
         <label class="wide"
           >Credits for top-ups<select name="policy">
@@ -85,6 +88,16 @@ export const ordersSection: Section = {
         : orderDesk.decide(rejected, { status: 'rejected', reason: reason || DEFAULT_REASON }));
       if (!wasPending) throw new PanelError('Give the id of a waiting order as done or rejected.');
       return { message: done ? 'The order is confirmed.' : 'The order is rejected.' };
+    });
+
+    app.post('/orders/confirm-options', async () => {
+      await settle();
+      // Only these: other orders each rewrite their line's record, and would undo one another.
+      const pending = (await orderDesk.pending()).filter(
+        ({ type }) => type === 'addOption' || type === 'removeOption',
+      );
+      for (const { id } of pending) await orderDesk.decide(id, { status: 'done' });
+      return { message: `Orders confirmed: ${pending.length}.` };
     });
 
     app.post('/orders/credit-policy', async (request) => {

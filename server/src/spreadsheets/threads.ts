@@ -1,6 +1,11 @@
 // A large spreadsheet takes seconds of CPU, which on the event loop would hold up every request.
 import { Piscina } from 'piscina';
 
+import { Refusal } from '../http/refusal.ts';
+
+/** Each holds its whole file in memory. */
+const MOST_WAITING = 20;
+
 const threads = new Piscina({
   minThreads: 0,
   maxThreads: 2,
@@ -11,9 +16,10 @@ const threads = new Piscina({
 });
 
 /** Calls the default export of the module at `url` on another thread. */
-export function runOnThread<Task extends (input: never) => unknown>(
+export async function runOnThread<Task extends (input: never) => unknown>(
   url: string,
   input: Parameters<Task>[0],
 ): Promise<Awaited<ReturnType<Task>>> {
+  if (threads.queueSize >= MOST_WAITING) throw new Refusal('unavailable');
   return threads.run(input, { filename: url });
 }

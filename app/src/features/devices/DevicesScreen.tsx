@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { payStatuses } from '@telecom/contract/features/devices/rules';
 import type { Device } from '@telecom/contract/features/devices/schemas';
-import { formatPhone } from '@telecom/contract/phone';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 
 import { pagedQuery } from '../../api/queries';
@@ -16,6 +15,7 @@ import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { describeLine } from '../holders/describe';
 import { DeviceRow, payStatusLooks } from './DeviceRow';
 
 export default function DevicesScreen({ route }: ScreenProps<'Devices'>) {
@@ -55,15 +55,15 @@ export default function DevicesScreen({ route }: ScreenProps<'Devices'>) {
   );
 }
 
-function LinkedLine({ lineId, lineNumber }: Device) {
+function LinkedLine({ lineId, lineNumber, holderName }: Device) {
   const { t } = useLingui();
   const navigation = useNavigation();
   if (!lineId || !lineNumber) return <Text variant="caption" tone="muted">{t`No line`}</Text>;
   return (
-    <Stack style={{ marginHorizontal: -space.md }}>
+    <Stack style={{ flexShrink: 1, marginHorizontal: -space.md }}>
       <Button
         variant="quiet"
-        label={formatPhone(lineNumber)}
+        label={describeLine(lineNumber, holderName)}
         onPress={() => navigation.navigate('Line', { lineId })}
       />
     </Stack>

@@ -1,3 +1,18 @@
+import { lazy } from 'react';
+
 import type { ScreenDefinition } from '../../navigation/screen';
 
-export const holderScreens: ScreenDefinition[] = [];
+declare module '../../navigation/screen' {
+  interface StackParams {
+    ImportHolders: undefined;
+  }
+}
+
+export const holderScreens: ScreenDefinition[] = [
+  {
+    name: 'ImportHolders',
+    path: 'holders/import',
+    audiences: ['manager'],
+    component: lazy(() => import('./ImportScreen')),
+  },
+];

@@ -7,6 +7,7 @@ import { Chips } from '../../ui/Chips';
 import { SearchInput } from '../../ui/form/SearchInput';
 import { Segmented } from '../../ui/Segmented';
 import { Stack } from '../../ui/Stack';
+import { CostCentreFilter } from '../holders/CostCentreFilter';
 import { statuses } from './LineStatus';
 
 interface Props {
@@ -47,6 +48,10 @@ export function LineFilters({ filter, onChange }: Props) {
         value={filter.status}
         onChange={(status) => onChange({ status })}
       />
+      <CostCentreFilter
+        value={filter.costCentre}
+        onChange={(costCentre) => onChange({ costCentre })}
+      />
     </Stack>
   );
 }
@@ -70,8 +75,7 @@ function LineSearch({ filter: { q = '' }, onChange }: Props) {
   return (
     <SearchInput
       key={restarts}
-      label={t`Search by number`}
-      inputMode="tel"
+      label={t`Search by name, number or ICCID`}
       defaultValue={q}
       onSearch={search}
     />

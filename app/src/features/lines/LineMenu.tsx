@@ -4,22 +4,35 @@ import type { LineSummary } from '@telecom/contract/features/lines/schemas';
 import { formatEuros } from '@telecom/contract/money';
 import CardSim from 'lucide-react-native/icons/card-sim';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Plane from 'lucide-react-native/icons/plane';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Tag from 'lucide-react-native/icons/tag';
 import Wallet from 'lucide-react-native/icons/wallet';
 
+import { useUser } from '../../api/session';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
+import { HolderRow } from '../holders/HolderRow';
 
 export function LineMenu({ line }: { line: LineSummary }) {
   const { t } = useLingui();
   const navigation = useNavigation();
+  const { role } = useUser();
   const fee = formatEuros(line.monthlyFeeCents);
   const params = { lineId: line.id };
 
   return (
     <Section gap="xs">
+      <HolderRow line={line} />
+      {role === 'manager' && line.kind === 'mobile' && (
+        <Row
+          icon={KeyRound}
+          title={t`Access and hand-over`}
+          onPress={() => navigation.navigate('LineAccess', params)}
+        />
+      )}
       <Row
         icon={Tag}
         title={t`Offer and options`}
@@ -56,6 +69,14 @@ export function LineMenu({ line }: { line: LineSummary }) {
             onPress={() => navigation.navigate('Coverage')}
           />
         </>
+      )}
+      {line.kind === 'mobile' && line.status !== 'ceased' && (
+        <Row
+          icon={ShieldAlert}
+          mood="danger"
+          title={t`Lost or stolen`}
+          onPress={() => navigation.navigate('LostOrStolen', params)}
+        />
       )}
     </Section>
   );

@@ -10,6 +10,7 @@ import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { LineDevices } from '../devices/LineDevices';
+import { describeHolder } from '../holders/describe';
 import { LineOverview } from './LineOverview';
 import { useLine } from './queries';
 
@@ -36,12 +37,16 @@ export function LinePane({ lineId, onClose }: { lineId?: string; onClose: () => 
 function ChosenLine({ lineId, onClose }: { lineId: string; onClose: () => void }) {
   const { t } = useLingui();
   const query = useLine(lineId);
+  const holder = query.data && describeHolder(query.data);
   return (
     <>
       <Stack row justify="space-between">
-        <Text variant="title" level={2}>
-          {query.data ? formatPhone(query.data.number) : t`Line`}
-        </Text>
+        <Stack grow>
+          <Text variant="title" level={2}>
+            {query.data ? formatPhone(query.data.number) : t`Line`}
+          </Text>
+          {holder !== undefined && <Text tone="muted">{holder}</Text>}
+        </Stack>
         <IconButton label={t`Close the detail`} icon={X} onPress={onClose} />
       </Stack>
       <LineOverview query={query}>

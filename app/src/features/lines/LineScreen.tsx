@@ -5,6 +5,7 @@ import { useUser } from '../../api/session';
 import type { ScreenProps } from '../../navigation/screen';
 import { Screen } from '../../ui/Screen';
 import { LineDevices } from '../devices/LineDevices';
+import { describeHolder } from '../holders/describe';
 import { LineOverview } from './LineOverview';
 import { useLine } from './queries';
 
@@ -14,7 +15,11 @@ export default function LineScreen({ route }: ScreenProps<'Line'>) {
   const { role } = useUser();
   const query = useLine(lineId);
   return (
-    <Screen refreshable title={query.data ? formatPhone(query.data.number) : t`Line`}>
+    <Screen
+      refreshable
+      title={query.data ? formatPhone(query.data.number) : t`Line`}
+      subtitle={query.data && describeHolder(query.data)}
+    >
       <LineOverview query={query}>
         {role === 'manager' && <LineDevices lineId={lineId} />}
       </LineOverview>

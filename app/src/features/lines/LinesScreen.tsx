@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { LineFilter, LineRow } from '@telecom/contract/features/lines/schemas';
-import { formatPhone } from '@telecom/contract/phone';
 import SearchX from 'lucide-react-native/icons/search-x';
 
 import { useUser } from '../../api/session';
@@ -10,15 +9,17 @@ import { Button } from '../../ui/Button';
 import { Message } from '../../ui/Message';
 import { PagedList } from '../../ui/PagedList';
 import { useHasPane } from '../../ui/pane';
-import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Table } from '../../ui/Table';
 import { useIsWide } from '../../ui/theme';
+import { SelectionBar } from '../bulk-changes/SelectionBar';
+import { useSelection } from '../bulk-changes/use-selection';
+import { FleetActions } from './FleetActions';
 import { kindIcons } from './kind-icons';
 import { LineFilters } from './LineFilters';
+import { LineListRow } from './LineListRow';
 import { LinePane } from './LinePane';
-import { LineStatusBadge } from './LineStatus';
 import { useLines } from './queries';
 import { useLineColumns } from './use-line-columns';
 import { useListing } from './use-listing';
@@ -27,20 +28,32 @@ export default function LinesScreen({ route: { params } }: ScreenProps<'Lines'>)
   const { t } = useLingui();
   const navigation = useNavigation();
   const { companyName } = useUser();
-  const { listing, change } = useListing(params);
+  const { filter, listing, change } = useListing(params);
   const query = useLines(listing);
-  const columns = useLineColumns();
+  const selection = useSelection(filter);
+  const isSelected = selection.isActive ? selection.has : undefined;
+  const columns = useLineColumns(isSelected);
   const isWide = useIsWide();
-  const hasPane = useHasPane();
+  const hasPane = useHasPane() && !selection.isActive;
 
   const openId = hasPane ? params?.line : undefined;
-  const open = ({ id }: LineRow) =>
-    hasPane ? change({ line: id }) : navigation.navigate('Line', { lineId: id });
-  const filters = <LineFilters filter={listing} onChange={change} />;
-  const empty = <NoLines filter={listing} onChange={change} />;
+  function press({ id }: LineRow) {
+    if (selection.isActive) selection.toggle(id);
+    else if (hasPane) change({ line: id });
+    else navigation.navigate('Line', { lineId: id });
+  }
+  const filters = <LineFilters filter={filter} onChange={change} />;
+  const empty = <NoLines filter={filter} onChange={change} />;
 
   return (
-    <Screen fixed refreshable title={t`Lines`} subtitle={companyName}>
+    <Screen
+      fixed
+      refreshable
+      title={t`Lines`}
+      subtitle={companyName}
+      actions={<FleetActions filter={filter} selection={selection} />}
+    >
+      {selection.isActive && <SelectionBar selection={selection} />}
       {isWide ? (
         <Stack row grow gap="xl" align="stretch">
           <Stack grow gap="lg">
@@ -54,7 +67,8 @@ export default function LinesScreen({ route: { params } }: ScreenProps<'Lines'>)
               onSort={change}
               rowsKey={JSON.stringify(listing)}
               openId={openId}
-              onOpen={open}
+              isSelected={isSelected}
+              onOpen={press}
             />
           </Stack>
           {hasPane && <LinePane lineId={openId} onClose={() => change({ line: undefined })} />}
@@ -62,12 +76,10 @@ export default function LinesScreen({ route: { params } }: ScreenProps<'Lines'>)
       ) : (
         <PagedList query={query} header={filters} empty={empty}>
           {(line) => (
-            <Row
-              icon={kindIcons[line.kind]}
-              title={formatPhone(line.number)}
-              subtitle={line.offerName}
-              trailing={<LineStatusBadge status={line.status} />}
-              onPress={() => open(line)}
+            <LineListRow
+              line={line}
+              isSelected={isSelected?.(line.id)}
+              onPress={() => press(line)}
             />
           )}
         </PagedList>
@@ -78,7 +90,7 @@ export default function LinesScreen({ route: { params } }: ScreenProps<'Lines'>)
 
 function NoLines({ filter, onChange }: { filter: LineFilter; onChange: (to: LineFilter) => void }) {
   const { t } = useLingui();
-  if (!filter.q && !filter.kind && !filter.status) {
+  if (!Object.values(filter).some(Boolean)) {
     return (
       <Message
         icon={kindIcons.mobile}
@@ -88,11 +100,17 @@ function NoLines({ filter, onChange }: { filter: LineFilter; onChange: (to: Line
     );
   }
   return (
-    <Message icon={SearchX} title={t`No line matches`} text={t`Try fewer digits or fewer filters.`}>
+    <Message
+      icon={SearchX}
+      title={t`No line matches`}
+      text={t`Try a shorter search or fewer filters.`}
+    >
       <Button
         variant="secondary"
         label={t`Show all lines`}
-        onPress={() => onChange({ q: undefined, kind: undefined, status: undefined })}
+        onPress={() =>
+          onChange({ q: undefined, kind: undefined, status: undefined, costCentre: undefined })
+        }
       />
     </Message>
   );

@@ -4,26 +4,52 @@ import type { LineRow } from '@telecom/contract/features/lines/schemas';
 import { formatPhone } from '@telecom/contract/phone';
 
 import { Icon } from '../../ui/Icon';
+import { Stack } from '../../ui/Stack';
 import type { Column } from '../../ui/TableRow';
 import { Text } from '../../ui/Text';
+import { Tick } from '../../ui/Tick';
 import { kindIcons } from './kind-icons';
 import { LineStatusBadge } from './LineStatus';
 
-export function useLineColumns(): Column<LineRow, LineSort>[] {
+export function useLineColumns(isSelected?: (id: string) => boolean): Column<LineRow, LineSort>[] {
   const { t } = useLingui();
   return [
     {
       title: t`Number`,
       flex: 5,
       sort: 'number',
-      cell: ({ kind, number }) => (
+      cell: ({ id, kind, number }) => (
         <>
-          <Icon icon={kindIcons[kind]} tone="accent" size={20} />
+          {isSelected ? (
+            <Tick checked={isSelected(id)} />
+          ) : (
+            <Icon icon={kindIcons[kind]} tone="accent" size={20} />
+          )}
           <Text variant="strong">{formatPhone(number)}</Text>
         </>
       ),
     },
-    { title: t`Offer`, flex: 5, sort: 'offer', cell: ({ offerName }) => <Text>{offerName}</Text> },
+    {
+      title: t`Holder`,
+      flex: 5,
+      sort: 'holder',
+      cell: ({ holderName, costCentre }) => (
+        <Stack grow>
+          {holderName !== null && <Text>{holderName}</Text>}
+          {costCentre !== null && (
+            <Text variant="caption" tone="muted">
+              {costCentre}
+            </Text>
+          )}
+        </Stack>
+      ),
+    },
+    {
+      title: t`Offer`,
+      flex: 4,
+      sort: 'offer',
+      cell: ({ offerName }) => <Text variant="caption">{offerName}</Text>,
+    },
     {
       title: t`Status`,
       flex: 4,

@@ -17,13 +17,17 @@ export type LinesParams = Partial<Listing> & { line?: string };
 /** The filter and the sort live in the URL, where anything may have been typed. */
 export function useListing(params: LinesParams = {}) {
   const navigation = useNavigation();
-  const listing: Listing = {
+  const filter: LineFilter = {
     q: typeof params.q === 'string' ? params.q : undefined,
     kind: lineKinds.find((kind) => kind === params.kind),
     status: lineStatuses.find((status) => status === params.status),
+    costCentre: (typeof params.costCentre === 'string' && params.costCentre) || undefined,
+  };
+  const listing: Listing = {
+    ...filter,
     sort: lineSorts.find((sort) => sort === params.sort) ?? 'number',
     order: params.order === 'desc' ? 'desc' : 'asc',
   };
   const change = (changes: LinesParams) => navigation.dispatch(CommonActions.setParams(changes));
-  return { listing, change };
+  return { filter, listing, change };
 }

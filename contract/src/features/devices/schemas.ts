@@ -11,6 +11,7 @@ const device = z.object({
   maskedImei: z.string().describe('All but the last four digits are hidden.'),
   lineId: z.string().nullable(),
   lineNumber: z.string().nullable().describe('E.164'),
+  holderName: z.string().nullable(),
   payMode: z.enum(payModes),
   instalmentsTotal: z.int(),
   instalmentsPaid: z.int(),

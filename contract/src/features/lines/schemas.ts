@@ -16,14 +16,19 @@ import { lineKinds, lineSorts, lineStatuses, simTypes } from './rules.ts';
 
 export const lineParams = z.object({ lineId: billingId });
 
-const lineRow = z.object({
+/** A line, wherever something else names it. */
+export const namedLine = z.object({
   id: z.string(),
   number: z.string().describe('E.164'),
+  holderName: z.string().nullable(),
+});
+export type NamedLine = z.output<typeof namedLine>;
+
+const lineRow = namedLine.extend({
   kind: z.enum(lineKinds),
   simType: z.enum(simTypes).nullable(),
   status: z.enum(lineStatuses),
   offerName: z.string(),
-  holderName: z.string().nullable(),
   costCentre: z.string().nullable(),
 });
 export type LineRow = z.output<typeof lineRow>;

@@ -28,6 +28,7 @@ const topUp = z.object({
   id: z.string(),
   lineId: z.string(),
   lineNumber: z.string().describe('E.164'),
+  holderName: z.string().nullable(),
   amountCents: cents,
   channel: z.enum(topUpChannels),
   status: z.enum(topUpStatuses),

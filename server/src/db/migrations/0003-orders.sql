@@ -41,7 +41,7 @@ create unique index one_pending_order_per_subject on orders (line_id, subject)
   where status = 'pending';
 create index on orders (line_id, created_at, id);
 create index on orders (requested_by);
-create index on orders (bulk_change_id, status) where bulk_change_id is not null;
+create index on orders (bulk_change_id, line_id) where bulk_change_id is not null;
 
 -- Each line that was selected, with the code of its refusal if it got no order.
 create table bulk_change_lines (

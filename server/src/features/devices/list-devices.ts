@@ -6,6 +6,7 @@ import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
 import type { Caller, Request } from '../../http/handler.ts';
 import { readCursor, toPage } from '../../http/paging.ts';
+import { holderNameOf } from '../holders/holder-of.ts';
 import { requireLine } from '../lines/require-line.ts';
 
 type Listing = Request<'listDevices'>['query'] & { lineId?: string };
@@ -40,6 +41,7 @@ async function pageOfDevices(db: Db, { companyId }: Caller, listing: Listing) {
       sql<string>`lpad(right(imei, 4), length(imei), '•')`.as('maskedImei'),
       'lines.id as lineId',
       'lines.number as lineNumber',
+      holderNameOf(sql.ref('lines.id'), companyId).as('holderName'),
       'payMode',
       'instalmentsTotal',
       'instalmentsPaid',

@@ -1,7 +1,7 @@
 // Which lines qualify for a change. These are expressions for a query on `lines`, so the same rule
 // judges one line or a whole fleet. An obstacle is the code of the refusal, or null.
 import type { ErrorCode } from '@telecom/contract/errors';
-import type { OptionOrderType } from '@telecom/contract/features/offers/rules';
+import { optionOrderTypes, type OptionOrderType } from '@telecom/contract/features/offers/rules';
 import type { Role } from '@telecom/contract/route';
 import { sql, type Expression } from 'kysely';
 
@@ -29,7 +29,14 @@ interface OptionChange {
   optionId: string;
 }
 
-export function obstacleToOption(role: Role, { type, optionId }: OptionChange, today: string) {
+/** A pending order for the very same change is an obstacle only with `refusesRepeat`. */
+export function obstacleToOption(
+  role: Role,
+  { type, optionId }: OptionChange,
+  today: string,
+  { refusesRepeat = false } = {},
+) {
+  const inTheWay = optionOrderTypes.filter((pending) => refusesRepeat || pending !== type);
   const hasIt = sql`exists (
     select from line_options where line_id = lines.id and option_id = ${optionId} and ${isHeld(today)}
   )`;
@@ -38,7 +45,7 @@ export function obstacleToOption(role: Role, { type, optionId }: OptionChange, t
     otherOrderPending: sql`exists (
       select from orders
       where line_id = lines.id and orders.status = 'pending' and target_id = ${optionId}
-        and type = ${type === 'addOption' ? 'removeOption' : 'addOption'}
+        and type = any(${inTheWay})
     )`,
     ...(type === 'addOption'
       ? { optionAlreadyActive: hasIt }

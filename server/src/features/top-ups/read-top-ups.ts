@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import type { Caller, Request } from '../../http/handler.ts';
 import { pageNewestFirst, startOf } from '../../http/newest-first.ts';
+import { holderNameOf } from '../holders/holder-of.ts';
 import { requireLine } from '../lines/require-line.ts';
 import { visibleLines } from '../lines/scope.ts';
 
@@ -23,6 +24,7 @@ export function visibleTopUps(db: Db, caller: Caller) {
     .where('topUps.createdAt', '>=', startOf(sql.ref('line.historyFrom')))
     .select(['id', 'lineId', 'lineNumber', 'status', 'createdAt', 'refundedAt'])
     .select(['amountCents', 'channel', 'failureReason', 'paymentRef'])
+    .select(holderNameOf(sql.ref('topUps.lineId'), caller.companyId).as('holderName'))
     .select(
       sql<string | null>`
         case when requested_by = ${caller.userId} then approval_url end
