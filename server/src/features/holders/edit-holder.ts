@@ -17,8 +17,10 @@ export async function editHolder(
 
   return db.transaction().execute(async (tx) => {
     await setHolders(tx, [{ ...body, lineId: line.id }], clock.now());
-    await recordActivity(tx, caller, { action: 'editHolder', lineId: line.id }, clock.now());
-    return holderOf(tx, line.id);
+    const after = await holderOf(tx, line.id);
+    const entry = { action: 'editHolder', lineId: line.id, costCentre: after.costCentre } as const;
+    await recordActivity(tx, caller, entry, clock.now());
+    return after;
   });
 }
 
