@@ -1,5 +1,7 @@
 import { invoiceCategories } from '@telecom/contract/features/invoices/rules';
+import { setHolders } from '@telecom/server/features/holders/set-holders';
 import * as fc from 'fast-check';
+import readWorkbook from 'read-excel-file/node';
 
 import { invoiceRecords } from '../../dev/stand-ins/invoices/records.ts';
 import { anInvoice, aRow, givenManager } from './invoices.ts';
@@ -45,4 +47,21 @@ export async function givenBill(world, companyId, issuedAt, bill) {
   await world.billing.publish('invoices', [invoice]);
   await world.billing.publish('invoiceRows', invoiceRows);
   return { ...invoice, rows };
+}
+
+export async function moveTo(world, manager, line, costCentre) {
+  await world.db
+    .transaction()
+    .execute((tx) => setHolders(tx, [{ lineId: line.id, costCentre }], world.clock.now()));
+}
+
+/** An export's two sheets, without their headings, with the amounts of each row in cents. */
+export async function readExport(file) {
+  const [centres, lines] = (await readWorkbook(file)).map(({ data }) =>
+    data.slice(1).map((cells) => {
+      const [net, vat, total] = cells.slice(-3).map((euros) => Math.round(100 * euros));
+      return { cells, net, vat, total };
+    }),
+  );
+  return { totals: [centres.pop(), lines.pop()], centres, lines };
 }

@@ -1,12 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Saving } from '@telecom/contract/features/savings/schemas';
 import { formatEuros } from '@telecom/contract/money';
-import { formatPhone } from '@telecom/contract/phone';
 
 import { Badge } from '../../ui/Badge';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { nameLine } from '../spend/words';
 import { headline } from './words';
 
 export function SavingRow({ saving, onPress }: { saving: Saving; onPress: () => void }) {
@@ -14,7 +14,7 @@ export function SavingRow({ saving, onPress }: { saving: Saving; onPress: () => 
   return (
     <Row
       title={t(headline(saving))}
-      subtitle={formatPhone(saving.number)}
+      subtitle={nameLine(saving)}
       trailing={
         <Stack align="flex-end">
           <Text variant="strong">{formatEuros(saving.yearlyCents)}</Text>

@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Saving } from '@telecom/contract/features/savings/schemas';
 import { formatEuros } from '@telecom/contract/money';
-import { formatPhone } from '@telecom/contract/phone';
 import { useState } from 'react';
 
 import { call } from '../../api/call';
@@ -14,6 +13,7 @@ import { Sheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/Toast';
+import { nameLine } from '../spend/words';
 import { Evidence } from './Evidence';
 import { SavingOrderSheet } from './SavingOrderSheet';
 import { headline, reason } from './words';
@@ -34,7 +34,7 @@ export function SavingSheet({ saving, onClose }: Props) {
       <Figure
         label={t`Saving a year`}
         value={formatEuros(saving.yearlyCents)}
-        note={formatPhone(saving.number)}
+        note={nameLine(saving)}
       />
       <Text>{t(reason(saving))}</Text>
       <Evidence saving={saving} />

@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { formatEuroChange, formatEuros } from '@telecom/contract/money';
-import { formatPhone } from '@telecom/contract/phone';
 import Equal from 'lucide-react-native/icons/equal';
 
 import { pagedQuery } from '../../api/queries';
@@ -17,7 +16,7 @@ import { Text } from '../../ui/Text';
 import { useInvoice } from '../invoices/queries';
 import { invoiceTitle } from '../invoices/words';
 import { useDifference } from './queries';
-import { causeNames, explain } from './words';
+import { causeNames, explain, nameLine } from './words';
 
 export default function CauseLinesScreen({ route }: ScreenProps<'CauseLines'>) {
   const { invoiceId, cause } = route.params;
@@ -57,7 +56,7 @@ export default function CauseLinesScreen({ route }: ScreenProps<'CauseLines'>) {
           const [before, now] = [formatEuros(beforeCents), formatEuros(nowCents)];
           return (
             <Row
-              title={line ? formatPhone(line.number) : t`Company`}
+              title={line ? nameLine(line) : t`Company`}
               subtitle={t`From ${before} to ${now}`}
               trailing={<Text variant="strong">{formatEuroChange(differenceCents)}</Text>}
               onPress={line ? () => navigation.navigate('Line', { lineId: line.id }) : undefined}

@@ -1,16 +1,22 @@
-import type { LineCause } from '@telecom/contract/features/spend/rules';
+import type { Grouping, LineCause } from '@telecom/contract/features/spend/rules';
 import { lazy } from 'react';
 
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
   interface StackParams {
-    Spend: undefined;
+    Spend: { by?: Grouping } | undefined;
     CauseLines: { invoiceId: string; cause: LineCause };
   }
 }
 
 export const spendScreens: ScreenDefinition[] = [
+  {
+    name: 'Spend',
+    path: 'spend',
+    audiences: ['manager'],
+    component: lazy(() => import('./SpendScreen')),
+  },
   {
     name: 'CauseLines',
     path: 'invoices/:invoiceId/difference/:cause',

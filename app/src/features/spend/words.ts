@@ -1,6 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import type { Difference } from '@telecom/contract/features/spend/schemas';
 import { formatEuros } from '@telecom/contract/money';
+import { formatPhone } from '@telecom/contract/phone';
 import { formatCount } from '@telecom/contract/quantity';
 
 import { categoryNames } from '../invoices/words';
@@ -15,6 +16,10 @@ export const causeNames = {
   tax: msg`VAT`,
   notItemised: msg`Not itemised`,
 };
+
+export function nameLine({ holderName, number }: { holderName: string | null; number: string }) {
+  return holderName ? `${holderName} · ${formatPhone(number)}` : formatPhone(number);
+}
 
 export function explain({ cause, differenceCents, lineCount }: Cause) {
   if (differenceCents === 0) return msg`The changes cancel each other out.`;

@@ -15,6 +15,7 @@ const saving = z.object({
   kind,
   lineId: z.string(),
   number: z.string(),
+  holderName: z.string().nullable(),
   yearlyCents: cents.describe("Twelve times the monthly saving, at the catalogue's fees."),
   cycles: z
     .array(z.object({ startsOn: day, endsOn: day, usage: usageAmounts.nullable() }))

@@ -5,3 +5,6 @@ export const lineCauses = ['newLines', 'ceasedLines', ...invoiceCategories] as c
 export type LineCause = (typeof lineCauses)[number];
 
 export const causes = [...lineCauses, 'tax', 'notItemised'] as const;
+
+export const groupings = ['category', 'costCentre'] as const;
+export type Grouping = (typeof groupings)[number];

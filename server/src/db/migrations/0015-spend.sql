@@ -7,3 +7,6 @@ create table kept_savings (
   option_id text collate "C" not null,
   primary key (company_id, line_id, kind, option_id)
 );
+
+-- Spend reads a company's cost centres all at once.
+create index on line_cost_centres (company_id, line_id) include (cost_centre);

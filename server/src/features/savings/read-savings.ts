@@ -10,6 +10,7 @@ import type { Db } from '../../db/database.ts';
 import type { Request } from '../../http/handler.ts';
 import { readCursor, toPage } from '../../http/paging.ts';
 import { Refusal } from '../../http/refusal.ts';
+import { holderNameOf } from '../holders/holder-of.ts';
 import type { ScopedLine } from '../lines/require-line.ts';
 import { obstacleToAnyOffer, obstacleToAnyOption } from '../offers/eligibility.ts';
 import { inAnalysis } from '../spend/analysis.ts';
@@ -60,6 +61,7 @@ function readSavings(context: Context, companyId: string, choose: (all: Findings
       .innerJoin('lines', 'lines.id', 'finding.lineId')
       .selectAll('finding')
       .select(['lines.number', 'lines.offerId', usageByCycle(today).as('cycles')])
+      .select(holderNameOf(sql.ref('lines.id'), companyId).as('holderName'))
       .select([canOrder.as('canOrder'), isOrdered.as('isOrdered')])
       .orderBy(largestFirst)
       .execute();

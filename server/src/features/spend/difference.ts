@@ -2,13 +2,14 @@ import type { Difference } from '@telecom/contract/features/spend/schemas';
 import { sumOf } from '@telecom/contract/money';
 import { cents, text } from '@telecom/contract/schema';
 import { sql } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { z } from 'zod';
 
 import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
 import type { Request } from '../../http/handler.ts';
 import { readCursor, toPage } from '../../http/paging.ts';
+import { holderNameOf } from '../holders/holder-of.ts';
 import { visibleLines } from '../lines/scope.ts';
 import { inAnalysis } from './analysis.ts';
 import { changesIn, comparisonOf, type Comparison } from './comparison.ts';
@@ -59,13 +60,19 @@ export async function listCauseLines(
     if (!comparison?.isItemised) return [];
 
     const line = visibleLines(tx, caller)
-      .select(['lines.id', 'lines.number'])
+      .select(({ ref }) =>
+        jsonBuildObject({
+          id: ref('lines.id'),
+          number: ref('lines.number'),
+          holderName: holderNameOf(ref('lines.id'), caller.companyId),
+        }).as('line'),
+      )
       .where('lines.id', '=', sql.ref<string>('change.lineId'));
     let page = tx
       .selectFrom(changesIn(comparison))
       .where('cause', '=', query.cause)
       .selectAll()
-      .select([sql<string>`coalesce(line_id, '')`.as('id'), jsonObjectFrom(line).as('line')])
+      .select([sql<string>`coalesce(line_id, '')`.as('id'), line.as('line')])
       .orderBy(largestFirst)
       .limit(query.limit + 1);
     if (query.cursor) {
