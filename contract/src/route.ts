@@ -26,6 +26,9 @@ export type Routes = Record<string, Route>;
 
 export const API_BASE = '/api';
 
+/** A browser sets no header on a WebSocket, so it offers this subprotocol and then its token. */
+export const SOCKET_PROTOCOL = 'bearer';
+
 export function fillPath(path: string, valueOf: (parameter: string) => string): string {
   return path.replace(/\{(\w+)\}/g, (_, parameter: string) => valueOf(parameter));
 }

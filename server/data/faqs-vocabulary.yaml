@@ -413,6 +413,19 @@ synonyms:
     grammar, sinonimo, synonym, verbo, verb, esame, exam, laurea, degree, dimissioni, resignation,
     convert, convertire, diviso, divided, metri, metres, litri, litres, distanza, distance, dista
 
+# What the assistant understands whichever FAQs are imported. A message asks for a person if it names
+# one alone, or with a word for reaching them; synonyms count. A greeting or a thank-you is made of
+# those words alone.
+intents:
+  person: persona, operatore, assistenza
+  reaching: parlare, contattare
+  greeting:
+    ciao, salve, buongiorno, buonasera, buondi, ehi, hi, hello, hey, there, good morning, good
+    afternoon, good evening
+  thanks:
+    grazie, mille, tante, ti ringrazio, perfetto, ottimo, va bene, ok, okay, thanks, thank you,
+    very much, a lot, thx, great, perfect, cheers
+
 # Questions that must get no answer, above all those that share a word with ours.
 offTopic: che tempo fa domani a Milano, meteo a Parigi nel weekend, allerta meteo in Liguria,
   avvisami se piove, ricetta della carbonara, quanti minuti cuoce la pasta, un buon ristorante a

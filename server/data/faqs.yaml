@@ -93,11 +93,15 @@
   category: credit
   roles: [manager]
   screen: lines
+  fact: credit
   it:
     question: Dove vedo il credito di una SIM aziendale?
     answer: 'Apri Linee e scegli il numero: il credito è in cima al dettaglio. Lo hanno solo le SIM
       ricaricabili; i costi delle altre finiscono in fattura.'
     phrasings:
+      - credito
+      - quanto credito ha
+      - credito residuo del numero
       - credito residuo di un dipendente
       - saldo delle sim aziendali
       - quanti soldi ci sono sulla linea di un collega
@@ -109,6 +113,7 @@
       'Open Lines and choose the number: its credit is at the top. Only prepaid SIMs have credit;
       the costs of the others go on the invoice.'
     phrasings:
+      - how much credit is on this number
       - an employee's balance
       - how much money is left on a staff line
       - which sims are out of credit
@@ -312,6 +317,7 @@
   category: usage
   roles: [manager]
   screen: home
+  fact: dataLeft
   it:
     question: Quanto consumano le linee e i giga condivisi?
     answer:
@@ -1623,12 +1629,13 @@
 - id: lost-own-sim
   category: lost-sim
   roles: [employee]
-  screen: sim
+  screen: chat
+  fact: person
   it:
     question: 'Ho perso il telefono o me l’hanno rubato: cosa faccio?'
-    answer: Accedi da un altro dispositivo e blocca subito la SIM da Dettagli della SIM, con la tua
-      password, oppure chiedilo al referente aziendale. Risulta bloccata appena lo confermiamo. In
-      caso di furto fai anche denuncia.
+    answer:
+      'Per bloccare la SIM serve subito un operatore: scrivi in chat quale numero hai perso, anche
+      da un altro dispositivo. Avvisa il referente aziendale e, in caso di furto, fai denuncia.'
     phrasings:
       - sim smarrita
       - furto del cellulare
@@ -1658,9 +1665,8 @@
   en:
     question: 'My phone is lost or stolen: what do I do?'
     answer:
-      Sign in from another device and block the SIM at once from SIM details, with your password,
-      or ask your company’s manager to. It shows as blocked as soon as we confirm. Report a theft to
-      the police too.
+      'To block the SIM you need an agent at once: write in the chat which number you lost, from
+      any device. Tell your company’s manager, and report a theft to the police too.'
     phrasings:
       - lost sim
       - someone stole my mobile
@@ -1693,12 +1699,12 @@
 - id: lost-company-sim
   category: lost-sim
   roles: [manager]
-  screen: lines
+  screen: chat
+  fact: person
   it:
     question: 'Un dipendente ha perso il telefono: come blocco la SIM?'
-    answer:
-      Apri la linea da Linee e blocca la SIM. Da quel momento non riceve codici di accesso e la
-      password di chi la usava non vale più. Risulta bloccata appena lo confermiamo.
+    answer: 'Per bloccare la SIM serve subito un operatore: scrivi in chat il numero della linea. In
+      caso di furto fai anche denuncia.'
     phrasings:
       - hanno rubato il cellulare a un collega
       - bloccare una linea aziendale
@@ -1708,8 +1714,8 @@
   en:
     question: 'An employee lost their phone: how do I block the SIM?'
     answer:
-      Open the line from Lines and block the SIM. From then on it gets no sign-in codes, and its
-      user’s password no longer works. It shows as blocked as soon as we confirm.
+      'To block the SIM you need an agent at once: write the line’s number in the chat. Report a
+      theft to the police too.'
     phrasings:
       - a colleague's mobile was stolen
       - block a company line
@@ -1719,11 +1725,13 @@
 
 - id: sim-replacement
   category: lost-sim
+  screen: chat
+  fact: person
   it:
     question: Come si ottiene una SIM sostitutiva, o si riattiva una ritrovata?
     answer:
-      'Ci pensa il referente aziendale: dalla linea bloccata può ordinare una SIM sostitutiva, che
-      mantiene il numero, oppure sbloccare quella ritrovata.'
+      'Se ne occupa un operatore: scrivi in chat il numero della linea e che cosa è successo alla
+      SIM.'
     phrasings:
       - duplicato della sim
       - nuova scheda con lo stesso numero
@@ -1733,8 +1741,7 @@
       - sim smagnetizzata
   en:
     question: How do I get a replacement SIM, or restore one that was found?
-    answer: 'The company’s manager does it: from the blocked line they can order a replacement SIM,
-      which keeps the number, or unblock the one that was found.'
+    answer: 'An agent sees to it: write in the chat the line’s number and what happened to the SIM.'
     phrasings:
       - duplicate sim
       - new sim card with the same number
@@ -2678,6 +2685,7 @@
 
 - id: agent-person
   category: agent
+  screen: chat
   fact: person
   it:
     question: Come parlo con una persona?
@@ -2765,6 +2773,7 @@
 
 - id: agent-wait
   category: agent
+  screen: chat
   it:
     question: Devo restare in chat mentre aspetto l’operatore?
     answer: No. La chat mostra se sei in coda o se un operatore ti sta seguendo. Se esci, la
@@ -2784,6 +2793,7 @@
 
 - id: agent-complaint
   category: agent
+  screen: chat
   fact: person
   it:
     question: Come faccio un reclamo?

@@ -1,9 +1,38 @@
+import { msg } from '@lingui/core/macro';
+import { customers } from '@telecom/contract/route';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import { lazy } from 'react';
+
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
   interface StackParams {
     Chat: undefined;
+    AgentChat: { threadId: string };
+  }
+  interface TabParams {
+    Queue: undefined;
   }
 }
 
-export const chatScreens: ScreenDefinition[] = [];
+export const chatScreens: ScreenDefinition[] = [
+  {
+    name: 'Chat',
+    path: 'chat',
+    audiences: customers,
+    component: lazy(() => import('./ChatScreen')),
+  },
+  {
+    name: 'Queue',
+    path: 'agent',
+    audiences: ['agent'],
+    tab: { label: msg`Chats`, icon: MessagesSquare },
+    component: lazy(() => import('./console/QueueScreen')),
+  },
+  {
+    name: 'AgentChat',
+    path: 'agent/:threadId',
+    audiences: ['agent'],
+    component: lazy(() => import('./console/AgentChatScreen')),
+  },
+];

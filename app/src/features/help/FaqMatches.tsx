@@ -12,7 +12,7 @@ export function FaqMatches({ q }: { q: string }) {
     <Message
       icon={SearchX}
       title={t`No answer found`}
-      text={t`Try other words, or clear the search to see every topic.`}
+      text={t`Try other words, or ask for a person in the chat.`}
     />
   );
 

@@ -1,18 +1,31 @@
 import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
 import { MAX_QUESTION_LENGTH } from '@telecom/contract/features/help/rules';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useState } from 'react';
 
 import { SearchInput } from '../../ui/form/SearchInput';
+import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
 import { FaqMatches } from './FaqMatches';
 import { FaqsByCategory } from './FaqsByCategory';
 
 export default function HelpScreen() {
   const { t } = useLingui();
+  const navigation = useNavigation();
   const [q, setQ] = useState('');
 
   return (
     <Screen title={t`Help`} width="reading">
+      <Section>
+        <Row
+          icon={MessagesSquare}
+          title={t`Chat`}
+          subtitle={t`Instant answers about your account, and a person when you need one`}
+          onPress={() => navigation.navigate('Chat')}
+        />
+      </Section>
       <SearchInput
         label={t`How can we help?`}
         placeholder={t`Ask in your own words`}

@@ -1,17 +1,19 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import type { ChatLink } from '@telecom/contract/features/chat/schemas';
 import type { FaqScreen } from '@telecom/contract/features/help/rules';
 
 import { apiQuery } from '../../api/queries';
+import { useUser } from '../../api/session';
 import type { TabParams } from '../../navigation/screen';
 import { Button } from '../../ui/Button';
 import { useChosenLineId } from '../sims/chosen-line';
 import { topUpRefusal } from '../top-ups/eligibility';
 
 /** Opens the screen that an answer is about. It draws nothing if this user has no such screen. */
-export function ScreenButton({ screen }: { screen: FaqScreen }) {
-  const destination = useDestinations()[screen];
+export function ScreenButton(link: ChatLink) {
+  const destination = useDestinations(link)[link.screen];
   if (!destination) return null;
   const [label, open] = destination;
   return <Button variant="secondary" label={label} onPress={open} />;
@@ -19,18 +21,26 @@ export function ScreenButton({ screen }: { screen: FaqScreen }) {
 
 type Destinations = Partial<Record<FaqScreen, [label: string, open: () => void]>>;
 
-function useDestinations(): Destinations {
+function useDestinations({ iso2, lineId: namedLineId }: ChatLink): Destinations {
   const { t } = useLingui();
   const navigation = useNavigation();
-  const lineId = useChosenLineId();
+  const { role } = useUser();
+  const chosenLineId = useChosenLineId();
+  const lineId = namedLineId ?? chosenLineId;
   const params = { lineId: lineId ?? '' };
   const { data: line } = useQuery({ ...apiQuery('getLine', { params }), enabled: lineId !== null });
   const tab = (screen: keyof TabParams) => () =>
     navigation.navigate('Tabs', { screen }, { pop: true });
 
+  const forLine = lineId ? params : {};
   const common: Destinations = {
-    abroad: [t`Look up a country`, () => navigation.navigate('Abroad', lineId ? params : {})],
+    home: [t`Go to Home`, tab(role === 'manager' ? 'ManagerHome' : 'Home')],
+    abroad: iso2
+      ? [t`See the country`, () => navigation.navigate('Country', { iso2, ...forLine })]
+      : [t`Look up a country`, () => navigation.navigate('Abroad', forLine)],
     coverage: [t`Check coverage`, () => navigation.navigate('Coverage')],
+    inbox: [t`See the notifications`, () => navigation.navigate('Inbox')],
+    chat: [t`Open the chat`, () => navigation.navigate('Chat')],
     settings: [t`Go to Settings`, tab('Settings')],
   };
 
@@ -38,7 +48,6 @@ function useDestinations(): Destinations {
     const lines: Destinations['lines'] = [t`Choose a line`, tab('Lines')];
     return {
       ...common,
-      home: [t`Go to Home`, tab('ManagerHome')],
       lines,
       usage: lines,
       offer: lines,
@@ -53,11 +62,13 @@ function useDestinations(): Destinations {
   const canTopUp = line !== undefined && !topUpRefusal(line);
   return {
     ...common,
-    home: [t`Go to Home`, tab('Home')],
     usage: [t`See usage and charges`, () => navigation.navigate('Usage', params)],
     offer: [t`See offer and options`, () => navigation.navigate('Offer', params)],
     sim: [t`See SIM details`, () => navigation.navigate('Sim', params)],
-    linkedSims: [t`See linked SIMs`, () => navigation.navigate('LinkedSims')],
+    ...(role === 'employee' && {
+      linkedSims: [t`See linked SIMs`, () => navigation.navigate('LinkedSims')],
+      thresholds: [t`Choose the thresholds`, () => navigation.navigate('Thresholds', params)],
+    }),
     ...(canTopUp && { topUp: [t`Top up`, () => navigation.navigate('TopUp', params)] }),
     ...(line?.simType === 'prepaidBusiness' && {
       topUps: [t`See the top-ups`, () => navigation.navigate('TopUps', params)],

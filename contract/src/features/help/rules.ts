@@ -37,6 +37,9 @@ export const faqScreens = [
   'invoices',
   'fixedLines',
   'devices',
+  'thresholds',
+  'inbox',
+  'chat',
   'settings',
 ] as const;
 export type FaqScreen = (typeof faqScreens)[number];

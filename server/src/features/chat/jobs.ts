@@ -1,3 +1,5 @@
 import type { Work } from '../../jobs/work.ts';
+import { requeueAbandonedChats } from './queue.ts';
+import { notifyUnreadReplies } from './unread-replies.ts';
 
-export const chatWork: Work[] = [];
+export const chatWork: Work[] = [notifyUnreadReplies, requeueAbandonedChats];

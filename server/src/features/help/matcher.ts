@@ -3,6 +3,7 @@ import { languages, type Language } from '@telecom/contract/language';
 import type { Role } from '@telecom/contract/route';
 
 import type { FaqEntry } from './faq-file.ts';
+import { createIntentReader, type Intent } from './intents.ts';
 import { byScore, createRanking, OFF_TOPIC } from './ranking.ts';
 import { createTermReader } from './terms.ts';
 import type { Vocabulary } from './vocabulary.ts';
@@ -17,10 +18,11 @@ interface Reader {
   language: Language;
 }
 
-type Answer = Faq & Pick<FaqEntry, 'fact'>;
+export type Answer = Faq & Pick<FaqEntry, 'fact'>;
 
 export interface Matcher {
   list(reader: Reader): Answer[];
+  intentOf(text: string): Intent | undefined;
   /** The FAQs come best first. `fit` says whether the first answers, or either of the first two. */
   match(question: string, reader: Reader): { fit: 'one' | 'two' | 'none'; faqs: Answer[] };
 }
@@ -43,6 +45,7 @@ export function createMatcher(entries: FaqEntry[], vocabulary: Vocabulary): Matc
 
   return {
     list: (reader) => entriesFor(reader).map((entry) => answerOf(entry, reader)),
+    intentOf: createIntentReader(vocabulary, terms),
 
     // Every role's examples choose the category; only then is the reader's own FAQ picked in it.
     // So an employee who asks about an invoice as a manager would is told who can see it.

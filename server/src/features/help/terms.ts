@@ -8,6 +8,8 @@ const MOST_CORRECTIONS = 10;
 /** Up to this many words, the last may be one that is still being typed. */
 const KEYWORD_SEARCH = 2;
 
+export type TermReader = ReturnType<typeof createTermReader>;
+
 /** Turns text into what is indexed and searched: a synonym's group, or else a word's stem. */
 export function createTermReader({ ignored, synonyms }: Vocabulary, knownTexts: string[]) {
   const ignoredWords = new Set(ignored.flatMap(wordsOf));
@@ -33,7 +35,7 @@ export function createTermReader({ ignored, synonyms }: Vocabulary, knownTexts: 
   }
 
   function termsOf(words: string[]): string[] {
-    const stems = words.map(stemOf);
+    const stems = words.map(speller.stemOf);
     const terms = new Set<string>();
     for (let at = 0; at < words.length;) {
       const { group, length = 1 } = longestSynonym(words, stems, at) ?? {};

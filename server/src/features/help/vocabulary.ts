@@ -9,6 +9,7 @@ const vocabularyFile = z.object({
   ignored: commaList,
   core: commaList,
   synonyms: z.record(z.string(), commaList),
+  intents: z.record(z.enum(['person', 'reaching', 'greeting', 'thanks']), commaList),
   offTopic: commaList,
 });
 export type Vocabulary = z.output<typeof vocabularyFile>;

@@ -30,9 +30,15 @@ export function stemOf(word: string): string {
 export function createSpeller(knownWords: string[]) {
   const counts = new SearchableMap<number>();
   for (const word of knownWords) counts.update(word, (count = 0) => count + 1);
-  const stems = new Set([...counts.keys()].filter((word) => word.length > SHORT_WORD).map(stemOf));
+  const knownStems = new Map(Array.from(counts.keys(), (word) => [word, stemOf(word)]));
+  const stems = new Set(
+    [...knownStems].flatMap(([word, stem]) => (word.length > SHORT_WORD ? stem : [])),
+  );
 
   return {
+    /** Each known word is stemmed once, which shortens the building of the index. */
+    stemOf: (word: string) => knownStems.get(word) ?? stemOf(word),
+
     knows: (word: string) => counts.has(word) || realWords.has(word) || stems.has(stemOf(word)),
 
     correct(typed: string): string | undefined {

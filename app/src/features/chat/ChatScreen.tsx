@@ -1,0 +1,46 @@
+import { useLingui } from '@lingui/react/macro';
+import Headset from 'lucide-react-native/icons/headset';
+
+import { Button } from '../../ui/Button';
+import { Screen } from '../../ui/Screen';
+import { useChosenLineId } from '../sims/chosen-line';
+import { Bubble } from './Bubble';
+import { Composer } from './Composer';
+import { Conversation } from './Conversation';
+import { QuickReplies } from './QuickReplies';
+import { StatusBanner } from './StatusBanner';
+import { useChat } from './use-chat';
+
+export default function ChatScreen() {
+  const { t } = useLingui();
+  const chat = useChat({ lineId: useChosenLineId() ?? undefined });
+  const state = chat.query.data?.state;
+  const isWithAssistant = state === 'bot' || state === 'closed';
+  const askForPerson = t`Talk to a person`;
+
+  const person = (
+    <Button
+      variant="quiet"
+      icon={Headset}
+      label={askForPerson}
+      disabled={!chat.isOnline}
+      onPress={() => chat.send(askForPerson)}
+    />
+  );
+  const welcome = (
+    <Bubble
+      caption={t`Automatic assistant`}
+      text={t`Hello! I am an automatic assistant, and I can look things up in your account. Ask in your own words, or ask for a person at any time.`}
+    />
+  );
+
+  return (
+    <Screen fixed title={t`Chat`} width="reading" actions={isWithAssistant && person}>
+      <StatusBanner chat={chat} />
+      <Conversation chat={chat} side="user" opening={welcome}>
+        {state === 'bot' && chat.unsent.length === 0 && <QuickReplies chat={chat} />}
+      </Conversation>
+      <Composer chat={chat} />
+    </Screen>
+  );
+}

@@ -1,0 +1,124 @@
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState } from 'react';
+
+import { failureCode } from '../../../api/api-error';
+import { call } from '../../../api/call';
+import { apiQuery } from '../../../api/queries';
+import { useAction } from '../../../api/use-action';
+import type { ScreenProps } from '../../../navigation/screen';
+import { Button, IconButton } from '../../../ui/Button';
+import { DetailPane } from '../../../ui/DetailPane';
+import { FailureNotice, SubmitButton } from '../../../ui/form/SubmitButton';
+import { Message } from '../../../ui/Message';
+import { useHasPane } from '../../../ui/pane';
+import { QueryView } from '../../../ui/QueryView';
+import { Screen } from '../../../ui/Screen';
+import { Sheet } from '../../../ui/Sheet';
+import { Stack } from '../../../ui/Stack';
+import { space } from '../../../ui/theme';
+import { Composer } from '../Composer';
+import { Conversation } from '../Conversation';
+import { useChat, type Chat } from '../use-chat';
+import { customerName } from './customer-name';
+import { CustomerSummary } from './CustomerSummary';
+
+export default function AgentChatScreen({ route }: ScreenProps<'AgentChat'>) {
+  const { t } = useLingui();
+  const { threadId } = route.params;
+  const chat = useChat({ threadId });
+  const customer = useQuery(apiQuery('getChatCustomer', { params: { threadId } }));
+  const hasPane = useHasPane();
+  const [isSheetOpen, setSheetOpen] = useState(false);
+
+  if (failureCode(chat.query.error) === 'notFound') return <Gone />;
+
+  const summary = (
+    <QueryView query={customer}>{(data) => <CustomerSummary customer={data} />}</QueryView>
+  );
+  return (
+    <Screen
+      fixed
+      title={customer.data ? customerName(customer.data) : t`Chat`}
+      actions={
+        !hasPane && (
+          <IconButton label={t`Customer`} icon={UserRound} onPress={() => setSheetOpen(true)} />
+        )
+      }
+    >
+      <Stack row grow gap="xl" align="stretch">
+        <Stack grow gap="md">
+          {chat.isUnavailable && <FailureNotice failure="unreachable" />}
+          <Conversation chat={chat} side="agent" />
+          {chat.query.data?.state === 'waitingAgent' && <Claim chat={chat} threadId={threadId} />}
+          {chat.query.data?.state === 'agent' && (
+            <Stack>
+              <Composer chat={chat} threadId={threadId} />
+              <Release threadId={threadId} />
+            </Stack>
+          )}
+        </Stack>
+        {hasPane && <DetailPane label={t`Customer`}>{summary}</DetailPane>}
+      </Stack>
+      {isSheetOpen && (
+        <Sheet title={t`Customer`} onClose={() => setSheetOpen(false)}>
+          <Stack style={{ margin: -space.lg }}>{summary}</Stack>
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
+
+function Claim({ chat, threadId }: { chat: Chat; threadId: string }) {
+  const { t } = useLingui();
+  const claim = useAction(() =>
+    call('claimChat', { params: { threadId } }).orTee(() => void chat.query.refetch()),
+  );
+  return (
+    <Stack gap="md" style={{ paddingBottom: space.lg }}>
+      <SubmitButton label={t`Take this chat`} form={{ ...claim, submit: claim.run }} />
+    </Stack>
+  );
+}
+
+function Release({ threadId }: { threadId: string }) {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  const { run, isBusy, failure } = useAction((state: 'bot' | 'closed') =>
+    call('releaseChat', { params: { threadId }, body: { state } }).map(() => navigation.goBack()),
+  );
+  return (
+    <Stack gap="md" style={{ paddingBottom: space.lg }}>
+      <FailureNotice failure={failure} />
+      <Stack row wrap justify="space-between">
+        <Button variant="quiet" label={t`Hand back`} disabled={isBusy} onPress={() => run('bot')} />
+        <Button
+          variant="secondary"
+          label={t`Close chat`}
+          disabled={isBusy}
+          onPress={() => run('closed')}
+        />
+      </Stack>
+    </Stack>
+  );
+}
+
+function Gone() {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  return (
+    <Screen title={t`Chat`}>
+      <Message
+        icon={MessageSquareOff}
+        mood="muted"
+        title={t`This chat has left the queue`}
+        text={t`Another agent has taken it, or the customer no longer needs one.`}
+      >
+        <Button label={t`Back to the queue`} onPress={() => navigation.goBack()} />
+      </Message>
+    </Screen>
+  );
+}
