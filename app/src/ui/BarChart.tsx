@@ -14,13 +14,15 @@ interface Props extends BarData {
   /** The index of the bar whose figures are spelled out. */
   selected: number;
   onSelect: (index: number) => void;
+  /** For a choice that the pointer must be able to leave behind, on its way to a button. */
+  ignoresHover?: boolean;
 }
 
 /**
  * Stacked bars. They are too thin to be targets, so the whole chart is one slider, moved by a
  * touch, a hover, the arrow keys or a screen reader's swipe.
  */
-export function BarChart({ label, series, selected, onSelect, ...data }: Props) {
+export function BarChart({ label, series, selected, onSelect, ignoresHover, ...data }: Props) {
   const { bars, format } = data;
   const colors = useSeriesColors();
   const [width, setWidth] = useState(0);
@@ -78,7 +80,9 @@ export function BarChart({ label, series, selected, onSelect, ...data }: Props) 
         onStartShouldSetResponder={() => true}
         onResponderGrant={touch}
         onResponderMove={touch}
-        onPointerMove={({ nativeEvent }) => select(layout.indexAt(nativeEvent.offsetX))}
+        onPointerMove={({ nativeEvent }) =>
+          ignoresHover || select(layout.indexAt(nativeEvent.offsetX))
+        }
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={[styles.slider, { height: layout.height }]}
       >

@@ -27,6 +27,8 @@ export function useBarLayout({ bars, format, unit = 1 }: BarData, width: number)
   const [least, most] = [Math.min(0, ...ends), Math.max(0, ...ends) || unit];
   const step = most >= unit ? unit : 1;
   const scale = scaleLinear([least / step, most / step], [PLOT_HEIGHT, fontSize]).nice(GRID_LINES);
+  // A small refund must not claim a whole grid step below the axis.
+  scale.domain([least / step, scale.domain()[1]!]);
   const y = (value: number) => scale(value / step);
   const gridValues = new Set(scale.ticks(GRID_LINES).map((tick) => Math.round(tick * step)));
   const grid = [...gridValues].map((value) => ({ y: y(value), label: format(value) }));

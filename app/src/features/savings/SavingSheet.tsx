@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
 import type { Saving } from '@telecom/contract/features/savings/schemas';
 import { formatEuros } from '@telecom/contract/money';
 import { useState } from 'react';
@@ -9,6 +10,7 @@ import { Button } from '../../ui/Button';
 import { Figure } from '../../ui/Figure';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { Notice } from '../../ui/Notice';
+import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -26,16 +28,21 @@ interface Props {
 /** A finding's evidence, and what can be done about it. */
 export function SavingSheet({ saving, onClose }: Props) {
   const { t } = useLingui();
+  const navigation = useNavigation();
   const [isOrdering, setOrdering] = useState(false);
   if (isOrdering) return <SavingOrderSheet saving={saving} onClose={onClose} />;
 
+  function openLine() {
+    onClose();
+    navigation.navigate('Line', { lineId: saving.lineId });
+  }
+
   return (
     <Sheet title={t(headline(saving))} onClose={onClose}>
-      <Figure
-        label={t`Saving a year`}
-        value={formatEuros(saving.yearlyCents)}
-        note={nameLine(saving)}
-      />
+      <Stack gap="xs">
+        <Figure label={t`Saving a year`} value={formatEuros(saving.yearlyCents)} />
+        <Row title={nameLine(saving)} onPress={openLine} />
+      </Stack>
       <Text>{t(reason(saving))}</Text>
       <Evidence saving={saving} />
       {saving.isOrdered ? (

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { formatEuroChange, formatEuros } from '@telecom/contract/money';
+import { formatPhone } from '@telecom/contract/phone';
 import Equal from 'lucide-react-native/icons/equal';
 
 import { pagedQuery } from '../../api/queries';
@@ -16,7 +17,7 @@ import { Text } from '../../ui/Text';
 import { useInvoice } from '../invoices/queries';
 import { invoiceTitle } from '../invoices/words';
 import { useDifference } from './queries';
-import { causeNames, explain, nameLine } from './words';
+import { causeNames, explain } from './words';
 
 export default function CauseLinesScreen({ route }: ScreenProps<'CauseLines'>) {
   const { invoiceId, cause } = route.params;
@@ -54,10 +55,11 @@ export default function CauseLinesScreen({ route }: ScreenProps<'CauseLines'>) {
       >
         {({ line, beforeCents, nowCents, differenceCents }) => {
           const [before, now] = [formatEuros(beforeCents), formatEuros(nowCents)];
+          const change = t`From ${before} to ${now}`;
           return (
             <Row
-              title={line ? nameLine(line) : t`Company`}
-              subtitle={t`From ${before} to ${now}`}
+              title={line ? (line.holderName ?? formatPhone(line.number)) : t`Company`}
+              subtitle={line?.holderName ? `${formatPhone(line.number)}\n${change}` : change}
               trailing={<Text variant="strong">{formatEuroChange(differenceCents)}</Text>}
               onPress={line ? () => navigation.navigate('Line', { lineId: line.id }) : undefined}
             />

@@ -29,15 +29,6 @@ export function MonthDetail({ month, parts, vatCents, totalCents, invoices }: Na
   return (
     <>
       <Section title={title}>
-        <Facts
-          facts={[
-            ...parts.map(({ name, netCents }): [string, string] => [name, formatEuros(netCents)]),
-            [t`VAT`, vatCents !== 0 && formatEuros(vatCents)],
-            [t`Total`, formatEuros(totalCents)],
-          ]}
-        />
-      </Section>
-      <Section>
         <Stack>
           {invoices.map((invoice) => (
             <InvoiceListItem
@@ -49,6 +40,15 @@ export function MonthDetail({ month, parts, vatCents, totalCents, invoices }: Na
           ))}
         </Stack>
         <ExportButton createLink={() => call('exportMonth', { body: { month } })} />
+      </Section>
+      <Section>
+        <Facts
+          facts={[
+            ...parts.map(({ name, netCents }): [string, string] => [name, formatEuros(netCents)]),
+            [t`VAT`, vatCents !== 0 && formatEuros(vatCents)],
+            [t`Total`, formatEuros(totalCents)],
+          ]}
+        />
       </Section>
     </>
   );

@@ -42,6 +42,7 @@ export function SpendChart({ months, selected, onSelect }: Props) {
   return (
     <Section title={t`Each month, before VAT`}>
       <BarChart
+        ignoresHover
         label={t`Each month, before VAT`}
         series={series.map(({ label }) => label)}
         bars={bars}

@@ -10,13 +10,13 @@ import { useState } from 'react';
 
 import { apiQuery } from '../../api/queries';
 import type { ScreenProps, StackParams } from '../../navigation/screen';
+import { Chips } from '../../ui/Chips';
 import { Columns } from '../../ui/Columns';
 import { Figure } from '../../ui/Figure';
 import { Message } from '../../ui/Message';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { DeepPanel } from '../../ui/Section';
-import { Segmented } from '../../ui/Segmented';
 import { Skeleton } from '../../ui/Skeleton';
 import { categoryNames } from '../invoices/words';
 import { MonthDetail } from './MonthDetail';
@@ -42,7 +42,7 @@ export default function SpendScreen({ route: { params } }: ScreenProps<'Spend'>)
 
   return (
     <Screen refreshable title={t`Spend over time`}>
-      <Segmented<Grouping>
+      <Chips<Grouping>
         label={t`Divide the spend`}
         choices={[
           { value: 'category', label: t`Categories` },

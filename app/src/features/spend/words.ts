@@ -18,7 +18,8 @@ export const causeNames = {
 };
 
 export function nameLine({ holderName, number }: { holderName: string | null; number: string }) {
-  return holderName ? `${holderName} · ${formatPhone(number)}` : formatPhone(number);
+  const unbroken = formatPhone(number).replaceAll(' ', '\u00a0');
+  return holderName ? `${holderName} · ${unbroken}` : unbroken;
 }
 
 export function explain({ cause, differenceCents, lineCount }: Cause) {
