@@ -18,7 +18,7 @@ export function SavingRow({ saving, onPress }: { saving: Saving; onPress: () => 
       trailing={
         <Stack align="flex-end">
           <Text variant="strong">{formatEuros(saving.yearlyCents)}</Text>
-          {saving.isOrdered ? (
+          {saving.isOrdered || saving.askedAt ? (
             <Badge mood="warning" label={t`Requested`} />
           ) : (
             <Text variant="caption" tone="muted">{t`a year`}</Text>

@@ -1,6 +1,14 @@
 import { z } from 'zod';
 
-import { billingId, cents, day, pageOf, pageQuery, type SchemasFor } from '../../schema.ts';
+import {
+  billingId,
+  cents,
+  day,
+  instant,
+  pageOf,
+  pageQuery,
+  type SchemasFor,
+} from '../../schema.ts';
 import { lineParams } from '../lines/schemas.ts';
 import { offerSchemas } from '../offers/schemas.ts';
 import { usageAmounts } from '../usage/schemas.ts';
@@ -25,6 +33,7 @@ const saving = z.object({
   cheaperOffer: offer.nullable(),
   canOrder: z.boolean().describe('Otherwise only an agent can act on it.'),
   isOrdered: z.boolean().describe('An order for this offer or option is pending.'),
+  askedAt: instant.nullable().describe('When a manager last asked an agent about it.'),
   isKept: z.boolean(),
 });
 export type Saving = z.output<typeof saving>;
@@ -61,5 +70,11 @@ export const savingSchemas = {
     params: lineParams,
     body: whichSaving.extend({ isKept: z.boolean() }),
     example: { body: { kind: 'idleLine', isKept: true } },
+  },
+  askAgentAboutSaving: {
+    summary: "Write a finding and its evidence in the caller's chat, and ask for an agent",
+    params: lineParams,
+    body: whichSaving,
+    example: { body: { kind: 'idleLine' } },
   },
 } satisfies SchemasFor<typeof savingRoutes>;

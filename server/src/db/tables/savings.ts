@@ -1,5 +1,13 @@
 import type { SavingKind } from '@telecom/contract/features/savings/rules';
+import type { Generated } from 'kysely';
 
 export interface SavingTables {
-  keptSavings: { companyId: string; lineId: string; kind: SavingKind; optionId: string };
+  savingChoices: {
+    companyId: string;
+    lineId: string;
+    kind: SavingKind;
+    optionId: string;
+    isKept: Generated<boolean>;
+    askedAt: Date | null;
+  };
 }

@@ -30,7 +30,8 @@ export function findingsOf(companyId: string, day: string) {
       kind, line_id, option_id, cheaper_offer_id,
       12 * monthly_cents::bigint as yearly_cents,
       (line_id, kind, option_id) in (
-        select line_id, kind, option_id from kept_savings where company_id = ${companyId}
+        select line_id, kind, option_id from saving_choices
+        where company_id = ${companyId} and is_kept
       ) as is_kept
     from found
     where monthly_cents > 0 and (line_id in (table complete)) is true

@@ -1,7 +1,7 @@
 import type { savingRoutes } from '@telecom/contract/features/savings/routes';
 
 import type { HandlersFor } from '../../http/handler.ts';
-import { keepAsItIs } from './keep.ts';
+import { askAgentAboutSaving, keepAsItIs } from './choices.ts';
 import { listSavings } from './read-savings.ts';
 import { getSavingsTotal } from './total.ts';
 
@@ -9,4 +9,5 @@ export const savingHandlers: HandlersFor<typeof savingRoutes> = {
   listSavings,
   getSavingsTotal,
   keepAsItIs,
+  askAgentAboutSaving,
 };

@@ -62,7 +62,7 @@ function readSavings(context: Context, companyId: string, choose: (all: Findings
       .selectAll('finding')
       .select(['lines.number', 'lines.offerId', usageByCycle(today).as('cycles')])
       .select(holderNameOf(sql.ref('lines.id'), companyId).as('holderName'))
-      .select([canOrder.as('canOrder'), isOrdered.as('isOrdered')])
+      .select([canOrder.as('canOrder'), isOrdered.as('isOrdered'), askedAt.as('askedAt')])
       .orderBy(largestFirst)
       .execute();
     const offers = await tx.selectFrom('offers').selectAll().execute();
@@ -93,6 +93,12 @@ const isOrdered = sql<boolean>`exists (
     when 'unusedOption' then type = 'removeOption' and target_id = finding.option_id
     when 'cheaperOffer' then type = 'changeOffer'
   end
+)`;
+
+const askedAt = sql<Date | null>`(
+  select asked_at from saving_choices
+  where (company_id, line_id, kind, option_id)
+    = (lines.company_id, lines.id, finding.kind, finding.option_id)
 )`;
 
 function usageByCycle(today: string) {

@@ -60,11 +60,11 @@ export async function listCauseLines(
     if (!comparison?.isItemised) return [];
 
     const line = visibleLines(tx, caller)
-      .select(({ ref }) =>
+      .select((eb) =>
         jsonBuildObject({
-          id: ref('lines.id'),
-          number: ref('lines.number'),
-          holderName: holderNameOf(ref('lines.id'), caller.companyId),
+          id: eb.ref('lines.id'),
+          number: eb.ref('lines.number'),
+          holderName: holderNameOf(eb.ref('lines.id'), caller.companyId),
         }).as('line'),
       )
       .where('lines.id', '=', sql.ref<string>('change.lineId'));
