@@ -11,7 +11,7 @@ import {
 import { formatCount } from '@telecom/contract/quantity';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState } from 'react';
-import { StyleSheet, useColorScheme, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { apiQuery } from '../../api/queries';
 import { serverOrigin } from '../../device/host';
@@ -20,7 +20,7 @@ import { Segmented } from '../../ui/Segmented';
 import { Spinner } from '../../ui/Spinner';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { radius, useColors, useIsWide } from '../../ui/theme';
+import { radius, useColors, useIsWide, useTheme } from '../../ui/theme';
 import { LazyMap } from './map/LazyMap';
 import { qualityNames } from './quality';
 import type { Spot } from './spot';
@@ -31,7 +31,7 @@ export function MapPanel({ spot, onTap }: { spot: Spot | null; onTap: (at: Posit
   const { t } = useLingui();
   const colors = useColors();
   const isWide = useIsWide();
-  const theme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = useTheme();
   const grid = useQuery(apiQuery('getCoverageGrid')).data?.grid ?? null;
   const [tech, setTech] = useState<Technology>('4G');
   const [status, setStatus] = useState<'loading' | 'drawn' | 'failed'>('loading');
