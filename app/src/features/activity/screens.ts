@@ -1,9 +1,18 @@
+import { lazy } from 'react';
+
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
   interface StackParams {
-    Activity: undefined;
+    Activity: { lineId?: string } | undefined;
   }
 }
 
-export const activityScreens: ScreenDefinition[] = [];
+export const activityScreens: ScreenDefinition[] = [
+  {
+    name: 'Activity',
+    path: 'activity',
+    audiences: ['manager'],
+    component: lazy(() => import('./ActivityScreen')),
+  },
+];

@@ -1,3 +1,6 @@
+import { customers } from '@telecom/contract/route';
+import { lazy } from 'react';
+
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -7,4 +10,17 @@ declare module '../../navigation/screen' {
   }
 }
 
-export const custodyScreens: ScreenDefinition[] = [];
+export const custodyScreens: ScreenDefinition[] = [
+  {
+    name: 'LostOrStolen',
+    path: 'lines/:lineId/lost-or-stolen',
+    audiences: customers,
+    component: lazy(() => import('./LostOrStolenScreen')),
+  },
+  {
+    name: 'LineAccess',
+    path: 'lines/:lineId/access',
+    audiences: ['manager'],
+    component: lazy(() => import('./LineAccessScreen')),
+  },
+];

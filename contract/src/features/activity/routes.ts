@@ -1,3 +1,5 @@
 import type { Routes } from '../../route.ts';
 
-export const activityRoutes = {} as const satisfies Routes;
+export const activityRoutes = {
+  listActivity: { method: 'GET', path: '/activity', access: ['manager'] },
+} as const satisfies Routes;

@@ -6,6 +6,7 @@ export const immediateActions = [
   'importHolders',
   'endAccess',
   'giveLine',
+  'voidPassword',
   'withdrawBlock',
   'revealPuk',
 ] as const;

@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import type { Tx } from '../../db/database.ts';
 import { followStagedLines } from '../accounts/follow-lines.ts';
+import { liftBlocksOfActiveLines } from '../custody/lift-blocks.ts';
 import { date, oneOf, optional, signedCents } from '../feed/fields.ts';
 import { defineKind, known } from '../feed/kind.ts';
 import { moment } from '../feed/moment.ts';
@@ -24,6 +25,7 @@ export const lines = defineKind({
       numberSince: optional(date),
       simType: optional(oneOf(simTypes)),
       status: oneOf(lineStatuses),
+      statusAsOf: optional(moment),
       offerId: billingId,
       creditCents: optional(signedCents),
       creditAsOf: optional(moment),
@@ -34,9 +36,12 @@ export const lines = defineKind({
       error: 'is needed on a mobile line',
     }),
   checks: [known('companyId', 'companies'), known('offerId', 'offers')],
-  async store({ tx, replaceByKey }) {
+  async store({ tx, clock, replaceByKey }) {
+    // First, while each record still has its own date.
+    await liftBlocksOfActiveLines(tx, clock.now());
     const rescheduled = await linesWithNewCycleDay(tx);
-    await keepNewestCredit(tx);
+    await keepNewest(tx, 'status', 'statusAsOf');
+    await keepNewest(tx, 'creditCents', 'creditAsOf');
     const changed = await replaceByKey();
     await releaseHolds(tx);
     await trackStagedNumbers(tx);
@@ -54,22 +59,23 @@ async function linesWithNewCycleDay(tx: Tx): Promise<string[]> {
   return rows.map((row) => row.id);
 }
 
-/** A record that dates its credit never replaces a credit of a later date. */
-async function keepNewestCredit(tx: Tx): Promise<void> {
+/** A record that dates this field never replaces a value of a later date. */
+async function keepNewest(tx: Tx, field: string, dateField: string): Promise<void> {
+  const [value, asOf] = [sql.ref(field), sql.ref(dateField)];
   await sql`
-    with dated as (
-      select id, credit_cents, credit_as_of from staged where credit_as_of is not null
+    with dated (id, value, as_of) as (
+      select id, ${value}, ${asOf} from staged where ${asOf} is not null
     ), newest as (
       select distinct on (id) *
       from (
         table dated
         union all
-        select id, credit_cents, credit_as_of from lines where id in (select id from dated)
+        select id, ${value}, ${asOf} from lines where id in (select id from dated)
       ) as stated
-      order by id, credit_as_of desc nulls last
+      order by id, as_of desc nulls last
     )
-    update staged set credit_cents = newest.credit_cents, credit_as_of = newest.credit_as_of
+    update staged set ${value} = newest.value, ${asOf} = newest.as_of
     from newest
-    where staged.id = newest.id and staged.credit_as_of < newest.credit_as_of
+    where staged.id = newest.id and ${asOf} < newest.as_of
   `.execute(tx);
 }

@@ -16,6 +16,13 @@ export async function requireLine(db: Db, caller: Caller, lineId: string) {
   );
 }
 
+/** A fixed line has no SIM, so nothing about one is found on it. */
+export async function requireMobileLine(db: Db, caller: Caller, lineId: string) {
+  const line = await requireLine(db, caller, lineId);
+  if (line.kind !== 'mobile') throw new Refusal('notFound');
+  return line;
+}
+
 export function requireActive(line: ScopedLine): void {
   if (line.status !== 'active') throw new Refusal('lineNotActive');
 }

@@ -3,7 +3,8 @@ import type { Db } from '../../db/database.ts';
 import type { Caller, Request } from '../../http/handler.ts';
 import { Refusal } from '../../http/refusal.ts';
 import { requireOwnPassword } from '../accounts/own-login.ts';
-import { requireLine } from '../lines/require-line.ts';
+import { recordActivity } from '../activity/record.ts';
+import { requireMobileLine } from '../lines/require-line.ts';
 import { openSimCode } from './secrets.ts';
 
 export async function getSim({ db }: Context, { caller, params }: Request<'getSim'>) {
@@ -15,7 +16,7 @@ export async function revealSimCodes(
   context: Context,
   { caller, params, body }: Request<'revealSimCodes'>,
 ) {
-  const { db, limiter, log, settings } = context;
+  const { db, clock, limiter, log, settings } = context;
   const { line, card } = await requireSim(db, caller, params.lineId);
   if (line.status === 'ceased') throw new Refusal('lineNotActive');
   if (!card) throw new Refusal('simNotReported');
@@ -23,6 +24,9 @@ export async function revealSimCodes(
   await limiter.take('revealsPerUser', caller.userId);
   await requireOwnPassword(context, caller, body.password);
   log.info({ userId: caller.userId, lineId: line.id }, 'SIM codes revealed');
+  if (caller.role === 'manager') {
+    await recordActivity(db, caller, { action: 'revealPuk', lineId: line.id }, clock.now());
+  }
 
   const open = (sealed: string) => openSimCode(settings.simKey, card.iccid, sealed);
   // A PUK unblocks a colleague's SIM, and its use shows. With the PIN it could be used unnoticed.
@@ -30,8 +34,7 @@ export async function revealSimCodes(
 }
 
 async function requireSim(db: Db, caller: Caller, lineId: string) {
-  const line = await requireLine(db, caller, lineId);
-  if (line.kind !== 'mobile') throw new Refusal('notFound');
+  const line = await requireMobileLine(db, caller, lineId);
   const card = await db
     .selectFrom('sims')
     .where('lineId', '=', line.id)

@@ -1,6 +1,7 @@
 import { billingId } from '@telecom/contract/schema';
 import { z } from 'zod';
 
+import { liftBlocksOfNewSims } from '../custody/lift-blocks.ts';
 import { date, digits } from '../feed/fields.ts';
 import { defineKind, known } from '../feed/kind.ts';
 import { requireSimKey, sealSimCode } from './secrets.ts';
@@ -22,8 +23,9 @@ const sims = defineKind({
     pinEnc: sealSimCode(settings.simKey, sim.iccid, pin),
     pukEnc: sealSimCode(settings.simKey, sim.iccid, puk),
   }),
-  async store({ tx, settings, replaceByKey }) {
+  async store({ tx, clock, settings, replaceByKey }) {
     await requireSimKey(tx, settings.simKey);
+    await liftBlocksOfNewSims(tx, clock.now());
     return replaceByKey();
   },
 });

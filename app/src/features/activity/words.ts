@@ -1,0 +1,40 @@
+import { msg } from '@lingui/core/macro';
+import type { ActivityAction } from '@telecom/contract/features/activity/rules';
+import CardSim from 'lucide-react-native/icons/card-sim';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import Eye from 'lucide-react-native/icons/eye';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Tag from 'lucide-react-native/icons/tag';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import Wallet from 'lucide-react-native/icons/wallet';
+
+/** `screen` is where its result shows on the line. */
+export const actions = {
+  changeOffer: { label: msg`Offer change`, icon: Tag, screen: 'Offer' },
+  addOption: { label: msg`Activation`, icon: CirclePlus, screen: 'Offer' },
+  removeOption: { label: msg`Deactivation`, icon: CircleMinus, screen: 'Offer' },
+  credit: { label: msg`Top-up`, icon: Wallet, screen: 'TopUps' },
+  blockSim: { label: msg`SIM block`, icon: Lock, screen: 'LostOrStolen' },
+  unblockSim: { label: msg`SIM unblock`, icon: LockOpen, screen: 'LostOrStolen' },
+  replaceSim: { label: msg`SIM replacement`, icon: CardSim, screen: 'LostOrStolen' },
+  voidPassword: { label: msg`Password voided`, icon: KeyRound, screen: 'LostOrStolen' },
+  withdrawBlock: { label: msg`Block withdrawn`, icon: Undo2, screen: 'LostOrStolen' },
+  endAccess: { label: msg`Access ended`, icon: UserRoundX, screen: 'LineAccess' },
+  giveLine: { label: msg`Line given`, icon: UserRoundPlus, screen: 'LineAccess' },
+  revealPuk: { label: msg`PUK shown`, icon: Eye, screen: 'Sim' },
+  editHolder: { label: msg`Holder or cost centre edited`, icon: UserRoundPen, screen: 'Line' },
+  importHolders: { label: msg`Holders imported`, icon: FileSpreadsheet, screen: 'Line' },
+} as const satisfies Record<ActivityAction, object>;
+
+export const outcomes = {
+  pending: { label: msg({ message: 'In progress', context: 'activity' }), mood: 'warning' },
+  done: { label: msg({ message: 'Carried out', context: 'activity' }), mood: 'positive' },
+  rejected: { label: msg({ message: 'Rejected', context: 'order' }), mood: 'danger' },
+} as const;
