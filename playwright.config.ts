@@ -16,5 +16,7 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'America/Los_Angeles',
     screenshot: 'only-on-failure',
+    // Each test would download the whole build. Those about the worker allow it.
+    serviceWorkers: 'block',
   },
 });

@@ -8,6 +8,8 @@ export async function startSignedIn(page: Page, { token, user }: { token: string
     preferences: { offerFamily: user.offerFamily, deviceKey: '-' },
   };
   await page.addInitScript((entries) => {
+    // With stored replies, a screen would be timed or pictured before the server had answered.
+    localStorage.clear();
     for (const [key, state] of entries)
       localStorage.setItem(key, JSON.stringify({ state, version: 0 }));
   }, Object.entries(stored));

@@ -8,7 +8,7 @@ import { NOW, startTestWorld } from './test-world.ts';
 
 export { expect };
 
-const webRoot = join(import.meta.dirname, '../../app/dist/web');
+export const webRoot = join(import.meta.dirname, '../../app/dist/web');
 
 /** Chromium itself logs each refusal from the API, and each request made while offline. */
 const EXPECTED_BY_BROWSER =

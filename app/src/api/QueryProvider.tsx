@@ -1,29 +1,17 @@
-import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactNode } from 'react';
-import { AppState } from 'react-native';
 
-import { failureCode, isPassing } from './api-error';
-
-focusManager.setEventListener((setFocused) => {
-  const subscription = AppState.addEventListener('change', (state) =>
-    setFocused(state === 'active'),
-  );
-  return () => subscription.remove();
-});
+import { createQueryClient } from './query-client';
+import { openReplyStore } from './reply-store';
 
 export function QueryProvider({ children }: { children: ReactNode }) {
   const [client] = useState(createQueryClient);
-  useEffect(() => () => client.clear(), [client]);
-  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
-}
-
-function createQueryClient() {
-  return new QueryClient({
-    defaultOptions: {
-      queries: {
-        networkMode: 'always',
-        retry: (failures, error) => failures < 1 && isPassing(failureCode(error)),
-      },
-    },
-  });
+  const [store] = useState(openReplyStore);
+  // Deferred until the store has stopped listening, or it would save the emptied cache.
+  useEffect(() => () => queueMicrotask(() => client.clear()), [client]);
+  return (
+    <PersistQueryClientProvider client={client} persistOptions={store}>
+      {children}
+    </PersistQueryClientProvider>
+  );
 }

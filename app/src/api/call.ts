@@ -6,6 +6,7 @@ import axios, { isAxiosError } from 'axios';
 import { errAsync, ResultAsync } from 'neverthrow';
 
 import { serverOrigin } from '../device/host';
+import { isOnline } from '../device/network';
 import { currentLanguage } from '../i18n/language';
 import { ApiError } from './api-error';
 import { askForConfirmation } from './confirmation';
@@ -49,6 +50,9 @@ function send<Name extends EndpointName>(
   { params, query, headers, body }: AnyInput,
   token: string | undefined,
 ): ResultAsync<Output<Name>, ApiError> {
+  // Nothing waits for the connection: a change that went out hours later would be a surprise.
+  if (!isOnline()) return errAsync(new ApiError('unreachable'));
+
   const { method, path } = routes[name];
   const request = axios.request<Output<Name>>({
     method,

@@ -1,12 +1,18 @@
-import { infiniteQueryOptions, keepPreviousData, queryOptions } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  queryOptions,
+  type QueryKey,
+} from '@tanstack/react-query';
 import type { EndpointName } from '@telecom/contract/routes';
 import type { Input, Output } from '@telecom/contract/schemas';
 
 import { call, type InputArgument } from './call';
+import { isStored } from './stored-replies';
 
 /** For `useQuery`. The key is the endpoint's name and its input. */
 export function apiQuery<Name extends EndpointName>(name: Name, ...input: InputArgument<Name>) {
-  return queryOptions({ queryKey: [name, ...input], queryFn: () => read(name, input) });
+  return queryOptions({ ...keyed([name, ...input]), queryFn: () => read(name, input) });
 }
 
 interface Page<Item> {
@@ -21,7 +27,7 @@ export function pagedQuery<Name extends EndpointName>(
   input: Input<Name> & { query: object },
 ) {
   return infiniteQueryOptions({
-    queryKey: [name, input, 'paged'],
+    ...keyed([name, input, 'paged']),
     initialPageParam: undefined as string | undefined,
     queryFn: ({ pageParam: cursor }) => {
       const argument: unknown = [{ ...input, query: { ...input.query, cursor } }];
@@ -31,6 +37,11 @@ export function pagedQuery<Name extends EndpointName>(
     select: ({ pages }) => pages.flatMap((page) => page.items),
     placeholderData: keepPreviousData,
   });
+}
+
+/** The store mirrors the cache, so a stored reply must not be collected when its screen closes. */
+function keyed<Key extends QueryKey>(queryKey: Key) {
+  return { queryKey, gcTime: isStored(queryKey) ? Infinity : undefined };
 }
 
 async function read<Name extends EndpointName>(name: Name, input: InputArgument<Name>) {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import { onSavedByAnotherTab } from '../device/other-tabs';
 import { usePreferences } from '../device/preferences';
 import { secureStorage } from '../device/secure-storage';
 import { answerConfirmation } from './confirmation';
@@ -27,6 +28,12 @@ export const useSession = create(
     skipHydration: true,
   }),
 );
+
+// A tab that stayed signed in would go on showing and storing the data of a user who has left.
+onSavedByAnotherTab('session', (saved) => {
+  const hasEnded = !saved || !JSON.parse(saved).state.session;
+  if (hasEnded && useSession.getState().session) endSession();
+});
 
 export async function restoreSession(): Promise<void> {
   await Promise.all([usePreferences, useSession].map(async (store) => store.persist.rehydrate()));

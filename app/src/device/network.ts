@@ -1,15 +1,13 @@
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
-import { API_BASE } from '@telecom/contract/route';
-import { routes } from '@telecom/contract/routes';
 
-import { serverOrigin } from './host';
+import { healthUrl } from './online';
 
 // Online means that our server answers, whatever it says. The system's own verdict would be wrong
 // for a SIM that has run out of data, which still reaches this zero-rated host.
 NetInfo.configure({
   useNativeReachability: false,
-  reachabilityUrl: serverOrigin() + API_BASE + routes.getHealth.path,
+  reachabilityUrl: healthUrl(),
   reachabilityMethod: 'GET',
   reachabilityTest: async () => true,
 });
@@ -20,4 +18,4 @@ onlineManager.setEventListener((setOnline) =>
   ),
 );
 
-export { onOnline, useIsOnline } from './online';
+export { isOnline, onOnline, useIsOnline } from './online';

@@ -1,8 +1,26 @@
 import { onlineManager } from '@tanstack/react-query';
 
-// The manager follows the browser's events by itself, but assumes that a page starts online.
-onlineManager.setOnline(navigator.onLine);
-// It listens only while it has a subscriber, and would miss a change between two sessions.
-onlineManager.subscribe(() => {});
+import { healthUrl, isOnline } from './online';
 
-export { onOnline, useIsOnline } from './online';
+const PROBE_EVERY_MS = 5000;
+
+let probing: ReturnType<typeof setInterval> | undefined;
+
+// The manager follows the browser's events by itself. But behind some VPNs a browser says that it
+// is offline when it is not, so our server has the last word.
+onlineManager.subscribe(() => {
+  clearInterval(probing);
+  if (isOnline()) return;
+  probing = setInterval(probe, PROBE_EVERY_MS);
+  probe();
+});
+onlineManager.setOnline(navigator.onLine);
+
+function probe(): void {
+  fetch(healthUrl(), { cache: 'no-store', signal: AbortSignal.timeout(PROBE_EVERY_MS) }).then(
+    () => onlineManager.setOnline(true),
+    () => {},
+  );
+}
+
+export { isOnline, onOnline, useIsOnline } from './online';

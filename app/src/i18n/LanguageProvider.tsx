@@ -4,6 +4,7 @@ import type { Language } from '@telecom/contract/language';
 import { useEffect, type ReactNode } from 'react';
 
 import { declareLanguage } from '../device/host';
+import { useIsOnline } from '../device/network';
 import { catalogues } from './catalogues';
 import { currentLanguage, useLanguage } from './language';
 
@@ -18,6 +19,8 @@ async function loadLanguage(language: Language): Promise<void> {
 /** Draws nothing until the first catalogue has loaded. */
 export function LanguageProvider({ children }: { children: ReactNode }) {
   const language = useLanguage();
-  useEffect(() => void loadLanguage(language), [language]);
+  const isOnline = useIsOnline();
+  // A catalogue that does not arrive leaves the last language on show until the connection is back.
+  useEffect(() => void loadLanguage(language).catch(() => {}), [language, isOnline]);
   return <I18nProvider i18n={i18n}>{children}</I18nProvider>;
 }

@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet } from 'react-native';
 
+import { useIsOnline } from '../device/network';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -22,17 +24,19 @@ interface Props {
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
   disabled?: boolean;
+  /** Disables it while offline. Every button that makes or begins a change sets this. */
+  needsNetwork?: boolean;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, busy, disabled }: Props) {
+export function Button(props: Props) {
+  const { label, variant = 'primary', busy } = props;
+  const { isCutOff, pressable } = usePressable(props);
+  const icon = isCutOff ? WifiOff : props.icon;
   const colors = useColors();
   const { fill, tone } = variants[variant];
   return (
     <Touchable
-      aria-label={label}
-      aria-busy={busy}
-      disabled={disabled}
-      onPress={() => busy || onPress()}
+      {...pressable}
       style={[
         styles.pill,
         styles.labelled,
@@ -48,18 +52,25 @@ export function Button({ label, onPress, variant = 'primary', icon, busy, disabl
 }
 
 /** Its label is for screen readers. */
-export function IconButton({ label, onPress, icon, busy, disabled }: Props & { icon: LucideIcon }) {
+export function IconButton(props: Props & { icon: LucideIcon }) {
+  const { icon, busy } = props;
+  const { pressable } = usePressable(props);
   return (
-    <Touchable
-      aria-label={label}
-      aria-busy={busy}
-      disabled={disabled}
-      onPress={() => busy || onPress()}
-      style={styles.pill}
-    >
+    <Touchable {...pressable} style={styles.pill}>
       {busy ? <Spinner /> : <Icon icon={icon} tone="accent" />}
     </Touchable>
   );
+}
+
+function usePressable({ label, onPress, busy, disabled, needsNetwork }: Props) {
+  const isCutOff = !useIsOnline() && needsNetwork;
+  const pressable = {
+    'aria-label': label,
+    'aria-busy': busy,
+    disabled: disabled || isCutOff,
+    onPress: () => busy || onPress(),
+  };
+  return { isCutOff, pressable };
 }
 
 const styles = StyleSheet.create({

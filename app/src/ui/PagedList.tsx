@@ -1,11 +1,12 @@
+import { useLingui } from '@lingui/react/macro';
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { failureCode, isPassing } from '../api/api-error';
+import { useRefresh } from '../api/use-refresh';
+import { useIsOnline } from '../device/network';
 import { QueryView } from './QueryView';
-import { useRefresh } from './Screen';
 import { useSectionInset } from './Section';
 import { Spinner } from './Spinner';
 import { Stack } from './Stack';
@@ -37,8 +38,7 @@ export function PagedList<Item extends { id: string }>({
   const colors = useColors();
   const cell = { paddingHorizontal: useSectionInset(), backgroundColor: colors.surface };
   const rule = { borderTopWidth: 1, borderColor: colors.line };
-  const isRefused = query.error && !isPassing(failureCode(query.error));
-  const items = (!isRefused && query.data) || [];
+  const items = query.data ?? [];
 
   function renderItem({ item, index }: { item: Item; index: number }) {
     const group = groupOf?.(item);
@@ -67,7 +67,7 @@ export function PagedList<Item extends { id: string }>({
       data={items}
       renderItem={renderItem}
       ListHeaderComponent={
-        <Stack gap="lg" style={Boolean(header ?? query.error) && styles.header}>
+        <Stack gap="lg" style={Boolean(header) && styles.header}>
           {header}
           <QueryView query={query} empty={empty}>
             {() => null}
@@ -84,7 +84,7 @@ export function usePaging(query: UseInfiniteQueryResult) {
   return {
     keyExtractor: (item: { id: string }) => item.id,
     ListFooterComponent: (
-      <View style={styles.footer}>{query.isFetchingNextPage && <Spinner />}</View>
+      <Footer hasMore={query.hasNextPage} isLoading={query.isFetchingNextPage} />
     ),
     onEndReached: () => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false }),
     onEndReachedThreshold: 1,
@@ -93,6 +93,22 @@ export function usePaging(query: UseInfiniteQueryResult) {
     keyboardShouldPersistTaps: 'handled',
     maintainVisibleContentPosition: { disabled: true },
   } as const;
+}
+
+function Footer({ hasMore, isLoading }: { hasMore: boolean; isLoading: boolean }) {
+  const { t } = useLingui();
+  const isCutShort = !useIsOnline() && hasMore;
+  return (
+    <View style={styles.footer}>
+      {isCutShort ? (
+        <Text variant="caption" tone="muted" align="center">
+          {t`The rest of the list needs a connection.`}
+        </Text>
+      ) : (
+        isLoading && <Spinner />
+      )}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -110,5 +126,5 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.section,
   },
   tall: { paddingTop: space.md, paddingBottom: space.lg },
-  footer: { height: space.huge, justifyContent: 'center' },
+  footer: { minHeight: space.huge, justifyContent: 'center' },
 });

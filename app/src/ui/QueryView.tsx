@@ -2,15 +2,16 @@ import { useLingui } from '@lingui/react/macro';
 import type { UseQueryResult } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
 import { failureCode, isPassing } from '../api/api-error';
+import { useIsOnline } from '../device/network';
 import { useDescribeFailure } from '../i18n/use-describe-failure';
-import { useFormatDate } from '../i18n/use-format-date';
 import { Button } from './Button';
 import { Message } from './Message';
-import { Notice } from './Notice';
 import { Skeleton } from './Skeleton';
+import { useStamp } from './stamps';
 
 interface Props<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'dataUpdatedAt' | 'isFetching'> & {
@@ -27,12 +28,11 @@ interface Props<Data> {
 export function QueryView<Data>({ query, loading, empty, children }: Props<Data>) {
   const { t } = useLingui();
   const describeFailure = useDescribeFailure();
-  const formatDate = useFormatDate();
-  const { data, error, dataUpdatedAt, isFetching, refetch } = query;
+  const isOnline = useIsOnline();
+  useStamp(query);
+  const { data, error, isFetching, refetch } = query;
   const code = error && failureCode(error);
-  const retry = { label: t`Try again`, busy: isFetching, onPress: refetch };
 
-  // A refusal takes stored data off the screen too: the right to see it may have ended.
   if (code && !isPassing(code)) {
     return (
       <Message icon={SearchX} mood="muted" title={t`Not available`} text={describeFailure(code)} />
@@ -40,6 +40,16 @@ export function QueryView<Data>({ query, loading, empty, children }: Props<Data>
   }
   if (data === undefined) {
     if (!code) return loading ?? <Skeleton heights={[64, 64, 64]} />;
+    if (!isOnline) {
+      return (
+        <Message
+          icon={WifiOff}
+          mood="muted"
+          title={t`Not saved on this device`}
+          text={t`It will load by itself when the connection is back.`}
+        />
+      );
+    }
     return (
       <Message
         icon={CloudOff}
@@ -47,22 +57,10 @@ export function QueryView<Data>({ query, loading, empty, children }: Props<Data>
         title={t`This did not load`}
         text={describeFailure(code)}
       >
-        <Button {...retry} />
+        <Button label={t`Try again`} busy={isFetching} onPress={refetch} />
       </Message>
     );
   }
 
-  const moment = formatDate(dataUpdatedAt, 'moment');
-  return (
-    <>
-      {code && (
-        <Notice
-          mood="warning"
-          text={t`Could not refresh. Updated at ${moment}.`}
-          action={<Button variant="quiet" {...retry} />}
-        />
-      )}
-      {empty && Array.isArray(data) && data.length === 0 ? empty : children(data)}
-    </>
-  );
+  return empty && Array.isArray(data) && data.length === 0 ? empty : children(data);
 }

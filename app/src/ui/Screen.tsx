@@ -5,10 +5,9 @@ import {
   useNavigationState,
   useRoute,
 } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -18,8 +17,11 @@ import {
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { useRefresh } from '../api/use-refresh';
 import { IconButton } from './Button';
+import { ScreenBanner } from './ScreenBanner';
 import { Stack } from './Stack';
+import { StampScope } from './stamps';
 import { Text } from './Text';
 import { space, TOUCH_TARGET, useColors, useIsWide } from './theme';
 
@@ -72,7 +74,13 @@ export function Screen({
           )}
         </Stack>
         {refreshable && !canPull && (
-          <IconButton label={t`Refresh`} icon={RefreshCw} busy={isRefreshing} onPress={refresh} />
+          <IconButton
+            needsNetwork
+            label={t`Refresh`}
+            icon={RefreshCw}
+            busy={isRefreshing}
+            onPress={refresh}
+          />
         )}
         {actions}
       </Stack>
@@ -115,7 +123,10 @@ export function ScreenFrame({ title, children }: { title: string; children: Reac
       style={[styles.fill, { backgroundColor: colors.ground }, isCovered && styles.hidden]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {children}
+        <StampScope>
+          <ScreenBanner />
+          {children}
+        </StampScope>
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -135,17 +146,6 @@ export function BackButton() {
       <IconButton label={t`Back`} icon={ArrowLeft} onPress={() => navigation.goBack()} />
     </Stack>
   );
-}
-
-export function useRefresh() {
-  const queryClient = useQueryClient();
-  const [isRefreshing, setRefreshing] = useState(false);
-  async function refresh() {
-    setRefreshing(true);
-    await queryClient.invalidateQueries();
-    setRefreshing(false);
-  }
-  return { isRefreshing, refresh };
 }
 
 const styles = StyleSheet.create({

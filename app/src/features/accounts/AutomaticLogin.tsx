@@ -35,6 +35,7 @@ export function AutomaticLogin() {
     <>
       <FailureNotice failure={failure} />
       <Button
+        needsNetwork
         variant="secondary"
         icon={RadioTower}
         label={t`Automatic login`}

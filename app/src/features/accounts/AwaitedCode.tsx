@@ -33,6 +33,7 @@ export function AwaitedCode({ news, recipient, sendAgain, change, children }: Pr
       <FailureNotice failure={resend.failure} />
       <Stack row wrap justify="center">
         <Button
+          needsNetwork
           variant="quiet"
           label={t`Send it again`}
           busy={resend.isBusy}

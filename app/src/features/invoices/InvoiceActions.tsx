@@ -84,7 +84,7 @@ function FileButton({ invoiceId, format, disposition, ...button }: FileButtonPro
   });
   return (
     <Stack gap="sm" style={styles.half}>
-      <Button {...button} busy={isBusy} onPress={run} />
+      <Button needsNetwork {...button} busy={isBusy} onPress={run} />
       <FailureNotice failure={failure} />
     </Stack>
   );

@@ -46,7 +46,7 @@ export function SendAction({ invoice, hasXml }: { invoice: Invoice; hasXml: bool
 
   return (
     <>
-      <Button icon={Send} label={t`Send`} onPress={open} />
+      <Button needsNetwork icon={Send} label={t`Send`} onPress={open} />
       {attemptKey !== undefined && (
         <Sheet title={t`Send by e-mail`} onClose={close}>
           <Row

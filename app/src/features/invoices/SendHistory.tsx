@@ -33,6 +33,7 @@ export function SendHistory({ invoiceId }: { invoiceId: string }) {
         <Button
           variant="quiet"
           label={t`Show earlier e-mails`}
+          needsNetwork
           busy={query.isFetchingNextPage}
           onPress={query.fetchNextPage}
         />

@@ -50,7 +50,12 @@ export function OfferCard({ lineId, offer, comparison: { current, hasClosedCycle
     >
       <Figure label={t`Monthly fee`} value={fee} note={compareFee()} />
       <Allowances amounts={offer} tooSmall={tooSmallFor} />
-      <Button variant="secondary" label={t`Choose ${name}`} onPress={() => setChosen(true)} />
+      <Button
+        needsNetwork
+        variant="secondary"
+        label={t`Choose ${name}`}
+        onPress={() => setChosen(true)}
+      />
       {isChosen && (
         <OrderSheet
           title={name}

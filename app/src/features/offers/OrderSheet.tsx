@@ -43,7 +43,7 @@ export function OrderSheet(props: Props) {
       <Facts facts={facts} />
       {warning !== undefined && <Notice mood="warning" text={warning} />}
       {failure && <Notice mood="danger" text={describeFailure(failure)} />}
-      <Button label={confirmLabel} busy={isBusy} onPress={run} />
+      <Button needsNetwork label={confirmLabel} busy={isBusy} onPress={run} />
     </Sheet>
   );
 }

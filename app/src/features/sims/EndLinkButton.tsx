@@ -22,7 +22,7 @@ export function EndLinkButton({ number, consequence, endLink }: Props) {
   const label = t`Remove ${number}`;
   return (
     <>
-      <IconButton icon={CircleMinus} label={label} onPress={() => setAsking(true)} />
+      <IconButton needsNetwork icon={CircleMinus} label={label} onPress={() => setAsking(true)} />
       {isAsking && (
         <Sheet title={label} onClose={() => setAsking(false)}>
           <Text tone="muted">{consequence}</Text>

@@ -87,7 +87,13 @@ function AddSim({ isFull }: { isFull: boolean }) {
           : t`Link up to two more of your company’s SIMs, such as your tablet’s, and switch between them on Home.`}
       </Text>
       <Stack row={isWide}>
-        <Button icon={Plus} label={t`Add SIM`} disabled={isFull} onPress={() => setAdding(true)} />
+        <Button
+          needsNetwork
+          icon={Plus}
+          label={t`Add SIM`}
+          disabled={isFull}
+          onPress={() => setAdding(true)}
+        />
       </Stack>
       {isAdding && <AddSimSheet onClose={() => setAdding(false)} />}
     </>

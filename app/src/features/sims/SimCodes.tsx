@@ -55,6 +55,7 @@ export function SimCodes({ lineId }: { lineId: string }) {
       </Text>
       <Stack row={isWide}>
         <Button
+          needsNetwork={!codes}
           variant={codes ? 'secondary' : 'primary'}
           icon={codes ? EyeOff : Eye}
           label={codes ? t`Hide` : show}

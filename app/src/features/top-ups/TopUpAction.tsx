@@ -27,6 +27,7 @@ export function TopUpButton({ line }: { line: LineSummary }) {
   return (
     <Stack align={isWide ? 'flex-start' : 'stretch'}>
       <Button
+        needsNetwork
         icon={Plus}
         label={t`Top up`}
         onPress={() => navigation.navigate('TopUp', { lineId: line.id })}

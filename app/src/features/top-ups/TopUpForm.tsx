@@ -52,7 +52,7 @@ export function TopUpForm({ line, onAnswer }: Props) {
           {t`You pay once, by card. The whole amount becomes credit as soon as the bank agrees.`}
         </Text>
       </Section>
-      <Button label={t`Go to payment`} onPress={() => setPaying(true)} />
+      <Button needsNetwork label={t`Go to payment`} onPress={() => setPaying(true)} />
       {isPaying && (
         <PaymentSheet
           form={form}

@@ -17,6 +17,7 @@ export function SubmitButton({ form: { submit, isBusy, failure }, label, ...prop
     <>
       <FailureNotice failure={failure} />
       <Button
+        needsNetwork
         {...props}
         label={failure === 'unreachable' ? t`Try again` : label}
         busy={isBusy}
