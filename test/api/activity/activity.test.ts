@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { worldForFile } from '../../support/api-world.ts';
 import { bodyOf, refusal } from '../../support/client.ts';
 import { billingDecides, custodyOf } from '../../support/custody.ts';
+import { givenFleet, importFile, name, orderInBulk } from '../../support/fleet.ts';
 import { PASSWORD } from '../../support/given.ts';
 import { readAllPages } from '../../support/pages.ts';
 import { topUp } from '../../support/payments.ts';
@@ -48,6 +49,28 @@ test('it tells who did what and how it ended, even once their logins are gone', 
     },
     { ...byManager, action: 'giveLine' },
   ]);
+});
+
+test('a bulk change and an import are one entry each', async () => {
+  const { lines, manager } = await givenFleet(world, [{}, {}, {}, { status: 'suspended' }]);
+  const entries = async (query = '') => (await manager.read(`/activity${query}`)).items;
+  const rows = lines.map(({ number }) => `${number};Autisti`);
+  bodyOf(await importFile(manager, ['Numero;Centro di costo', ...rows].join('\n')));
+  bodyOf(await name(manager, lines[3], { holderName: 'Anna Villa', costCentre: 'Sedi' }));
+  const { id } = bodyOf(await orderInBulk(manager, { optionId: option.id }));
+
+  await billingDecides(world, lines[0]);
+  await billingDecides(world, lines[1], 'Credito insufficiente');
+  const bulkChange = { id, pending: 1, done: 1, rejected: 1 };
+  expect(await entries()).toMatchObject([
+    { bulkChange, targetName: option.name, status: 'pending', actorLogin: manager.user.email },
+    { action: 'editHolder', holderName: 'Anna Villa', targetName: 'Sedi' },
+    { action: 'importHolders', lineCount: 4 },
+  ]);
+
+  await billingDecides(world, lines[2]);
+  expect(await entries(`?lineId=${lines[2].id}`)).toMatchObject([{ status: 'done' }]);
+  expect(await entries(`?lineId=${lines[3].id}`)).toMatchObject([{ action: 'editHolder' }]);
 });
 
 test("a line's entries stay with the company that made them", async () => {

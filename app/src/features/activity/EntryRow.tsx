@@ -9,17 +9,20 @@ import { formatCount } from '@telecom/contract/quantity';
 import { useFormatDate } from '../../i18n/use-format-date';
 import { Badge } from '../../ui/Badge';
 import { Row } from '../../ui/Row';
-import { actions, outcomes } from './words';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useIsWide } from '../../ui/theme';
+import { outcomes } from '../bulk-changes/words';
+import { actions } from './words';
 
-const joined = (separator: string, ...parts: unknown[]) => parts.filter(Boolean).join(separator);
+const joined = (separator: string, ...parts: (string | null)[]) =>
+  parts.filter(Boolean).join(separator);
 
 export function EntryRow({ entry }: { entry: ActivityEntry }) {
   const { t } = useLingui();
   const navigation = useNavigation();
-  const formatDate = useFormatDate();
-  const { lineId, lineNumber, bulkChange, actorLogin, amountCents } = entry;
+  const { lineId, lineNumber, bulkChange, amountCents, status, reason } = entry;
   const { label, icon, screen } = actions[entry.action];
-  const outcome = outcomes[entry.status];
 
   function which() {
     if (lineNumber) return joined(' · ', formatPhone(lineNumber), entry.holderName);
@@ -28,28 +31,47 @@ export function EntryRow({ entry }: { entry: ActivityEntry }) {
     return count === '1' ? t`1 line` : t`${count} lines`;
   }
 
-  function who() {
-    if (!actorLogin) return t`by a deleted login`;
-    const actor = entry.actorName ?? (isEmail(actorLogin) ? actorLogin : formatPhone(actorLogin));
-    return t`by ${actor}`;
-  }
-
   function whyNot() {
-    const { reason, status } = entry;
     if (status === 'rejected' && reason) return t`Reason: ${reason}`;
     if (!bulkChange?.rejected) return null;
     const count = formatCount(bulkChange.rejected);
     return t`Lines rejected: ${count}`;
   }
 
-  const when = formatDate(entry.createdAt, 'moment');
+  function open() {
+    if (bulkChange) navigation.navigate('BulkChange', { bulkChangeId: bulkChange.id });
+    else if (lineId) navigation.navigate(screen, { lineId });
+    else navigation.navigate('Tabs', { screen: 'Lines' }, { pop: true });
+  }
+
   return (
     <Row
       icon={icon}
       title={joined(' · ', t(label), amountCents ? formatEuros(amountCents) : entry.targetName)}
-      subtitle={joined('\n', which(), `${when} · ${who()}`, whyNot())}
-      trailing={<Badge label={t(outcome.label)} mood={outcome.mood} />}
-      onPress={lineId ? () => navigation.navigate(screen, { lineId }) : undefined}
+      subtitle={joined('\n', which(), whyNot())}
+      trailing={<Signature {...entry} />}
+      onPress={open}
     />
+  );
+}
+
+/** Who, when and how it ended: a column in a wide window, and a line of its own on a phone. */
+function Signature({ actorLogin, actorName, createdAt, status }: ActivityEntry) {
+  const { t } = useLingui();
+  const formatDate = useFormatDate();
+  const { label, mood } = outcomes[status];
+  const login = actorLogin && !isEmail(actorLogin) ? formatPhone(actorLogin) : actorLogin;
+  const actor = actorName ?? login;
+
+  return (
+    <Stack style={{ width: useIsWide() ? 260 : '100%' }}>
+      <Text variant="caption">{actor ? t`by ${actor}` : t`by a deleted login`}</Text>
+      <Stack row wrap justify="space-between" gap="sm">
+        <Text variant="caption" tone="muted">
+          {formatDate(createdAt, 'moment')}
+        </Text>
+        <Badge label={t(label)} mood={mood} />
+      </Stack>
+    </Stack>
   );
 }

@@ -32,9 +32,3 @@ export const actions = {
   editHolder: { label: msg`Holder or cost centre edited`, icon: UserRoundPen, screen: 'Line' },
   importHolders: { label: msg`Holders imported`, icon: FileSpreadsheet, screen: 'Line' },
 } as const satisfies Record<ActivityAction, object>;
-
-export const outcomes = {
-  pending: { label: msg({ message: 'In progress', context: 'activity' }), mood: 'warning' },
-  done: { label: msg({ message: 'Carried out', context: 'activity' }), mood: 'positive' },
-  rejected: { label: msg({ message: 'Rejected', context: 'order' }), mood: 'danger' },
-} as const;

@@ -2,11 +2,15 @@ import { z } from 'zod';
 
 import { day, instant, text, type SchemasFor } from '../../schema.ts';
 import { password } from '../accounts/schemas.ts';
-import { LONGEST_LABEL } from '../holders/rules.ts';
+import { LONGEST_LABEL, looksDamaged, tidyLabel } from '../holders/rules.ts';
 import { lineParams } from '../lines/schemas.ts';
 import { order } from '../orders/schemas.ts';
 import type { custodyRoutes } from './routes.ts';
 import { blockActions, blockEndings, remedies } from './rules.ts';
+
+const holderName = text(LONGEST_LABEL)
+  .overwrite(tidyLabel)
+  .refine((name) => name !== '' && !looksDamaged(name), 'must be a readable name');
 
 const lineAccess = z.object({
   holderName: z.string().nullable(),
@@ -56,7 +60,7 @@ export const custodySchemas = {
   giveLine: {
     summary: 'Give a line that has no login to someone, whose history starts today',
     params: lineParams,
-    body: z.object({ holderName: text(LONGEST_LABEL).trim().min(1) }),
+    body: z.object({ holderName }),
     example: { body: { holderName: 'Sara Gallo' } },
   },
   getSimBlock: {
