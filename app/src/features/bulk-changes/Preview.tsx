@@ -57,7 +57,7 @@ export function Preview({ request, onOrdered }: Props) {
           {data.lines > 0 || mayHaveOrdered ? (
             <SubmitButton
               form={{ ...ordering, submit: () => ordering.run(data) }}
-              label={t`Confirm the change`}
+              label={t`Confirm and order`}
             />
           ) : (
             <Notice mood="warning" text={describeFailure('noLineQualifies')} />
