@@ -36,7 +36,7 @@ test.each([
     'is €3,00. That is not enough for the €9,99 renewal on 1 February',
     'topUp',
   ],
-  ['qnti giga mi restano', 'Data: 7,5\u00a0GB of 10\u00a0GB\nMinutes: 480 of 500', 'usage'],
+  ['qnti giga mi restano', 'Data: 7,5\u00a0GB of 10\u00a0GB\n• Minutes: 480 of 500', 'usage'],
   ['when does my plan renew', 'renews on 1 February for €9,99', 'offer'],
   ['my last top-up', `no top-ups on ${number}`, 'topUps'],
   [
@@ -57,7 +57,7 @@ test("gives a named country's prices, in the room's language", async () => {
   const italian = await ownRoom(world, await given.employee(), { language: 'it' });
 
   const { text, link } = await italian.ask('prices in Japan');
-  expect(text).toContain('Giappone: la tua offerta qui non vale');
+  expect(text).toContain('Giappone: Paese non incluso');
   expect(text).toContain(`Ogni SMS: €${(zone.smsCents / 100).toFixed(2).replace('.', ',')}`);
   expect(text).toContain(operators[0]);
   expect(link.iso2).toBe('JP');

@@ -9,11 +9,11 @@ import { Platform } from 'react-native';
 import { IconButton } from '../../ui/Button';
 import { Input } from '../../ui/form/Input';
 import { Stack } from '../../ui/Stack';
-import { space } from '../../ui/theme';
+import { space, useIsWide } from '../../ui/theme';
 import type { Chat } from './use-chat';
 
-/** About what a small phone shows on one line. */
-const ONE_LINE = /^.{0,30}$/;
+/** About what fits on one line. A browser's text box does not grow by itself. */
+const oneLine = { phone: /^.{0,30}$/, wide: /^.{0,60}$/ };
 
 interface KeyPress {
   nativeEvent: { key: string; shiftKey?: boolean; isComposing?: boolean };
@@ -23,6 +23,7 @@ interface KeyPress {
 export function Composer({ chat, threadId }: { chat: Chat; threadId?: string }) {
   const { t } = useLingui();
   const [draft, setDraft] = useDraft(threadId);
+  const fitsOneLine = oneLine[useIsWide() ? 'wide' : 'phone'].test(draft);
   const text = draft.trim();
   const isTooLong = text.length > MAX_MESSAGE_LENGTH;
   const canSend = chat.isOnline && text !== '' && !isTooLong;
@@ -49,7 +50,7 @@ export function Composer({ chat, threadId }: { chat: Chat; threadId?: string }) 
         autoCapitalize="sentences"
         label={t`Your message`}
         value={draft}
-        numberOfLines={ONE_LINE.test(draft) ? 1 : 3}
+        numberOfLines={fitsOneLine ? 1 : 3}
         error={isTooLong ? t`Too long: ${length} characters of ${limit}.` : undefined}
         hint={chat.isOnline ? undefined : t`You can send it once you are back online.`}
         onChangeText={setDraft}

@@ -22,7 +22,7 @@ export default function HelpScreen() {
         <Row
           icon={MessagesSquare}
           title={t`Chat`}
-          subtitle={t`Instant answers about your account, and a person when you need one`}
+          subtitle={t`Ask the assistant, or a person`}
           onPress={() => navigation.navigate('Chat')}
         />
       </Section>

@@ -67,14 +67,14 @@ function Chats({ title, chats, empty }: { title: string; chats: QueuedChat[]; em
 function Wait({ seconds }: { seconds: number | null }) {
   const { t } = useLingui();
   if (seconds === null) return <Badge mood="positive" label={t`Answered`} />;
-  if (seconds < 60) return <Badge mood="accent" label={t`Under a minute`} />;
+  if (seconds < 60) return <Badge mood="accent" label={t`Just now`} />;
 
   const total = Math.floor(seconds / 60);
   const [hours, minutes] = [Math.floor(total / 60), total % 60];
   return (
     <Badge
       mood={total < LONG_WAIT_MINUTES ? 'accent' : 'warning'}
-      label={hours > 0 ? t`Waiting ${hours} h ${minutes} min` : t`Waiting ${minutes} min`}
+      label={hours > 0 ? `${hours} h ${minutes} min` : `${minutes} min`}
     />
   );
 }

@@ -39,5 +39,5 @@ export const fixedLineRequest = forManagers(async (context, question, words) => 
     const isVisitSet = step === 'scheduled' && scheduledFor;
     return `${address}: ${isVisitSet ? words.visit(scheduledFor) : words.requestSteps[step]}`;
   });
-  return { text: rows.concat(open.nextCursor ? words.moreRequests : []).join('\n') };
+  return { text: rows.concat(open.nextCursor ? words.moreRequests : []).join('\n\n') };
 });

@@ -27,7 +27,7 @@ export const countryPrices: LookUp = async (context, question, words) => {
     : words.countryNotIncluded(name);
   const prices = servicePrices
     .filter(([service]) => services.includes(service))
-    .map(([, price]) => `${words.prices[price]}: ${formatEuros(zone[price])}`);
+    .map(([, price]) => `• ${words.prices[price]}: ${formatEuros(zone[price])}`);
 
   return {
     text: [verdict, ...prices, words.partners(operators.join(', '))].join('\n'),

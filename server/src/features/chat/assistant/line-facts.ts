@@ -69,7 +69,7 @@ export const dataLeft = aboutLine(({ id: lineId, number, usage, renewsOn }, word
   const rows = (['data', 'minutes', 'sms'] as const).map((metric) => {
     const { used, total } = usage[metric];
     const format = metric === 'data' ? formatData : formatCount;
-    const name = words.metrics[metric];
+    const name = `• ${words.metrics[metric]}`;
     if (!total) return `${name}: ${total === null ? words.unlimited : words.notIncluded}`;
     return `${name}: ${words.partOf(format(Math.max(0, total - used)), format(total))}`;
   });

@@ -49,10 +49,10 @@ export const it: Words = {
 
   countryIncluded: (country, dataLeft) =>
     `${country}: la tua offerta vale come in Italia${dataLeft ? `, con ${dataLeft} ancora da usare` : ''}. Prezzi oltre l’offerta:`,
-  countryNotIncluded: (country) => `${country}: la tua offerta qui non vale. Prezzi:`,
+  countryNotIncluded: (country) => `${country}: Paese non incluso nella tua offerta. Prezzi:`,
   prices: {
-    callOutCents: 'Chiamate fatte, al minuto',
-    callInCents: 'Chiamate ricevute, al minuto',
+    callOutCents: 'Chiamare, al minuto',
+    callInCents: 'Ricevere, al minuto',
     smsCents: 'Ogni SMS',
     dataGbCents: 'Ogni GB di dati',
   },
