@@ -1634,8 +1634,8 @@
   it:
     question: 'Ho perso il telefono o me l’hanno rubato: cosa faccio?'
     answer:
-      'Per bloccare la SIM serve subito un operatore: scrivi in chat quale numero hai perso, anche
-      da un altro dispositivo. Avvisa il referente aziendale e, in caso di furto, fai denuncia.'
+      'Fai bloccare subito la SIM: scrivi in chat a un operatore quale numero hai perso, anche da
+      un altro dispositivo. Avvisa il referente aziendale e, in caso di furto, fai denuncia.'
     phrasings:
       - sim smarrita
       - furto del cellulare
@@ -1664,9 +1664,8 @@
       - mi hanno preso il telefono
   en:
     question: 'My phone is lost or stolen: what do I do?'
-    answer:
-      'To block the SIM you need an agent at once: write in the chat which number you lost, from
-      any device. Tell your company’s manager, and report a theft to the police too.'
+    answer: 'Have the SIM blocked at once: tell an agent in the chat which number you lost, from any
+      device. Tell your company’s manager, and report a theft to the police too.'
     phrasings:
       - lost sim
       - someone stole my mobile
@@ -1703,8 +1702,9 @@
   fact: person
   it:
     question: 'Un dipendente ha perso il telefono: come blocco la SIM?'
-    answer: 'Per bloccare la SIM serve subito un operatore: scrivi in chat il numero della linea. In
-      caso di furto fai anche denuncia.'
+    answer:
+      'Fai bloccare subito la SIM: scrivi in chat a un operatore il numero della linea. In caso di
+      furto fai anche denuncia.'
     phrasings:
       - hanno rubato il cellulare a un collega
       - bloccare una linea aziendale
@@ -1713,8 +1713,7 @@
       - disattivare subito una sim
   en:
     question: 'An employee lost their phone: how do I block the SIM?'
-    answer:
-      'To block the SIM you need an agent at once: write the line’s number in the chat. Report a
+    answer: 'Have the SIM blocked at once: give the line’s number to an agent in the chat. Report a
       theft to the police too.'
     phrasings:
       - a colleague's mobile was stolen

@@ -1,11 +1,18 @@
 import { expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import axios from 'axios';
 import { Linking, Platform } from 'react-native';
 
 import { endSession } from '../../app/src/api/session';
 import { forgetInstall, launch, press, signIn, type } from './app';
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+
+// On a phone, axios names no content type for a request without a body. Through Node it does.
+axios.interceptors.request.use((request) => {
+  if (request.data === undefined) request.headers.setContentType(false);
+  return request;
+});
 
 test('the assistant answers from the account', async () => {
   await signIn('348 100 0001');

@@ -160,5 +160,7 @@ test("another country's operator is no request for a person", async () => {
 });
 
 test('a lost SIM goes to a person', async () => {
-  expect((await expectHandOff('mi hanno rubato il telefono')).text).toContain('To block the SIM');
+  expect((await expectHandOff('mi hanno rubato il telefono')).text).toContain(
+    'Have the SIM blocked',
+  );
 });

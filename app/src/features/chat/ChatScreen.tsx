@@ -23,7 +23,7 @@ export default function ChatScreen() {
       variant="quiet"
       icon={Headset}
       label={askForPerson}
-      disabled={!chat.isOnline}
+      needsNetwork
       onPress={() => chat.send(askForPerson)}
     />
   );

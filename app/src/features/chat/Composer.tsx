@@ -52,7 +52,6 @@ export function Composer({ chat, threadId }: { chat: Chat; threadId?: string }) 
         value={draft}
         numberOfLines={fitsOneLine ? 1 : 3}
         error={isTooLong ? t`Too long: ${length} characters of ${limit}.` : undefined}
-        hint={chat.isOnline ? undefined : t`You can send it once you are back online.`}
         onChangeText={setDraft}
         onKeyPress={Platform.OS === 'web' ? sendOnEnter : undefined}
         trailing={

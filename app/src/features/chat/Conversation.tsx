@@ -7,6 +7,7 @@ import { call } from '../../api/call';
 import { useAction } from '../../api/use-action';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { Skeleton } from '../../ui/Skeleton';
+import { useStamp } from '../../ui/stamps';
 import { space } from '../../ui/theme';
 import { SentMessage, UnsentMessage, type Side } from './Messages';
 import type { Chat } from './use-chat';
@@ -26,6 +27,8 @@ export function Conversation({ chat, side, opening, children }: Props) {
   const messages = transcript?.messages ?? [];
   const firstSeq = messages[0]?.seq ?? 1;
   const newestId = (chat.unsent.at(-1) ?? messages.at(-1))?.id;
+  // A server that is down has the chat's own banner.
+  useStamp({ ...chat.query, error: null, isFetching: false });
 
   // It follows the newest message, except for someone who has gone back to earlier ones.
   const list = useRef<ComponentRef<typeof ScrollView>>(null);

@@ -52,7 +52,7 @@ export function UnsentMessage({ message, chat }: { message: Unsent; chat: Chat }
         <Button
           variant="quiet"
           label={t`Send again`}
-          disabled={!chat.isOnline}
+          needsNetwork
           onPress={() => chat.retry(message)}
         />
       </Stack>

@@ -18,7 +18,7 @@ export function StatusBanner({ chat }: { chat: Chat }) {
     case 'bot':
       return <Notice mood="muted" text={t`The automatic assistant is answering.`} />;
     case 'waitingAgent':
-      return <InQueue threadId={transcript.threadId} isOnline={chat.isOnline} />;
+      return <InQueue threadId={transcript.threadId} />;
     case 'agent':
       return <Notice mood="positive" text={t`You are talking to an agent.`} />;
     case 'closed':
@@ -28,7 +28,7 @@ export function StatusBanner({ chat }: { chat: Chat }) {
   }
 }
 
-function InQueue({ threadId, isOnline }: { threadId: string; isOnline: boolean }) {
+function InQueue({ threadId }: { threadId: string }) {
   const { t } = useLingui();
   const { run, isBusy, failure } = useAction(() => call('leaveQueue', { params: { threadId } }));
   return (
@@ -41,7 +41,7 @@ function InQueue({ threadId, isOnline }: { threadId: string; isOnline: boolean }
             variant="quiet"
             label={t`Back to the assistant`}
             busy={isBusy}
-            disabled={!isOnline}
+            needsNetwork
             onPress={run}
           />
         }

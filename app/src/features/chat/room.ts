@@ -7,7 +7,7 @@ import type {
 import { API_BASE, fillPath, SOCKET_PROTOCOL } from '@telecom/contract/route';
 import { routes } from '@telecom/contract/routes';
 
-import type { FailureCode } from '../../api/api-error';
+import { failureCode, isPassing, type FailureCode } from '../../api/api-error';
 import { useSession } from '../../api/session';
 import { serverOrigin } from '../../device/host';
 import { currentLanguage } from '../../i18n/language';
@@ -38,9 +38,10 @@ export function joinRoom({ load, onEvent, onReachable }: Member) {
   async function connect() {
     clearTimeout(retry);
     retry = undefined;
-    const transcript = await load().catch(() => null);
-    if (hasLeft) return;
-    if (!transcript) return tryLater();
+    const transcript = await load().catch((error: unknown) => {
+      if (!hasLeft && isPassing(failureCode(error))) tryLater();
+    });
+    if (hasLeft || !transcript) return;
 
     const seq = transcript.messages.at(-1)?.seq ?? 0;
     socket = openSocket(transcript.threadId, seq);

@@ -94,9 +94,16 @@ function Release({ threadId }: { threadId: string }) {
     <Stack gap="md" style={{ paddingBottom: space.lg }}>
       <FailureNotice failure={failure} />
       <Stack row wrap justify="space-between">
-        <Button variant="quiet" label={t`Hand back`} disabled={isBusy} onPress={() => run('bot')} />
+        <Button
+          variant="quiet"
+          needsNetwork
+          label={t`Hand back`}
+          disabled={isBusy}
+          onPress={() => run('bot')}
+        />
         <Button
           variant="secondary"
+          needsNetwork
           label={t`Close chat`}
           disabled={isBusy}
           onPress={() => run('closed')}
