@@ -10,6 +10,8 @@ const threads = new Piscina({
   minThreads: 0,
   maxThreads: 2,
   idleTimeout: 10_000,
+  // When cores are short, requests go first.
+  niceIncrement: 10,
   // The libraries zip in the background, which a thread that blocks between tasks would stall.
   atomics: 'disabled',
   resourceLimits: { maxOldGenerationSizeMb: 1536 },

@@ -60,7 +60,7 @@ function Outcomes({ change }: { change: BulkChange }) {
     .filter((value) => counts[value] > 0 || value === outcome)
     .map((value) => ({
       value,
-      label: `${t(outcomes[value].label)}: ${formatCount(counts[value])}`,
+      label: `${t(outcomes[value].label)} (${formatCount(counts[value])})`,
     }));
   const header = (
     <>

@@ -14,6 +14,7 @@ import { Screen } from '../../ui/Screen';
 import { DeepPanel, Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useIsWide } from '../../ui/theme';
 import { ImportRows } from './ImportRows';
 import { useImport, type Upload } from './use-import';
 
@@ -70,6 +71,7 @@ export default function ImportScreen() {
 
 function Summary({ upload, children }: { upload: Upload; children: ReactNode }) {
   const { t } = useLingui();
+  const isWide = useIsWide();
   const { counts, sheet } = upload.result;
   const toChange = counts.changed > 0 ? t`Nothing is saved yet.` : t`This file changes nothing.`;
   return (
@@ -87,7 +89,9 @@ function Summary({ upload, children }: { upload: Upload; children: ReactNode }) 
             <Figure label={t`Unusable rows`} value={formatCount(counts.unusable)} />
           </Stack>
         </Stack>
-        {children}
+        <Stack row={isWide} gap="sm">
+          {children}
+        </Stack>
       </DeepPanel>
       {sheet !== null && <Notice mood="accent" text={t`Only the sheet “${sheet}” was read.`} />}
     </>
