@@ -14,7 +14,8 @@ export interface Sheet {
   /** At most 31 characters. */
   name: string;
   columns: Column[];
-  rows: Row[];
+  /** Or their JSON, straight from PostgreSQL, which spares the event loop parsing and copying. */
+  rows: Row[] | string;
   /** A last row, in bold. */
   total?: Row;
 }
@@ -42,12 +43,13 @@ function layOut({ name, columns, rows, total }: Sheet) {
       const value = row[index] ?? null;
       return value === null ? null : cells[kind](value);
     });
+  const body: Row[] = typeof rows === 'string' ? JSON.parse(rows) : rows;
   const totals = total ? [toCells(total).map((cell) => cell && { ...cell, ...bold })] : [];
 
   return {
     sheet: name,
     stickyRowsCount: 1,
     columns: columns.map(({ width = 18 }) => ({ width })),
-    data: [headings, ...rows.map(toCells), ...totals],
+    data: [headings, ...body.map(toCells), ...totals],
   };
 }

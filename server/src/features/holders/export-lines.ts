@@ -6,7 +6,7 @@ import { todayInRome } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Request } from '../../http/handler.ts';
 import { requireSignedLink, signLink } from '../../http/signed-link.ts';
-import { workbookReply, type Sheet } from '../../spreadsheets/write-workbook.ts';
+import { workbookReply } from '../../spreadsheets/write-workbook.ts';
 import { matchesFilter } from '../lines/filter.ts';
 import { visibleLines } from '../lines/scope.ts';
 import { headings } from './headings.ts';
@@ -69,8 +69,8 @@ export async function openLinesExport(context: Context, { query }: Request<'open
     .where('lineDirectory.companyId', '=', companyId)
     .where(matchesFilter(query))
     .select(
-      sql<Sheet['rows'] | null>`
-        json_agg(json_build_array(${cells}) order by lines.number, lines.id)
+      sql<string | null>`
+        json_agg(json_build_array(${cells}) order by lines.number, lines.id)::text
       `.as('rows'),
     )
     .executeTakeFirstOrThrow();

@@ -1,5 +1,5 @@
 import { dayInRome } from '@telecom/contract/calendar';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 
 import type { Tx } from '../../db/database.ts';
 
@@ -12,7 +12,10 @@ export interface HolderChange {
 
 /** Takes at most one change for each line, and only lines that the caller has scoped. */
 export async function setHolders(tx: Tx, changes: HolderChange[], now: Date): Promise<void> {
-  const lineIds = changes.map((change) => change.lineId);
+  // As JSON, since the driver would encode an array anew for each statement.
+  const ids = JSON.stringify(changes.map((change) => change.lineId));
+  const lineIds = sql<string[]>`array(select json_array_elements_text(${ids}))`;
+
   // The rows come first, so that the update reads what a concurrent one has left in them.
   await sql`
     insert into line_holders (line_id, company_id)
@@ -34,7 +37,11 @@ export async function setHolders(tx: Tx, changes: HolderChange[], now: Date): Pr
 }
 
 /** A day keeps only its last change, so a slip that is mended at once leaves no trace. */
-async function noteCostCentres(tx: Tx, lineIds: string[], today: string): Promise<void> {
+async function noteCostCentres(
+  tx: Tx,
+  lineIds: Expression<string[]>,
+  today: string,
+): Promise<void> {
   await sql`
     delete from line_cost_centres where line_id = any(${lineIds}) and since >= ${today}
   `.execute(tx);
