@@ -59,6 +59,7 @@ test('edits and the feed can meet on one line', async () => {
     manager,
     lines: [line],
   } = await givenFleet(world, [{}]);
+  await name(manager, line, { holderName: 'Ugo' });
   const edits = Array.from({ length: 8 }, (_, index) =>
     name(manager, line, index % 2 ? { holderName: 'Anna' } : { costCentre: 'Vendite' }).then(
       bodyOf,

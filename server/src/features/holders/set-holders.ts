@@ -17,9 +17,10 @@ export async function setHolders(tx: Tx, changes: HolderChange[], now: Date): Pr
   const lineIds = sql<string[]>`array(select json_array_elements_text(${ids}))`;
 
   // The rows come first, so that the update reads what a concurrent one has left in them.
+  // The lines are locked before their company, as the feed does, or the two could deadlock.
   await sql`
     insert into line_holders (line_id, company_id)
-    select id, company_id from lines where id = any(${lineIds}) order by id
+    select id, company_id from lines where id = any(${lineIds}) order by id for key share
     on conflict do nothing
   `.execute(tx);
 
