@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { worldForFile } from '../../support/api-world.ts';
 import { bodyOf, refusal } from '../../support/client.ts';
-import { givenFleet, name } from '../../support/fleet.ts';
+import { givenFleet, importFile, name } from '../../support/fleet.ts';
 import { readAllPages } from '../../support/pages.ts';
 import { aSim } from '../../support/records.ts';
 
@@ -99,4 +99,17 @@ test('a first cost centre covers the past, and a move leaves the past as it was'
 
   const days = ['2026-06-30', '2027-01-31', '2027-02-01', '2027-02-03'];
   expect(await Promise.all(days.map(centreOn))).toEqual(['Vendite', 'Vendite', 'Acquisti', null]);
+});
+
+test('Activity records an edit and an import, but not one that changes nothing', async () => {
+  const {
+    manager,
+    lines: [line],
+  } = await givenFleet(world, [{}]);
+  const file = `Numero;Nome\n${line.number};Ugo`;
+  for (const holderName of ['Anna', 'Anna']) await name(manager, line, { holderName });
+  for (const query of ['?dryRun=true', '', '']) await importFile(manager, file, query);
+
+  const { items } = await manager.read('/activity');
+  expect(items.map(({ action }) => action)).toEqual(['importHolders', 'editHolder']);
 });
