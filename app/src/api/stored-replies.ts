@@ -10,8 +10,9 @@ type ReadName = {
  * A new GET endpoint does not compile until it is listed here. The store is not encrypted, so
  * `never` is for anything that holds a secret, grants access or tells where somebody is.
  */
-const decisions: Partial<Record<ReadName, 'stored' | 'never'>> = {
+const decisions: Record<ReadName | (string & {}), 'stored' | 'never'> = {
   compareOffers: 'stored',
+  countUnread: 'stored',
   getAccount: 'stored',
   getBulkChange: 'stored',
   getChat: 'stored',
@@ -21,14 +22,18 @@ const decisions: Partial<Record<ReadName, 'stored' | 'never'>> = {
   getInvoice: 'stored',
   getInvoiceFiles: 'stored',
   getLine: 'stored',
+  getLineAccess: 'stored',
+  getNotificationSettings: 'stored',
   getPlan: 'stored',
   getPromotion: 'stored',
   getRoaming: 'stored',
   getSavingsTotal: 'stored',
   getSim: 'stored',
+  getSimBlock: 'stored',
   getSpend: 'stored',
   getTopUp: 'stored',
   getUsage: 'stored',
+  listActivity: 'stored',
   listBulkChangeLines: 'stored',
   listCauseLines: 'stored',
   listCharges: 'stored',
@@ -43,10 +48,12 @@ const decisions: Partial<Record<ReadName, 'stored' | 'never'>> = {
   listLineDevices: 'stored',
   listLines: 'stored',
   listLinkers: 'stored',
+  listNotifications: 'stored',
   listOrders: 'stored',
   listPromotions: 'stored',
   listSavings: 'stored',
   listSimLinks: 'stored',
+  listThresholds: 'stored',
   listTopUps: 'stored',
 
   // Positions.
@@ -77,6 +84,7 @@ const decisions: Partial<Record<ReadName, 'stored' | 'never'>> = {
   listOptions: 'never',
   listRecentRecipients: 'never',
   listRejectedRecords: 'never',
+  streamNotifications: 'never',
 };
 
 /** Android cannot read back a value of more than 2 MB, and a character takes up to three bytes. */
