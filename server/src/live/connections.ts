@@ -19,6 +19,7 @@ export type Connections = ReturnType<typeof watchConnections>;
  */
 export function watchConnections({ db, clock, log }: { db: Db; clock: Clock; log: Logger }) {
   const open = new Set<Connection>();
+  let isStopping = false;
 
   async function closeSignedOut() {
     if (open.size === 0) return;
@@ -38,10 +39,12 @@ export function watchConnections({ db, clock, log }: { db: Db; clock: Clock; log
     /** Gives the function to call once the connection has closed. */
     add(connection: Connection): () => void {
       open.add(connection);
+      if (isStopping) queueMicrotask(() => connection.close());
       return () => open.delete(connection);
     },
 
     closeAll(): void {
+      isStopping = true;
       clearInterval(timer);
       for (const connection of open) connection.close();
     },

@@ -24,11 +24,11 @@ export async function announce(db: Db, topics: Iterable<string>): Promise<void> 
       bytes = 0;
     }
     payloads.at(-1)?.push(topic);
-    bytes += Buffer.byteLength(JSON.stringify(topic)) + 1;
+    bytes += Buffer.byteLength(topic) + 1;
   }
   if (payloads.length === 0) return;
 
-  const texts = payloads.map((payload) => JSON.stringify(payload));
+  const texts = payloads.map((payload) => payload.join('\n'));
   await sql`select pg_notify(${CHANNEL}, text) from unnest(${texts}::text[]) as text`.execute(db);
 }
 
@@ -48,8 +48,8 @@ export function openHub(databaseUrl: string, log: Logger) {
     const cut = new AbortController();
     const signal = AbortSignal.any([cut.signal, closing.signal]);
     client.on('error', (error) => cut.abort(error));
-    client.on('notification', ({ payload = '[]' }) => {
-      for (const topic of JSON.parse(payload)) topics.emit(topic);
+    client.on('notification', ({ payload = '' }) => {
+      for (const topic of payload.split('\n')) topics.emit(topic);
     });
 
     try {

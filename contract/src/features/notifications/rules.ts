@@ -25,6 +25,3 @@ export type Subject = (typeof subjects)[number];
 
 /** A stream is never silent for longer, so a client can tell a dead one from a quiet one. */
 export const HEARTBEAT_MS = 20_000;
-
-/** The most that one event of the stream carries. The inbox has the rest. */
-export const MAX_PER_EVENT = 100;

@@ -54,3 +54,5 @@ begin
 end $$;
 create trigger alert_new after insert on sim_links referencing new table as added
   execute function note_new_links();
+
+create index managers_by_company on users (company_id) where role = 'manager';

@@ -38,3 +38,18 @@ export async function raise(tx: Tx, now: Date, { type, rows }: Alerts): Promise<
     raised.rows.map(({ userId }) => inboxTopic(userId)),
   );
 }
+
+/** Lets the next alert through, for the companies that `companyIds` selects. */
+export async function rearm(tx: Tx, type: NotificationType, companyIds: RawBuilder<unknown>) {
+  await sql`
+    update notifications set occasion = null
+    where type = ${type} and occasion is not null and user_id = any(array(
+      select id from users where role = 'manager' and company_id in (${companyIds})
+    ))
+  `.execute(tx);
+}
+
+/** Joins each row of `table` to the managers of its company, as `users`. */
+export function joinManagersOf(table: string) {
+  return sql`join users on users.role = 'manager' and users.company_id = ${sql.ref(`${table}.companyId`)}`;
+}

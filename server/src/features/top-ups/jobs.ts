@@ -5,6 +5,7 @@ import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
 import type { Sweep } from '../../jobs/sweep.ts';
 import type { Work } from '../../jobs/work.ts';
+import { announceLine } from '../notifications/changes.ts';
 import { inTime } from './in-time.ts';
 import { settleTopUp } from './settle.ts';
 
@@ -13,6 +14,7 @@ const AT_ONCE = 5;
 
 interface Unfinished {
   id: string;
+  lineId: string;
   sessionId: string;
   status: 'pending' | 'failed';
 }
@@ -42,7 +44,7 @@ async function takeLongestWaiting(db: Db): Promise<Unfinished[]> {
       limit ${MOST_PER_RUN}
       for update skip locked
     ))
-    returning id, session_id, status
+    returning id, line_id, session_id, status
   `.execute(db);
   return rows;
 }
@@ -52,9 +54,10 @@ async function ask(context: Context, { sessionId }: Unfinished) {
   await settleTopUp(context, { sessionId, state });
 }
 
-async function refund({ db, clock, operator }: Context, { id, sessionId }: Unfinished) {
+async function refund({ db, clock, operator }: Context, { id, lineId, sessionId }: Unfinished) {
   await inTime(operator.payments.refund(sessionId));
   await db.updateTable('topUps').set({ refundedAt: clock.now() }).where('id', '=', id).execute();
+  await announceLine(db, lineId);
 }
 
 export const topUpWork: Work[] = [reconcileTopUps];

@@ -4,6 +4,7 @@ import type { Updateable } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Tables } from '../../db/tables.ts';
 import type { PaymentNotice, PaymentState } from '../../operator/payment-provider.ts';
+import { announceLine } from '../notifications/changes.ts';
 import { holdCredit } from '../orders/credit.ts';
 import { placeOrder } from '../orders/place-order.ts';
 
@@ -16,7 +17,7 @@ export async function settleTopUp(context: Context, { sessionId, state }: Paymen
   const topUp = await db
     .selectFrom('topUps')
     .where('sessionId', '=', sessionId)
-    .select(['id', 'lineId', 'companyId', 'amountCents', 'requestedBy', 'failureReason'])
+    .selectAll()
     .executeTakeFirst();
   // The gateway may also report the operator's other payments.
   if (!topUp) return;
@@ -34,9 +35,13 @@ export async function settleTopUp(context: Context, { sessionId, state }: Paymen
       .set(columnsFor(state))
       .where('id', '=', id)
       .where('status', '=', 'pending')
-      .returning('id')
+      .returning('approvalUrl')
       .executeTakeFirst();
-    if (!wasPending || state.status !== 'succeeded') return;
+    if (!wasPending) return;
+    if (state.status !== 'pending' || wasPending.approvalUrl !== topUp.approvalUrl) {
+      await announceLine(tx, lineId);
+    }
+    if (state.status !== 'succeeded') return;
 
     // The order locks the line before its hold, as the feed does, so the two cannot deadlock.
     const line = { id: lineId, companyId };

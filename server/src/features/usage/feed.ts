@@ -29,8 +29,16 @@ const usage = defineKind({
   store,
 });
 
-/** Stores the days that are new or different, and moves each cycle's totals by the difference. */
+/**
+ * Stores the days that are new or different, and moves each cycle's totals by the difference.
+ * It leaves a row for each such day in `changed_usage`, for what reacts to the load.
+ */
 async function store({ tx, reject }: Storing): Promise<number> {
+  await sql`
+    create temporary table changed_usage
+      (line_id text collate "C", company_id text collate "C", roaming boolean)
+    on commit drop
+  `.execute(tx);
   const { rows } = await sql<{ changed: number; unmatched: number }>`
     with matched as (
       select staged.*, line_id from staged join line_numbers on ${heldThatDay}
@@ -60,13 +68,15 @@ async function store({ tx, reject }: Storing): Promise<number> {
       where not is_new
         and (stored.line_id, stored.date, stored.roaming)
           = (changed.line_id, changed.date, changed.roaming)
+    ), differences as (
+      select
+        line_id, company_id, date, roaming, cycle_start,
+        more_data_mb as data_mb, more_minutes as minutes, more_sms as sms
+      from changed join lines on lines.id = changed.line_id
     ), totalled as (
-      ${addToCycleTotals(sql`
-        select
-          line_id, date, roaming, cycle_start,
-          more_data_mb as data_mb, more_minutes as minutes, more_sms as sms
-        from changed join lines on lines.id = changed.line_id
-      `)}
+      ${addToCycleTotals(sql`table differences`)}
+    ), noted as (
+      insert into changed_usage select line_id, company_id, roaming from differences
     )
     select
       (select count(*) from changed) as changed,

@@ -1,0 +1,88 @@
+// Reaches those whose app was closed: an employee by SMS, a manager by e-mail.
+import { DAY_MS, MINUTE_MS } from '@telecom/contract/calendar';
+import { sql } from 'kysely';
+import pMap from 'p-map';
+import pTimeout from 'p-timeout';
+
+import { fromNow } from '../../clock.ts';
+import type { Context } from '../../context.ts';
+import type { Sweep } from '../../jobs/sweep.ts';
+import { handOver } from '../../mail.ts';
+import { describeUser } from '../accounts/users.ts';
+import { mobileLineWithNumber } from '../lines/numbers.ts';
+import { settingsOf } from './settings.ts';
+import type { InboxRow } from './wording/describe.ts';
+import { composeMail, composeSms } from './wording/messages.ts';
+
+const LOGINS_AT_ONCE = 20;
+const SMS_TIMEOUT_MS = 30_000;
+const RETRY_AFTER_MS = 5 * MINUTE_MS;
+
+type Due = InboxRow & { userId: string; createdAt: Date };
+
+export const forwardAlerts: Sweep = {
+  name: 'forward-alerts',
+  every: '10 seconds',
+  async run(context) {
+    for (let due = await takeDue(context); due.length > 0; due = await takeDue(context)) {
+      const byUser = Map.groupBy(due, ({ userId }) => userId);
+      await pMap(byUser, ([userId, rows]) => forward(context, userId, rows));
+    }
+  },
+};
+
+/** Putting them off keeps other processes away, and is their retry if this one fails or dies. */
+async function takeDue({ db, clock }: Context): Promise<Due[]> {
+  const isDue = sql`forward_at <= ${clock.now()}`;
+  const { rows } = await sql<Due>`
+    update notifications set forward_at = ${fromNow(clock, RETRY_AFTER_MS)}
+    where (user_id, id) in (
+      select user_id, id from notifications
+      where ${isDue} and user_id = any(array(
+        select user_id from notifications where ${isDue} order by forward_at limit ${LOGINS_AT_ONCE}
+      ))
+      for update skip locked
+    )
+    returning *
+  `.execute(db);
+  return rows.toSorted((a, b) => b.id - a.id);
+}
+
+async function forward(context: Context, userId: string, rows: Due[]) {
+  const { db, clock, log } = context;
+  let finished = rows;
+  try {
+    await send(
+      context,
+      userId,
+      rows.filter(({ type }) => type !== 'promotion'),
+    );
+  } catch (err) {
+    log.warn({ err, userId }, 'alerts not forwarded');
+    finished = rows.filter(({ createdAt }) => createdAt < fromNow(clock, -DAY_MS));
+  }
+  await sql`
+    update notifications set forward_at = null
+    where user_id = ${userId} and id = any(${finished.map(({ id }) => id)})
+  `.execute(db);
+}
+
+/** One message for all of them. */
+async function send(context: Context, userId: string, rows: InboxRow[]) {
+  const { db, operator } = context;
+  const { forwards, language } = await settingsOf(db, userId);
+  if (!forwards || rows.length === 0) return;
+
+  const { email, phone, primaryLineId } = await describeUser(db, userId);
+  if (email) {
+    const mail = { to: email, ...composeMail(language, rows) };
+    const { deferred } = await handOver(context, mail, [email]);
+    if (deferred) throw new Error('The mail server has not taken the alert yet.');
+  } else if (phone) {
+    // The number of a line that has ceased may be a stranger's by now.
+    const line = await mobileLineWithNumber(db, phone).select('lines.id').executeTakeFirst();
+    if (line?.id !== primaryLineId) return;
+    const sms = { to: phone, text: composeSms(language, rows) };
+    await pTimeout(operator.sms.send(sms), { milliseconds: SMS_TIMEOUT_MS });
+  }
+}

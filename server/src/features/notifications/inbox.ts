@@ -1,0 +1,60 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+
+import type { Context } from '../../context.ts';
+import type { Caller, Request } from '../../http/handler.ts';
+import { readCursor, toPage } from '../../http/paging.ts';
+import { isAfter } from './arrivals.ts';
+import { describe } from './wording/describe.ts';
+
+export async function listNotifications(
+  { db }: Context,
+  { caller, client, query }: Request<'listNotifications'>,
+) {
+  let rows = db
+    .selectFrom('notifications')
+    .where('userId', '=', caller.userId)
+    .selectAll()
+    .orderBy('id', 'desc')
+    .limit(query.limit + 1);
+  if (query.cursor) rows = rows.where('id', '<', readCursor(query.cursor, z.int()));
+
+  const { items, nextCursor } = toPage(await rows.execute(), query.limit, ({ id }) => id);
+  return { items: items.map((row) => describe(client.language, row)), nextCursor };
+}
+
+export function countUnread({ db }: Context, { caller }: Request<'countUnread'>) {
+  return db
+    .selectFrom('notifications')
+    .where('userId', '=', caller.userId)
+    .where('readAt', 'is', null)
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+}
+
+/** A write to a stream proves nothing: the phone may be in a tunnel. So the app says so itself. */
+export async function markReceived(context: Context, { caller, body }: Request<'markReceived'>) {
+  await stopForwarding(context, caller)
+    .where('forwardAt', 'is not', null)
+    .where(sql<boolean>`not ${isAfter(sql`${body.eventId}`)}`)
+    .execute();
+}
+
+export async function markRead(context: Context, { caller, body }: Request<'markRead'>) {
+  await stopForwarding(context, caller)
+    .set({ readAt: context.clock.now() })
+    .where('id', 'in', body.ids.map(Number))
+    .execute();
+}
+
+export async function markAllRead(context: Context, { caller }: Request<'markAllRead'>) {
+  await stopForwarding(context, caller).set({ readAt: context.clock.now() }).execute();
+}
+
+function stopForwarding({ db }: Context, { userId }: Caller) {
+  return db
+    .updateTable('notifications')
+    .set({ forwardAt: null })
+    .where('userId', '=', userId)
+    .where('readAt', 'is', null);
+}
