@@ -7,6 +7,7 @@ import { QueryProvider } from './api/QueryProvider';
 import { restoreSession, useSession } from './api/session';
 import { loadFonts } from './device/fonts';
 import { ConfirmationPrompt } from './features/accounts/ConfirmationPrompt';
+import { Live } from './features/notifications/live/Live';
 import { screens } from './features/screens';
 import { LanguageProvider } from './i18n/LanguageProvider';
 import { useAudience } from './navigation/audience';
@@ -42,6 +43,7 @@ export function App() {
             <InterruptedBy sheet={<ConfirmationPrompt />}>
               <Navigator key={audience} audience={audience} screens={screens} />
             </InterruptedBy>
+            <Live audience={audience} />
             <ToastHost />
           </QueryProvider>
         </ErrorBoundary>

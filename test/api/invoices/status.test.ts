@@ -23,6 +23,9 @@ test('acceptance 7: overdue invoice', async () => {
   expect((await manager.read('/invoices')).items).toMatchObject([
     { id: invoice.id, number: invoice.number, status: 'overdue' },
   ]);
+  expect((await manager.read('/notifications')).items).toMatchObject([
+    { type: 'overdueInvoice', refId: invoice.id },
+  ]);
 });
 
 test('an invoice turns overdue at midnight in Rome, in summer time too', async () => {

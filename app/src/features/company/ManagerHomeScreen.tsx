@@ -6,6 +6,7 @@ import { Columns } from '../../ui/Columns';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { Skeleton } from '../../ui/Skeleton';
+import { InboxButton } from '../notifications/InboxButton';
 import { CompanyCard } from './CompanyCard';
 import { CompanyMenu } from './CompanyMenu';
 import { Counters } from './Counters';
@@ -19,7 +20,7 @@ export default function ManagerHomeScreen() {
   const promotions = useQuery(apiQuery('listPromotions', { query: {} })).data?.items ?? [];
 
   return (
-    <Screen refreshable title={t`Home`}>
+    <Screen refreshable title={t`Home`} actions={<InboxButton />}>
       <QueryView query={query} loading={<Skeleton heights={[160, 120, 280]} />}>
         {(company) => (
           <>

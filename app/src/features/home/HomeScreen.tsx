@@ -5,6 +5,7 @@ import { useUser } from '../../api/session';
 import { Screen } from '../../ui/Screen';
 import { LineOverview } from '../lines/LineOverview';
 import { useLine } from '../lines/queries';
+import { InboxButton } from '../notifications/InboxButton';
 import { useChosenLineId } from '../sims/chosen-line';
 import { SimSwitcher } from '../sims/SimSwitcher';
 
@@ -15,6 +16,7 @@ export default function HomeScreen() {
   return (
     <Screen
       refreshable
+      actions={<InboxButton />}
       title={query.data ? formatPhone(query.data.number) : t`Home`}
       subtitle={companyName}
     >

@@ -1,3 +1,6 @@
+import { customers } from '@telecom/contract/route';
+import { lazy } from 'react';
+
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -7,4 +10,17 @@ declare module '../../navigation/screen' {
   }
 }
 
-export const notificationScreens: ScreenDefinition[] = [];
+export const notificationScreens: ScreenDefinition[] = [
+  {
+    name: 'Inbox',
+    path: 'notifications',
+    audiences: customers,
+    component: lazy(() => import('./InboxScreen')),
+  },
+  {
+    name: 'Thresholds',
+    path: 'lines/:lineId/thresholds',
+    audiences: ['employee'],
+    component: lazy(() => import('./ThresholdsScreen')),
+  },
+];

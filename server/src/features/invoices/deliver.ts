@@ -1,12 +1,14 @@
 import { DAY_MS } from '@telecom/contract/calendar';
-import type { Updateable } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 
 import { fromNow } from '../../clock.ts';
 import type { Context } from '../../context.ts';
+import type { Db } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 import type { Job } from '../../jobs/job.ts';
 import type { Sweep } from '../../jobs/sweep.ts';
 import { handOver } from '../../mail.ts';
+import { announceToManagers } from '../notifications/changes.ts';
 import { composeMail } from './compose-mail.ts';
 
 export const deliverInvoice: Job<{ sendId: number }> = {
@@ -43,14 +45,19 @@ export const failStaleSends: Sweep = {
   name: 'fail-stale-invoice-sends',
   every: 'minute',
   async run({ db, clock }) {
-    await db
+    const failed = await db
       .updateTable('invoiceRecipients')
       .from('invoiceSends')
       .set({ status: 'failed' })
       .whereRef('sendId', '=', 'invoiceSends.id')
       .where('status', '=', 'queued')
       .where('requestedAt', '<', fromNow(clock, -DAY_MS))
+      .returning('sendId')
       .execute();
+    await announceSends(
+      db,
+      failed.map(({ sendId }) => sendId),
+    );
   },
 };
 
@@ -67,4 +74,10 @@ async function record(
     .where('sendId', '=', sendId)
     .where('address', 'in', addresses)
     .execute();
+  await announceSends(db, [sendId]);
+}
+
+function announceSends(db: Db, sendIds: number[]) {
+  const companyIds = sql`select company_id from invoice_sends where id = any(${sendIds})`;
+  return announceToManagers(db, 'invoices', companyIds);
 }

@@ -16,7 +16,8 @@ export function raiseThresholds(tx: Tx, now: Date, lineIds: RawBuilder<unknown>)
     rows: sql`
       select
         link.user_id,
-        concat_ws(' ', lines.id, metric, percent, cycle.starts_on) as occasion,
+        -- Padded, so that 80% enters the inbox before 100% when one load crosses both.
+        concat_ws(' ', lines.id, cycle.starts_on, metric, lpad(percent::text, 3, '0')) as occasion,
         lines.id as ref_id,
         jsonb_build_object(
           'lineId', lines.id, 'number', lines.number,

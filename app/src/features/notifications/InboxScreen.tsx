@@ -1,0 +1,112 @@
+import { useLingui } from '@lingui/react/macro';
+import { useLinkTo } from '@react-navigation/native';
+import type { Notification } from '@telecom/contract/features/notifications/schemas';
+import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { StyleSheet } from 'react-native';
+
+import { call } from '../../api/call';
+import { useAction } from '../../api/use-action';
+import { useIsOnline } from '../../device/network';
+import { useDescribeFailure } from '../../i18n/use-describe-failure';
+import { useFormatDate } from '../../i18n/use-format-date';
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { IconDisc } from '../../ui/Icon';
+import { Message } from '../../ui/Message';
+import { Notice } from '../../ui/Notice';
+import { PagedList } from '../../ui/PagedList';
+import { Screen } from '../../ui/Screen';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { radius, space } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { kindOf } from './kinds';
+import { PermissionBanner } from './PermissionBanner';
+import { useInbox, useUnreadCount } from './queries';
+import { useOpen } from './use-open';
+
+export default function InboxScreen() {
+  const { t } = useLingui();
+  const formatDate = useFormatDate();
+  const empty = {
+    title: t`No notifications yet`,
+    text: t`When something needs your attention, you will find it here.`,
+  };
+  return (
+    <Screen fixed refreshable title={t`Notifications`} width="reading">
+      <PermissionBanner />
+      <Unread />
+      <PagedList
+        query={useInbox()}
+        empty={<Message icon={Bell} {...empty} />}
+        groupOf={({ createdAt }) => formatDate(createdAt, 'month')}
+      >
+        {(notification) => <InboxRow notification={notification} />}
+      </PagedList>
+    </Screen>
+  );
+}
+
+function Unread() {
+  const { t } = useLingui();
+  const describeFailure = useDescribeFailure();
+  const isOnline = useIsOnline();
+  const count = useUnreadCount();
+  const { run, isBusy, failure } = useAction(() => call('markAllRead'));
+  if (count === 0) return null;
+  return (
+    <Stack>
+      <Stack row wrap justify="space-between" style={styles.unread}>
+        <Text variant="strong">{t`${count} unread`}</Text>
+        <Button
+          variant="quiet"
+          label={t`Mark all as read`}
+          busy={isBusy}
+          disabled={!isOnline}
+          onPress={run}
+        />
+      </Stack>
+      {failure && <Notice mood="danger" text={describeFailure(failure)} />}
+    </Stack>
+  );
+}
+
+function InboxRow({ notification }: { notification: Notification }) {
+  const { t } = useLingui();
+  const formatDate = useFormatDate();
+  const open = useOpen(useLinkTo());
+  const { id, lineId, title, body, createdAt, readAt } = notification;
+  const { icon, mood, path } = kindOf(notification);
+  return (
+    <Touchable onPress={() => open({ id, lineId, path })} style={styles.row}>
+      <IconDisc icon={icon} mood={readAt ? 'muted' : mood} />
+      <Stack grow gap="xs">
+        <Text variant={readAt ? 'body' : 'strong'}>{title}</Text>
+        <Text variant="caption" tone={readAt ? 'muted' : 'ink'}>
+          {body}
+        </Text>
+        <Stack row wrap justify="space-between" gap="sm" style={styles.footer}>
+          <Text variant="micro" tone="muted">
+            {formatDate(createdAt, 'moment')}
+          </Text>
+          {!readAt && <Badge mood="accent" label={t`Unread`} />}
+        </Stack>
+      </Stack>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  unread: { marginRight: -space.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.md,
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.md,
+    borderRadius: radius.section,
+  },
+  footer: { minHeight: space.xl },
+});
