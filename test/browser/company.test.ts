@@ -34,14 +34,23 @@ test('acceptance 10: fixed-line request progress', async ({ page, world, given }
     await panel.getByLabel('Step').selectOption(next);
     await button(panel, 'Move request').click();
     await expect(panel.getByRole('status')).toHaveText(`${request.address}: ${next}.`);
-    await page.reload();
   }
 
   await moveTo('scheduled');
   await expect(page.getByRole('group', { name: 'Technician’s visit 15 January' })).toBeVisible();
   await moveTo('activated');
+  await expect(page.getByRole('log', { name: 'New notification' })).toContainText(
+    'Fixed line activated',
+  );
   await expect(step('Activated, done, 8 Jan 2027')).toBeVisible();
   await expect(step('Received, done, 2 Jan 2027')).toBeVisible();
+
+  await page.goto('/');
+  await button(page, 'Notifications, 1 unread').click();
+  await page
+    .getByRole('button', { name: `Fixed line activated The line at ${request.address}` })
+    .click();
+  await expect(step('Activated, done, 8 Jan 2027')).toBeVisible();
 
   await page.goto('/fixed-line-requests');
   await expect(heading(page, 'No open requests')).toBeVisible();

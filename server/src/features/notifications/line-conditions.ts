@@ -33,13 +33,20 @@ export function raiseThresholds(tx: Tx, now: Date, lineIds: RawBuilder<unknown>)
       join unnest(${thresholdPercents}::integer[]) as step (percent)
         on total > 0 and 100 * used >= percent * total
       join sim_links as link on link.line_id = lines.id
-      where not exists (
+      where (${mayBeNear('dataMb')} or ${mayBeNear('minutes')} or ${mayBeNear('sms')})
+      and not exists (
         select from muted_thresholds as muted
         where (muted.user_id, muted.line_id, muted.metric, muted.percent)
           = (link.user_id, link.line_id, meter.metric, step.percent)
       )
     `,
   });
+}
+
+/** Options only add to the offer, so this rules most lines out before their plan is summed. */
+function mayBeNear(allowance: 'dataMb' | 'minutes' | 'sms') {
+  const [used, offered] = [sql.ref(`cycle.${allowance}`), sql.ref(`offers.${allowance}`)];
+  return sql`${used} > 0 and 100 * ${used} >= ${thresholdPercents[0]}::bigint * ${offered}`;
 }
 
 export function raiseRoaming(tx: Tx, now: Date, lineIds: RawBuilder<unknown>) {

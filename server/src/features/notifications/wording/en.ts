@@ -11,11 +11,14 @@ const thresholdTitles = {
   sms: { 80: '80% of SMS used', 100: 'SMS used up' },
 };
 
-const requests = {
-  changeOffer: 'the move to',
-  addOption: 'the activation of',
-  removeOption: 'the deactivation of',
-};
+const requests = (target: string | null) => ({
+  changeOffer: `move to ${target}`,
+  addOption: `activate ${target}`,
+  removeOption: `deactivate ${target}`,
+  blockSim: 'block the SIM',
+  unblockSim: 'unblock the SIM',
+  replaceSim: 'replace the SIM',
+});
 
 export const en: Wording = {
   types: {
@@ -48,7 +51,7 @@ export const en: Wording = {
       body: `The line at ${address} is ready to use.`,
     }),
     orderDecided({ number, orderType, status, reason, targetName }) {
-      const request = `Line ${formatPhone(number)}: ${requests[orderType]} ${targetName}`;
+      const request = `Line ${formatPhone(number)}: your request to ${requests(targetName)[orderType]}`;
       return status === 'done'
         ? { title: 'Request completed', body: `${request} is confirmed.` }
         : {

@@ -29,7 +29,7 @@ interface Facts {
     orderType: CustomerOrderType;
     status: 'done' | 'rejected';
     reason: string | null;
-    targetName: string;
+    targetName: string | null;
   };
   topUpRejected: OfLine & { amountCents: number };
   agentReply: object;

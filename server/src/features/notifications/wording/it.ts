@@ -11,11 +11,14 @@ const thresholdTitles = {
   sms: { 80: 'Hai usato l’80% degli SMS', 100: 'SMS esauriti' },
 };
 
-const requests = {
-  changeOffer: 'passare a',
-  addOption: 'attivare',
-  removeOption: 'disattivare',
-};
+const requests = (target: string | null) => ({
+  changeOffer: `passare a ${target}`,
+  addOption: `attivare ${target}`,
+  removeOption: `disattivare ${target}`,
+  blockSim: 'bloccare la SIM',
+  unblockSim: 'sbloccare la SIM',
+  replaceSim: 'sostituire la SIM',
+});
 
 export const it: Wording = {
   types: {
@@ -48,7 +51,7 @@ export const it: Wording = {
       body: `La linea in ${address} è pronta all’uso.`,
     }),
     orderDecided({ number, orderType, status, reason, targetName }) {
-      const request = `Linea ${formatPhone(number)}: la richiesta di ${requests[orderType]} ${targetName}`;
+      const request = `Linea ${formatPhone(number)}: la richiesta di ${requests(targetName)[orderType]}`;
       return status === 'done'
         ? { title: 'Richiesta completata', body: `${request} è confermata.` }
         : {
