@@ -168,7 +168,7 @@ test("an employee's app catches up after a gap, switches SIM, and leaves with it
 
   await popUp(page).getByRole('link', { name: '3 new notifications' }).click();
   await row(page, 'Request completed').click();
-  await expect(page).toHaveURL(`/lines/${line.id}/offer`);
+  await expect(page).toHaveURL(`/lines/${line.id}`);
   await button(page, 'Back').click();
   await row(page, 'Top-up not credited').click();
   await expect(page).toHaveURL(`/top-ups/${refunded.body.id}`);

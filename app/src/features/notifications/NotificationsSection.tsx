@@ -68,7 +68,7 @@ function useGroups(isManager: boolean): [title: string, ...types: NotificationTy
     [t`Shared data`, 'poolLow', 'poolExhausted'],
     [t`Data abroad`, 'roamingData'],
     [t`Fixed lines activated`, 'fixedActivated'],
-    [t`Outcome of your requests`, 'orderDecided', 'topUpRejected'],
+    [t`Outcome of your requests`, 'orderDecided', 'bulkChangeDecided', 'topUpRejected'],
     [t`Replies in chat`, 'agentReply'],
     [t`Promotions`, 'promotion'],
   ];

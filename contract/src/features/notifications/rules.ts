@@ -7,6 +7,7 @@ export const notificationTypes = [
   'poolExhausted',
   'fixedActivated',
   'orderDecided',
+  'bulkChangeDecided',
   'topUpRejected',
   'agentReply',
   'promotion',

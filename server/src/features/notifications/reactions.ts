@@ -12,7 +12,7 @@ import {
   raisePromotions,
 } from './company-conditions.ts';
 import { raiseRoaming, raiseThresholds } from './line-conditions.ts';
-import { raiseActivations, raiseDecisions } from './staged-events.ts';
+import { raiseActivations, raiseDecisions, raiseFinishedBulkChanges } from './staged-events.ts';
 
 type Ids = RawBuilder<unknown>;
 
@@ -72,7 +72,9 @@ export const reactions: Record<string, Reaction> = {
     ],
   },
   charges: { after: [refreshLines('usage')] },
-  orders: { after: [raiseDecisions, refreshLines('lines', linesOfOrders)] },
+  orders: {
+    after: [raiseDecisions, raiseFinishedBulkChanges, refreshLines('lines', linesOfOrders)],
+  },
   topUps: { after: [refreshLines('lines')] },
   invoices: { after: [check(raiseOverdueInvoices, stagedCompanies), refreshManagers('invoices')] },
   invoiceRows: {

@@ -50,7 +50,7 @@ export const raiseDecisions: Step = async ({ tx, clock }) => {
       from ${decidedOrders}
       left join offers on offers.id = orders.target_id and orders.type = 'changeOffer'
       left join options on options.id = orders.target_id
-      where orders.type <> 'credit'
+      where orders.type <> 'credit' and orders.bulk_change_id is null
     `,
   });
   await raise(tx, clock.now(), {
@@ -68,3 +68,26 @@ export const raiseDecisions: Step = async ({ tx, clock }) => {
     `,
   });
 };
+
+/** One alert for a change to many lines, when the last of its orders is decided. */
+export const raiseFinishedBulkChanges: Step = ({ tx, clock }) =>
+  raise(tx, clock.now(), {
+    type: 'bulkChangeDecided',
+    rows: sql`
+      select
+        bulk.requested_by as user_id,
+        bulk.id::text as occasion,
+        bulk.id::text as ref_id,
+        jsonb_build_object('optionName', options.name, 'done', done, 'rejected', rejected) as facts
+      from bulk_changes as bulk
+      join options on options.id = bulk.option_id
+      cross join lateral (
+        select
+          count(*) filter (where status = 'done') as done,
+          count(*) filter (where status = 'rejected') as rejected
+        from orders where bulk_change_id = bulk.id
+      ) as tally
+      where bulk.id in (select bulk_change_id from staged join orders using (id))
+        and not exists (select from orders where bulk_change_id = bulk.id and status = 'pending')
+    `,
+  });

@@ -19,6 +19,8 @@ const readsOf: Record<Refreshable, EndpointName[]> = {
     'getPlan',
     'compareOffers',
     'listOrders',
+    'getBulkChange',
+    'listBulkChangeLines',
     'getTopUp',
     'listTopUps',
     'listCompanyTopUps',

@@ -1,7 +1,7 @@
 import { formatDate } from '@telecom/contract/dates';
 import { formatEuros } from '@telecom/contract/money';
 import { formatPhone } from '@telecom/contract/phone';
-import { formatData } from '@telecom/contract/quantity';
+import { formatCount, formatData } from '@telecom/contract/quantity';
 
 import { formatAmount, type Wording } from './facts.ts';
 
@@ -59,6 +59,10 @@ export const en: Wording = {
             body: `${request} did not go through. ${reason ?? ''}`.trim(),
           };
     },
+    bulkChangeDecided: ({ optionName, done, rejected }) => ({
+      title: 'Change to several lines finished',
+      body: `${optionName}. Lines confirmed: ${formatCount(done)}; not accepted: ${formatCount(rejected)}.`,
+    }),
     topUpRejected: ({ number, amountCents }) => ({
       title: 'Top-up not credited',
       body: `We could not add ${formatEuros(amountCents)} to line ${formatPhone(number)}. The money goes back to your card.`,

@@ -31,6 +31,7 @@ interface Facts {
     reason: string | null;
     targetName: string | null;
   };
+  bulkChangeDecided: { optionName: string; done: number; rejected: number };
   topUpRejected: OfLine & { amountCents: number };
   agentReply: object;
   promotion: { title: string; validUntil: string };

@@ -1,7 +1,7 @@
 import { formatDate } from '@telecom/contract/dates';
 import { formatEuros } from '@telecom/contract/money';
 import { formatPhone } from '@telecom/contract/phone';
-import { formatData } from '@telecom/contract/quantity';
+import { formatCount, formatData } from '@telecom/contract/quantity';
 
 import { formatAmount, type Wording } from './facts.ts';
 
@@ -59,6 +59,10 @@ export const it: Wording = {
             body: `${request} non è andata a buon fine. ${reason ?? ''}`.trim(),
           };
     },
+    bulkChangeDecided: ({ optionName, done, rejected }) => ({
+      title: 'Modifica su più linee conclusa',
+      body: `${optionName}. Linee confermate: ${formatCount(done)}; non accolte: ${formatCount(rejected)}.`,
+    }),
     topUpRejected: ({ number, amountCents }) => ({
       title: 'Ricarica non accreditata',
       body: `Non abbiamo potuto accreditare ${formatEuros(amountCents)} sulla linea ${formatPhone(number)}. L’importo torna sulla tua carta.`,
