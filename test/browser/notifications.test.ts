@@ -9,7 +9,7 @@ import {
 } from '../support/browser.ts';
 import { aPromotion } from '../support/company-records.ts';
 import { givenInvoice, givenManager } from '../support/invoices.ts';
-import { inboxOf } from '../support/notifications.ts';
+import { inboxOf, notify } from '../support/notifications.ts';
 import { topUp } from '../support/payments.ts';
 import { anOffer, aUsage } from '../support/records.ts';
 
@@ -164,9 +164,13 @@ test("an employee's app catches up after a gap, switches SIM, and leaves with it
   await world.orderDesk.setCreditPolicy('confirm');
   await world.orderDesk.decide(order.body.id, { status: 'done' });
   await given.feed('usage', aUsage(linked, { sms: 80 }));
+  await notify(world, employee);
   await setHidden(page, false);
 
-  await popUp(page).getByRole('link', { name: '3 new notifications' }).click();
+  await popUp(page).getByRole('link', { name: '4 new notifications' }).click();
+  await row(page, 'An agent has replied').click();
+  await expect(page).toHaveURL('/chat');
+  await button(page, 'Back').click();
   await row(page, 'Request completed').click();
   await expect(page).toHaveURL(`/lines/${line.id}`);
   await button(page, 'Back').click();

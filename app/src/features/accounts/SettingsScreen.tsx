@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 
-import { useUser } from '../../api/session';
+import { useAudience } from '../../navigation/audience';
 import { Screen } from '../../ui/Screen';
 import { NotificationsSection } from '../notifications/NotificationsSection';
 import { AccountSection } from './settings/AccountSection';
@@ -9,11 +9,11 @@ import { LeavingSection } from './settings/LeavingSection';
 
 export default function SettingsScreen() {
   const { t } = useLingui();
-  const { role } = useUser();
+  const audience = useAudience();
   return (
     <Screen title={t`Settings`} width="reading">
       <AccountSection />
-      {role !== 'agent' && <NotificationsSection />}
+      {audience !== 'agent' && <NotificationsSection />}
       <LanguageSection />
       <LeavingSection />
     </Screen>

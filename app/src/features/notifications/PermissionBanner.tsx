@@ -12,7 +12,6 @@ export function PermissionBanner() {
   const { data: permission = 'granted', refetch } = useQuery({
     queryKey: ['alertPermission'],
     queryFn: systemAlerts.permission,
-    networkMode: 'always',
   });
   if (permission === 'granted') return null;
 
