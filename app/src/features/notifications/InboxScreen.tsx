@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import { useLinkTo } from '@react-navigation/native';
 import type { Notification } from '@telecom/contract/features/notifications/schemas';
 import Bell from 'lucide-react-native/icons/bell';
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import { StyleSheet } from 'react-native';
 
 import { call } from '../../api/call';

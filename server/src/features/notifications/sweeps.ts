@@ -1,7 +1,7 @@
 // The alerts that no load brings about. Each run takes its turn among the loads, so that it never
 // raises a condition that a load is clearing at that moment.
 import { addDays } from '@telecom/contract/calendar';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 
 import { todayInRome } from '../../clock.ts';
 import type { Sweep } from '../../jobs/sweep.ts';

@@ -14,7 +14,7 @@ import { radius, space, TOUCH_TARGET, useColors, useIsWide } from '../../../ui/t
 import { Touchable } from '../../../ui/Touchable';
 
 const SHOWN_MS = 8000;
-const HEADER_HEIGHT = TOUCH_TARGET + space.lg;
+const HEADER_HEIGHT = TOUCH_TARGET + space.xxl;
 
 interface Props {
   alert: Alert;

@@ -39,11 +39,11 @@ export const it: Wording = {
       body: 'Non è più valido, quindi non possiamo addebitare le fatture.',
     }),
     poolLow: ({ used, total }) => ({
-      title: 'Usato l’80% dei dati condivisi',
+      title: 'Usato l’80% dei giga condivisi',
       body: `Le tue linee hanno usato ${formatData(used)} su ${formatData(total)}.`,
     }),
     poolExhausted: ({ total }) => ({
-      title: 'Dati condivisi esauriti',
+      title: 'Giga condivisi esauriti',
       body: `Le tue linee hanno raggiunto il limite di ${formatData(total)}.`,
     }),
     fixedActivated: ({ address }) => ({
