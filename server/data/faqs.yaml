@@ -1048,7 +1048,7 @@
 - id: alerts-thresholds
   category: alerts
   roles: [employee]
-  screen: settings
+  screen: thresholds
   it:
     question: Come ricevo un avviso prima di finire giga, minuti o SMS?
     answer:
@@ -1108,7 +1108,7 @@
 - id: alerts-company
   category: alerts
   roles: [manager]
-  screen: settings
+  screen: inbox
   it:
     question: Quali avvisi riceve il referente?
     answer: Ti avvisiamo per fatture scadute, metodo di pagamento non valido, dati all’estero di una
