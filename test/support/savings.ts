@@ -24,7 +24,7 @@ export const options = {
 };
 
 /** The three full cycles before `NOW` of a line that renews on the 1st, then the open one. */
-export const CYCLE_STARTS = ['2026-10-01', '2026-11-01', '2026-12-01', '2027-01-01'];
+const CYCLE_STARTS = ['2026-10-01', '2026-11-01', '2026-12-01', '2027-01-01'];
 
 export const thrice = (usage) => [usage, usage, usage];
 

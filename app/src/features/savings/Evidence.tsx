@@ -1,5 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import { allowanceNames, type AllowanceName } from '@telecom/contract/features/offers/rules';
+import {
+  allowanceNames,
+  exceededBy,
+  type AllowanceName,
+} from '@telecom/contract/features/offers/rules';
 import type { Saving } from '@telecom/contract/features/savings/schemas';
 import { formatCount, formatData } from '@telecom/contract/quantity';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +18,10 @@ export function Evidence({ saving }: { saving: Saving }) {
   const { t } = useLingui();
   const formatDate = useFormatDate();
   const { kind, cycles, offer, cheaperOffer } = saving;
+  const included = cheaperOffer ?? offer;
+  const leansOnOptions = cycles.some(
+    ({ usage }) => usage && exceededBy(included, usage).length > 0,
+  );
   const labels = { dataMb: t`Data`, roamingDataMb: t`Abroad`, minutes: t`Minutes`, sms: t`SMS` };
 
   function describe(name: AllowanceName, amount: number | null | undefined) {
@@ -27,18 +35,26 @@ export function Evidence({ saving }: { saving: Saving }) {
       title: `${formatDate(startsOn, 'shortDay')}–\n${formatDate(endsOn, 'shortDay')}`,
       amounts: usage,
     })),
-    ...(kind === 'idleLine' ? [] : [{ title: t`In the offer`, amounts: cheaperOffer ?? offer }]),
+    ...(kind === 'idleLine' ? [] : [{ title: t`In the offer`, amounts: included }]),
   ];
   return (
-    <View role="table" aria-label={t`Usage in the last three cycles`}>
-      <TableRow isHeader cells={[t`Cycle`, ...columns.map(({ title }) => title)]} />
-      {allowanceNames.map((name) => (
-        <TableRow
-          key={name}
-          cells={[labels[name], ...columns.map(({ amounts }) => describe(name, amounts?.[name]))]}
-        />
-      ))}
-    </View>
+    <Stack gap="sm">
+      <View role="table" aria-label={t`Usage in the last three cycles`}>
+        <TableRow isHeader cells={[t`Cycle`, ...columns.map(({ title }) => title)]} />
+        {allowanceNames.map((name) => (
+          <TableRow
+            key={name}
+            cells={[labels[name], ...columns.map(({ amounts }) => describe(name, amounts?.[name]))]}
+          />
+        ))}
+      </View>
+      {leansOnOptions && (
+        <Text
+          variant="caption"
+          tone="muted"
+        >{t`The options that stay on the line cover the rest.`}</Text>
+      )}
+    </Stack>
   );
 }
 

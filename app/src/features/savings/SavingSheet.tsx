@@ -48,6 +48,7 @@ export function SavingSheet({ saving, onClose }: Props) {
         <Stack gap="sm">
           {saving.canOrder ? (
             <Button
+              needsNetwork
               label={saving.option ? t`Remove the option` : t`Change offer`}
               onPress={() => setOrdering(true)}
             />
