@@ -4,12 +4,14 @@ import type { InvoiceCategory } from '@telecom/contract/features/invoices/rules'
 import type { InvoiceSummary } from '@telecom/contract/features/invoices/schemas';
 import { formatEuros } from '@telecom/contract/money';
 
+import { call } from '../../api/call';
 import { Button } from '../../ui/Button';
 import { Facts } from '../../ui/Facts';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { ExportButton } from '../spend/ExportButton';
 import { RowsNotice } from './RowsNotice';
 import { categoryNames } from './words';
 
@@ -48,6 +50,7 @@ export function InvoiceBreakdown({ invoice }: { invoice: InvoiceSummary }) {
           [t`Total`, formatEuros(amountCents)],
         ]}
       />
+      <ExportButton createLink={() => call('exportInvoice', { params: { invoiceId } })} />
     </Section>
   );
 }

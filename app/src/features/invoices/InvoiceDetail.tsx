@@ -10,6 +10,7 @@ import { DeepPanel } from '../../ui/Section';
 import { Skeleton } from '../../ui/Skeleton';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { DifferenceSection } from '../spend/DifferenceSection';
 import { InvoiceActions } from './InvoiceActions';
 import { InvoiceBadge } from './InvoiceBadge';
 import { InvoiceBreakdown } from './InvoiceBreakdown';
@@ -25,6 +26,7 @@ export function InvoiceDetail({ invoiceId, hasTitle }: { invoiceId: string; hasT
           <Headline invoice={invoice} hasTitle={hasTitle} />
           <InvoiceActions invoice={invoice} />
           <SendHistory invoiceId={invoiceId} />
+          <DifferenceSection invoiceId={invoiceId} />
           <InvoiceBreakdown invoice={invoice} />
         </>
       )}
