@@ -64,7 +64,7 @@ function Signature({ actorLogin, actorName, createdAt, status }: ActivityEntry) 
   const actor = actorName ?? login;
 
   return (
-    <Stack style={{ width: useIsWide() ? 260 : '100%' }}>
+    <Stack gap="xs" style={{ width: useIsWide() ? 260 : '100%' }}>
       <Text variant="caption">{actor ? t`by ${actor}` : t`by a deleted login`}</Text>
       <Stack row wrap justify="space-between" gap="sm">
         <Text variant="caption" tone="muted">

@@ -35,6 +35,18 @@ create table sim_blocks (
 );
 create unique index one_standing_block on sim_blocks (line_id) where lifted_at is null;
 
+create function lift_remedied_block() returns trigger language plpgsql as $$
+begin
+  update sim_blocks
+  set lifted_at = new.decided_at,
+    lifted_by = case new.type when 'replaceSim' then 'newSim' else 'unblock' end
+  where line_id = new.line_id and remedy_id = new.id and lifted_at is null;
+  return null;
+end $$;
+create trigger lift_block after update of status on orders
+  for each row when (new.subject = 'sim' and new.status = 'done')
+  execute function lift_remedied_block();
+
 -- Every card of a line that has had more than one, so that a replayed one cannot pass for new.
 create table line_iccids (
   line_id text collate "C" not null references lines,

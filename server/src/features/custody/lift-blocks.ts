@@ -4,18 +4,6 @@ import { sql } from 'kysely';
 
 import type { Tx } from '../../db/database.ts';
 
-/** For staged `orders`, which are all first decisions. */
-export async function liftRemediedBlocks(tx: Tx, now: Date): Promise<void> {
-  await sql`
-    update sim_blocks
-    set lifted_at = ${now},
-      lifted_by = case orders.type when 'replaceSim' then 'newSim' else 'unblock' end
-    from staged join orders using (id)
-    where sim_blocks.line_id = orders.line_id and lifted_at is null
-      and sim_blocks.remedy_id = orders.id and orders.status = 'done'
-  `.execute(tx);
-}
-
 /** For staged `lines`, as they came: the line was active at a time after billing had blocked it. */
 export async function liftBlocksOfActiveLines(tx: Tx, now: Date): Promise<void> {
   await sql`
