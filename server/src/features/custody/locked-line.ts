@@ -5,6 +5,7 @@ import { Refusal } from '../../http/refusal.ts';
 import { liveSession } from '../accounts/sessions.ts';
 import { requireMobileLine, type ScopedLine } from '../lines/require-line.ts';
 import { visibleLines } from '../lines/scope.ts';
+import { announceLine } from '../notifications/changes.ts';
 
 /**
  * Changes who has a line. Every sign-in and link holds the line's row until it commits, so each is
@@ -30,6 +31,8 @@ export function withLockedLine(
 
     const line = await requireMobileLine(tx, caller, lineId);
     if (line.status === 'ceased') throw new Refusal('lineNotActive');
+    // First, so that it also reaches those whose links end. It is heard on commit.
+    await announceLine(tx, line.id);
     await work(tx, line, now);
   });
 }
