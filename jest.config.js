@@ -28,7 +28,7 @@ export default {
       transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
         pattern.replace(
           '(?!(',
-          '(?!(@lingui|@messageformat|d3-|internmap|dinero.js|lucide-react-native|@shopify/flash-list|',
+          '(?!(eventsource-parser|@lingui|@messageformat|d3-|internmap|dinero.js|lucide-react-native|@shopify/flash-list|',
         ),
       ),
     };

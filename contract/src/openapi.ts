@@ -65,7 +65,9 @@ function requestBody({ body, rawBody, example }: EndpointSchema) {
   return { required: true, content: { 'application/json': json } };
 }
 
-function success({ output, produces }: EndpointSchema) {
+function success({ output, produces, opens }: EndpointSchema) {
+  if (opens === 'socket') return { 101: { description: 'A WebSocket' } };
+  if (opens) return { 200: { description: 'Events', content: { 'text/event-stream': {} } } };
   if (produces) return { 200: { description: 'The file', content: { [produces]: {} } } };
   if (!output) return { 204: { description: 'Done' } };
   const content = { 'application/json': { schema: jsonSchema(output, 'output') } };

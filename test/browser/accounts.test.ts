@@ -51,7 +51,7 @@ test('acceptance 1: employee registration', async ({ page, world, given }) => {
   await expect(page.getByRole('group', { name: 'Data left 7,4 GB of 10 GB' })).toBeVisible();
   await expect(page.getByRole('group', { name: 'Renews 1 Feb in 24 days' })).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Minutes: 72 of 500' })).toBeVisible();
-  await expect(text(page, /Updated at 8 Jan, 11:0\d\. Latest usage: 5 Jan/)).toBeVisible();
+  await expect(text(page, /Figures as of 8 Jan, 11:0\d\. Latest usage: 5 Jan/)).toBeVisible();
 
   await page.reload();
   await expect(heading(page, '347 123 0001')).toBeVisible();

@@ -10,11 +10,10 @@ export function createClient(origin, token) {
       },
       body: body instanceof Uint8Array ? body : JSON.stringify(body),
     });
-    const isJson = response.headers.get('content-type')?.includes('json');
     return {
       status: response.status,
       headers: response.headers,
-      body: isJson ? await response.json() : Buffer.from(await response.arrayBuffer()),
+      body: await readBody(response),
     };
   }
 
@@ -25,6 +24,13 @@ export function createClient(origin, token) {
     /** The body of a GET that must succeed. */
     read: async (path, headers) => bodyOf(await request('GET', path, undefined, headers)),
   };
+}
+
+async function readBody(response) {
+  const type = response.headers.get('content-type') ?? '';
+  if (type.includes('json')) return response.json();
+  if (type.includes('event-stream')) return response.body.cancel().then(() => ({}));
+  return Buffer.from(await response.arrayBuffer());
 }
 
 export function bodyOf({ status, body }) {

@@ -1,5 +1,6 @@
-import { createContext, use, useSyncExternalStore } from 'react';
+import { createContext, use } from 'react';
 import { Appearance, useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
 
 import { fontFamilies } from '../device/fonts';
 
@@ -83,16 +84,13 @@ const onDeep: Colors = {
 export type Mood = 'muted' | 'accent' | 'positive' | 'warning' | 'danger';
 export type Tone = Mood | 'ink' | 'onAccent';
 
-/** On the web, `useColorScheme` subscribes anew at each render, and can miss a change meanwhile. */
-export function useTheme(): 'light' | 'dark' {
-  return useSyncExternalStore(onThemeChange, () =>
-    Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
-  );
-}
+// Read once and then listened to. Asking at each render, as `useColorScheme` does on the web,
+// can make Chromium skip the event, and leave half a screen in the old theme.
+const useAppearance = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useAppearance.setState({ colorScheme }));
 
-function onThemeChange(listener: () => void) {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
+export function useTheme(): 'light' | 'dark' {
+  return useAppearance(({ colorScheme }) => (colorScheme === 'dark' ? 'dark' : 'light'));
 }
 
 export const OnDeepPanel = createContext(false);

@@ -66,7 +66,7 @@ function PortalButton(props: { label: string; variant: 'secondary' | 'quiet' }) 
   const { run, isBusy, failure } = useAction(() => openPortal(offerFamily));
   return (
     <Stack gap="xs">
-      <Button {...props} icon={ExternalLink} busy={isBusy} onPress={run} />
+      <Button {...props} needsNetwork icon={ExternalLink} busy={isBusy} onPress={run} />
       <FieldNote error={failure && describeFailure(failure)} />
     </Stack>
   );

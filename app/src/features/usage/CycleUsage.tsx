@@ -43,7 +43,7 @@ function Freshness({ line }: { line: LineSummary }) {
   const moment = line.syncedAt && formatDate(line.syncedAt, 'moment');
   const day = line.lastUsageOn && formatDate(line.lastUsageOn, 'shortDay');
   const sentences = [
-    moment && t`Updated at ${moment}.`,
+    moment && t`Figures as of ${moment}.`,
     day ? t`Latest usage: ${day}.` : t`No usage in this cycle yet.`,
   ];
   return (
