@@ -35,7 +35,7 @@ test('a link serves its own invoice, without a token, for a minute', async () =>
     expect(await api.get(altered)).toMatchObject(refusal(404, 'notFound'));
   }
   await world.clock.moveTo(new Date(world.clock.now().getTime() + 60_000));
-  expect(await api.get(link)).toMatchObject(refusal(410, 'invoiceLinkExpired'));
+  expect(await api.get(link)).toMatchObject(refusal(410, 'linkExpired'));
 });
 
 test('stored files outlast a replay, a payment and an outage of the archive', async () => {

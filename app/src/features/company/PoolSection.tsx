@@ -23,10 +23,11 @@ export function PoolSection({ pool: { usedMb, totalMb, heaviestLines } }: { pool
           <Text variant="label" tone="muted" level={3}>
             {t`Heaviest lines in their current cycle`}
           </Text>
-          {heaviestLines.map(({ id, number, dataMb }) => (
+          {heaviestLines.map(({ id, number, holderName, dataMb }) => (
             <Row
               key={id}
               title={formatPhone(number)}
+              subtitle={holderName ?? undefined}
               trailing={<Text>{formatData(dataMb)}</Text>}
               onPress={() => navigation.navigate('Line', { lineId: id })}
             />

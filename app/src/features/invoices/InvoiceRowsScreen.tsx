@@ -3,7 +3,6 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { invoiceCategories } from '@telecom/contract/features/invoices/rules';
 import { formatEuros } from '@telecom/contract/money';
-import { formatPhone } from '@telecom/contract/phone';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 
@@ -16,6 +15,7 @@ import { PagedList } from '../../ui/PagedList';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { describeLine } from '../holders/describe';
 import { useInvoice } from './queries';
 import { RowsNotice } from './RowsNotice';
 import { categoryNames, invoiceTitle } from './words';
@@ -43,7 +43,7 @@ export default function InvoiceRowsScreen({ route: { params } }: ScreenProps<'In
       title={t`Items, before VAT`}
       subtitle={invoice && t(invoiceTitle(invoice))}
     >
-      <SearchInput label={t`Search by number`} inputMode="tel" onSearch={setQ} />
+      <SearchInput label={t`Search by name or number`} onSearch={setQ} />
       <Chips
         scrolls
         label={t`Category`}
@@ -58,14 +58,14 @@ export default function InvoiceRowsScreen({ route: { params } }: ScreenProps<'In
           <Message
             icon={SearchX}
             title={t`No items found`}
-            text={q ? t`Try fewer digits.` : undefined}
+            text={q ? t`Try a shorter search.` : undefined}
           />
         }
       >
         {({ line, description, netCents, category: ofRow }) => (
           <Row
             title={description}
-            subtitle={`${line ? formatPhone(line.number) : t`Company`} · ${t(categoryNames[ofRow])}`}
+            subtitle={`${line ? describeLine(line.number, line.holderName) : t`Company`} · ${t(categoryNames[ofRow])}`}
             trailing={<Text variant="strong">{formatEuros(netCents)}</Text>}
             onPress={line ? () => navigation.navigate('Line', { lineId: line.id }) : undefined}
           />

@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Alternative, Comparison } from '@telecom/contract/features/offers/schemas';
 import { formatEuros } from '@telecom/contract/money';
-import { formatPhone } from '@telecom/contract/phone';
 import { useState } from 'react';
 
 import { call } from '../../api/call';
@@ -10,6 +9,7 @@ import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Figure } from '../../ui/Figure';
 import { Section } from '../../ui/Section';
+import { describeLine } from '../holders/describe';
 import { useLine } from '../lines/queries';
 import { Allowances } from './Allowances';
 import { OrderSheet } from './OrderSheet';
@@ -60,7 +60,7 @@ export function OfferCard({ lineId, offer, comparison: { current, hasClosedCycle
         <OrderSheet
           title={name}
           facts={[
-            [t`Line`, line && formatPhone(line.number)],
+            [t`Line`, line && describeLine(line.number, line.holderName)],
             [t`In place of`, current.name],
             [t`Monthly fee`, fee],
             [t`With the options`, totalFeeCents !== monthlyFeeCents && formatEuros(totalFeeCents)],

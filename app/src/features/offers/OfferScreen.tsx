@@ -1,11 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import { formatPhone } from '@telecom/contract/phone';
 
 import type { ScreenProps } from '../../navigation/screen';
 import { Columns } from '../../ui/Columns';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { Skeleton } from '../../ui/Skeleton';
+import { describeLine } from '../holders/describe';
 import { LineStatusNotice } from '../lines/LineStatus';
 import { useLine } from '../lines/queries';
 import { CurrentOffer } from './CurrentOffer';
@@ -27,7 +27,7 @@ export default function OfferScreen({ route }: ScreenProps<'Offer'>) {
     <Screen
       refreshable
       title={t`Offer and options`}
-      subtitle={lineQuery.data && formatPhone(lineQuery.data.number)}
+      subtitle={lineQuery.data && describeLine(lineQuery.data.number, lineQuery.data.holderName)}
     >
       <QueryView query={both} loading={<Skeleton heights={[340, 160]} />}>
         {({ line, plan }) => (

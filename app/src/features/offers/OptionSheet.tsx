@@ -3,9 +3,9 @@ import type { LineSummary } from '@telecom/contract/features/lines/schemas';
 import { addsNothing, type OptionOrderType } from '@telecom/contract/features/offers/rules';
 import type { Option, Plan } from '@telecom/contract/features/offers/schemas';
 import { formatEuros } from '@telecom/contract/money';
-import { formatPhone } from '@telecom/contract/phone';
 
 import { call } from '../../api/call';
+import { describeLine } from '../holders/describe';
 import { OrderSheet } from './OrderSheet';
 
 interface Props {
@@ -31,7 +31,7 @@ export function OptionSheet({ line, plan, option, type, onClose }: Props) {
       title={option.name}
       description={option.description}
       facts={[
-        [t`Line`, formatPhone(line.number)],
+        [t`Line`, describeLine(line.number, line.holderName)],
         [t`Monthly fee`, formatEuros(option.feeCents)],
         [isAdding ? t`Starts` : t`Ends`, t`As soon as we confirm it`],
         [t`New monthly total`, formatEuros(totalCents)],

@@ -11,6 +11,7 @@ import { QueryView } from '../../ui/QueryView';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/Stack';
+import { describeLine } from '../holders/describe';
 import { useLine, useLines } from '../lines/queries';
 
 const SUGGESTED = 6;
@@ -52,7 +53,7 @@ export function LineFilter({ lineId, onChange }: Props) {
 function ChosenLine({ lineId, onPress }: { lineId: string; onPress: () => void }) {
   const { t } = useLingui();
   const { data: line } = useLine(lineId);
-  const label = line ? formatPhone(line.number) : t`Line`;
+  const label = line ? describeLine(line.number, line.holderName) : t`Line`;
   return <Button variant="secondary" icon={ListFilter} label={label} onPress={onPress} />;
 }
 
@@ -60,24 +61,25 @@ function LineSearch({ onChoose }: { onChoose: (lineId: string) => void }) {
   const { t } = useLingui();
   const [q, setQ] = useState('');
   const query = useLines({ q, limit: SUGGESTED });
-  const empty = <Message icon={SearchX} title={t`No line matches`} text={t`Try fewer digits.`} />;
+  const empty = (
+    <Message icon={SearchX} title={t`No line matches`} text={t`Try a shorter search.`} />
+  );
 
   return (
     <>
       <SearchInput
-        label={t`Search by number`}
-        hint={query.hasNextPage ? t`Type part of a number to find other lines.` : undefined}
-        inputMode="tel"
+        label={t`Search by name or number`}
+        hint={query.hasNextPage ? t`Type a name or a number to find other lines.` : undefined}
         onSearch={setQ}
       />
       <Stack>
         <QueryView query={query} empty={empty}>
           {(lines) =>
-            lines.map(({ id, number, offerName }) => (
+            lines.map(({ id, number, holderName, offerName }) => (
               <Row
                 key={id}
                 title={formatPhone(number)}
-                subtitle={offerName}
+                subtitle={holderName ?? offerName}
                 onPress={() => onChoose(id)}
               />
             ))

@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { TopUp } from '@telecom/contract/features/top-ups/schemas';
 import { formatEuros } from '@telecom/contract/money';
-import { formatPhone } from '@telecom/contract/phone';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -15,6 +14,7 @@ import { Facts } from '../../ui/Facts';
 import { Message } from '../../ui/Message';
 import { Section } from '../../ui/Section';
 import { Spinner } from '../../ui/Spinner';
+import { describeLine } from '../holders/describe';
 import { channelNames, explanationOf, stageOf } from './words';
 
 const icons = { pending: Hourglass, succeeded: Check, failed: X, refunded: Undo };
@@ -48,7 +48,7 @@ export function Receipt({ topUp, note }: { topUp: TopUp; note?: string }) {
         <Facts
           facts={[
             [t`Amount`, formatEuros(topUp.amountCents)],
-            [t`Line`, formatPhone(topUp.lineNumber)],
+            [t`Line`, describeLine(topUp.lineNumber, topUp.holderName)],
             [t`Date`, formatDate(topUp.createdAt, 'moment')],
             [t`Channel`, t(channelNames[topUp.channel])],
             [t`Transaction id`, topUp.paymentRef],

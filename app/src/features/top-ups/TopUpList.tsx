@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { TopUp } from '@telecom/contract/features/top-ups/schemas';
 import { formatEuros } from '@telecom/contract/money';
-import { formatPhone } from '@telecom/contract/phone';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Store from 'lucide-react-native/icons/store';
@@ -17,6 +16,7 @@ import { PagedList } from '../../ui/PagedList';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { describeLine } from '../holders/describe';
 import { channelNames, stageOf } from './words';
 
 const channelIcons = { app: CreditCard, store: Store, auto: Repeat };
@@ -58,7 +58,7 @@ function TopUpRow({ topUp, showsNumber }: { topUp: TopUp; showsNumber?: boolean 
   const channel = t(channelNames[topUp.channel]);
   const words = showsNumber
     ? {
-        title: formatPhone(topUp.lineNumber),
+        title: describeLine(topUp.lineNumber, topUp.holderName),
         subtitle: `${formatDate(topUp.createdAt, 'shortDay')} · ${channel}`,
       }
     : { title: formatDate(topUp.createdAt, 'moment'), subtitle: channel };

@@ -2,13 +2,13 @@ import { useLingui } from '@lingui/react/macro';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { LineSummary } from '@telecom/contract/features/lines/schemas';
 import { formatEuros } from '@telecom/contract/money';
-import { formatPhone } from '@telecom/contract/phone';
 
 import type { ScreenProps, StackParams } from '../../navigation/screen';
 import { Button } from '../../ui/Button';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { Skeleton } from '../../ui/Skeleton';
+import { describeLine } from '../holders/describe';
 import { useLine } from '../lines/queries';
 import { useTopUp } from './queries';
 import { Receipt } from './Receipt';
@@ -24,7 +24,11 @@ export default function TopUpScreen({ route }: ScreenProps<'TopUp'>) {
   const show = (shown?: string) => navigation.setParams({ topUpId: shown });
 
   return (
-    <Screen title={t`Top-up`} subtitle={query.data && formatPhone(query.data.number)} width="form">
+    <Screen
+      title={t`Top-up`}
+      subtitle={query.data && describeLine(query.data.number, query.data.holderName)}
+      width="form"
+    >
       <QueryView query={query} loading={loading}>
         {(line) =>
           topUpId ? (

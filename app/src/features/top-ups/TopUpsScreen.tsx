@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { formatEuros } from '@telecom/contract/money';
-import { formatPhone } from '@telecom/contract/phone';
 
 import { pagedQuery } from '../../api/queries';
 import type { ScreenProps } from '../../navigation/screen';
@@ -9,6 +8,7 @@ import { Figure } from '../../ui/Figure';
 import { Screen } from '../../ui/Screen';
 import { DeepPanel } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
+import { describeLine } from '../holders/describe';
 import { useLine } from '../lines/queries';
 import { TopUpButton } from './TopUpAction';
 import { TopUpList } from './TopUpList';
@@ -33,7 +33,7 @@ export default function TopUpsScreen({ route }: ScreenProps<'TopUps'>) {
       fixed
       refreshable
       title={t`Top-ups`}
-      subtitle={line && formatPhone(line.number)}
+      subtitle={line && describeLine(line.number, line.holderName)}
       width="reading"
     >
       <TopUpList query={query} header={header} />

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { billingId, cents, day, pageOf, pageQuery, type SchemasFor } from '../../schema.ts';
+import { namedLine } from '../lines/schemas.ts';
 import type { companyRoutes } from './routes.ts';
 import { paymentMethodKinds } from './rules.ts';
 
@@ -18,7 +19,7 @@ const sharedPool = z.object({
   totalMb: z.int(),
   usedMb: z.int(),
   heaviestLines: z
-    .array(z.object({ id: z.string(), number: z.string(), dataMb: z.int() }))
+    .array(namedLine.extend({ dataMb: z.int() }))
     .describe('The mobile lines that have used most data in their current cycle, heaviest first.'),
 });
 export type SharedPool = z.output<typeof sharedPool>;

@@ -4,11 +4,6 @@ export const invoiceErrors = {
     en: 'This file of the invoice is not available yet.',
     it: 'Questo file della fattura non è ancora disponibile.',
   },
-  invoiceLinkExpired: {
-    status: 410,
-    en: 'This link has expired. Open the invoice from the app again.',
-    it: 'Il link è scaduto. Apri di nuovo la fattura dall’app.',
-  },
   tooManyInvoiceSends: {
     status: 429,
     en: 'Your company has reached its daily limit of sends. Download the PDF, or try again tomorrow.',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { fileLink, signedQuery } from '../../files.ts';
 import {
   billingId,
   cents,
@@ -11,6 +12,7 @@ import {
   text,
   type SchemasFor,
 } from '../../schema.ts';
+import { namedLine } from '../lines/schemas.ts';
 import type { invoiceRoutes } from './routes.ts';
 import {
   invoiceCategories,
@@ -44,7 +46,7 @@ export type InvoiceSummary = z.output<typeof invoiceSummary>;
 
 const invoiceRow = z.object({
   id: z.string(),
-  line: z.object({ id: z.string(), number: z.string() }).nullable(),
+  line: namedLine.nullable(),
   category,
   description: z.string(),
   netCents: cents,
@@ -56,11 +58,7 @@ const fileRequest = z.object({
 });
 export type FileRequest = z.input<typeof fileRequest>;
 
-const link = z.object({
-  invoice: billingId,
-  expires: z.coerce.number().int(),
-  signature: text(100),
-});
+const link = signedQuery.extend({ invoice: billingId });
 
 const recipient = z.string().regex(/^.*$/, 'must not hold a line break').pipe(email);
 
@@ -100,7 +98,7 @@ export const invoiceSchemas = {
     params,
     query: pageQuery.extend({
       category: category.optional(),
-      q: text(100).default('').describe("Any part of a line's number."),
+      q: text(100).default('').describe("Any part of a line's number, holder or cost centre."),
     }),
     output: pageOf(invoiceRow),
   },
@@ -113,7 +111,7 @@ export const invoiceSchemas = {
     summary: "Make a link to an invoice's file, which needs no token and lasts a minute",
     params,
     body: fileRequest,
-    output: z.object({ url: z.string().describe("Relative to the server's origin.") }),
+    output: fileLink,
     example: { body: { format: 'pdf', disposition: 'inline' } },
   },
   openInvoicePdf: {

@@ -5,6 +5,7 @@ import { todayInRome } from '../../clock.ts';
 import { lock, type Db, type Tx } from '../../db/database.ts';
 import type { Caller } from '../../http/handler.ts';
 import type { Sweep } from '../../jobs/sweep.ts';
+import { holderNameOf } from '../holders/holder-of.ts';
 import { visibleLines } from '../lines/scope.ts';
 
 const RANKED_LINES = 5;
@@ -22,6 +23,7 @@ export async function heaviestLines(db: Db, caller: Caller, today: string) {
   const lines = await visibleLines(db, caller)
     .where('lines.id', 'in', ranked)
     .select(['lines.id', 'lines.number', cycleDataMb(today).as('dataMb')])
+    .select(holderNameOf(sql.ref('lines.id'), caller.companyId).as('holderName'))
     .orderBy('dataMb', 'desc')
     .orderBy('lines.id')
     .execute();

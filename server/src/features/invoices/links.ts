@@ -1,13 +1,7 @@
-// A browser opens a file without the app's token, so the link itself is the permission.
-import { MINUTE_MS } from '@telecom/contract/calendar';
-import { invoiceRoutes } from '@telecom/contract/features/invoices/routes';
-import { API_BASE } from '@telecom/contract/route';
-
-import { fromNow } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Request } from '../../http/handler.ts';
 import { Refusal } from '../../http/refusal.ts';
-import { isSameSecret, sign } from '../../secrets.ts';
+import { requireSignedLink, signLink } from '../../http/signed-link.ts';
 import { availableFiles, fileName, requireFiles } from './files.ts';
 import { requireInvoice } from './require-invoice.ts';
 
@@ -23,19 +17,14 @@ export async function createInvoiceLink(
   const { hasPdf, hasXml } = await availableFiles(context, invoice);
   if (!(format === 'pdf' ? hasPdf : hasXml)) throw new Refusal('invoiceFileMissing');
 
-  const expires = fromNow(context.clock, MINUTE_MS).getTime();
-  const query = new URLSearchParams({
-    invoice: invoice.id,
-    disposition,
-    expires: String(expires),
-    signature: signatureOf(context, invoice.id, expires),
-  });
-  const { path } = invoiceRoutes[format === 'pdf' ? 'openInvoicePdf' : 'openInvoiceXml'];
-  return { url: `${API_BASE}${path}?${query}` };
+  return format === 'pdf'
+    ? signLink(context, 'openInvoicePdf', { invoice: invoice.id, disposition })
+    : signLink(context, 'openInvoiceXml', { invoice: invoice.id });
 }
 
 export async function openInvoicePdf(context: Context, { query }: Request<'openInvoicePdf'>) {
-  const invoice = await linkedInvoice(context, query);
+  requireSignedLink(context, 'openInvoicePdf', query);
+  const invoice = await linkedInvoice(context, query.invoice);
   const { pdf } = await requireFiles(context, invoice);
   return {
     content: pdf,
@@ -47,7 +36,8 @@ export async function openInvoicePdf(context: Context, { query }: Request<'openI
 }
 
 export async function openInvoiceXml(context: Context, { query }: Request<'openInvoiceXml'>) {
-  const invoice = await linkedInvoice(context, query);
+  requireSignedLink(context, 'openInvoiceXml', query);
+  const invoice = await linkedInvoice(context, query.invoice);
   const { xml } = await requireFiles(context, invoice);
   if (!xml) throw new Refusal('invoiceFileMissing');
   return {
@@ -56,19 +46,6 @@ export async function openInvoiceXml(context: Context, { query }: Request<'openI
   };
 }
 
-function linkedInvoice(
-  context: Context,
-  { invoice: id, expires, signature }: Request<'openInvoiceXml'>['query'],
-) {
-  if (!isSameSecret(signature, signatureOf(context, id, expires))) throw new Refusal('notFound');
-  if (context.clock.now().getTime() >= expires) throw new Refusal('invoiceLinkExpired');
-  return context.db
-    .selectFrom('invoices')
-    .where('id', '=', id)
-    .selectAll()
-    .executeTakeFirstOrThrow();
-}
-
-function signatureOf({ settings }: Context, invoiceId: string, expires: number): string {
-  return sign(settings.sessionSecret, 'invoice link', invoiceId, String(expires));
+function linkedInvoice({ db }: Context, id: string) {
+  return db.selectFrom('invoices').where('id', '=', id).selectAll().executeTakeFirstOrThrow();
 }

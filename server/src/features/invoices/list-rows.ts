@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { z } from 'zod';
 
 import type { Context } from '../../context.ts';
 import type { Request } from '../../http/handler.ts';
 import { readCursor, toPage } from '../../http/paging.ts';
+import { holderNameOf } from '../holders/holder-of.ts';
 import { matchesFilter } from '../lines/filter.ts';
 import { visibleLines } from '../lines/scope.ts';
 import { requireInvoice } from './require-invoice.ts';
@@ -15,14 +16,20 @@ export async function listInvoiceRows(
 ) {
   const invoice = await requireInvoice(db, caller, params.invoiceId);
   const lineOfRow = visibleLines(db, caller)
-    .select(['lines.id', 'lines.number'])
+    .select(({ ref }) =>
+      jsonBuildObject({
+        id: ref('lines.id'),
+        number: ref('lines.number'),
+        holderName: holderNameOf(ref('lines.id'), caller.companyId),
+      }).as('line'),
+    )
     .where('lines.id', '=', sql.ref<string>('invoiceRows.lineId'));
 
   let rows = db
     .selectFrom('invoiceRows')
     .where('invoiceId', '=', invoice.id)
     .select(['position', 'category', 'description', 'netCents'])
-    .select([sql<string>`position::text`.as('id'), jsonObjectFrom(lineOfRow).as('line')])
+    .select([sql<string>`position::text`.as('id'), lineOfRow.as('line')])
     .orderBy('position')
     .limit(query.limit + 1);
 
