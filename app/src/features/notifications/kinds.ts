@@ -7,6 +7,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import FileText from 'lucide-react-native/icons/file-text';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Gift from 'lucide-react-native/icons/gift';
+import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plane from 'lucide-react-native/icons/plane';
 import Tag from 'lucide-react-native/icons/tag';
@@ -26,6 +27,7 @@ const kinds: Record<NotificationType, { icon: LucideIcon; mood: Mood; path: stri
   orderDecided: { icon: Tag, mood: 'accent', path: '/lines/{lineId}' },
   bulkChangeDecided: { icon: Tag, mood: 'accent', path: '/bulk-changes/{refId}' },
   topUpRejected: { icon: Wallet, mood: 'danger', path: '/top-ups/{refId}' },
+  simLost: { icon: Lock, mood: 'danger', path: '/lines/{refId}/lost-or-stolen' },
   agentReply: { icon: MessageCircle, mood: 'accent', path: '/chat' },
   promotion: { icon: Gift, mood: 'accent', path: '/promotions/{refId}' },
 };

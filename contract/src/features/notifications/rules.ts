@@ -9,6 +9,7 @@ export const notificationTypes = [
   'orderDecided',
   'bulkChangeDecided',
   'topUpRejected',
+  'simLost',
   'agentReply',
   'promotion',
 ] as const;

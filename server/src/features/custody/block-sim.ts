@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { Context } from '../../context.ts';
 import type { Tx } from '../../db/database.ts';
 import type { Caller, Request } from '../../http/handler.ts';
@@ -5,6 +7,7 @@ import { Refusal } from '../../http/refusal.ts';
 import { requireOwnPassword } from '../accounts/own-login.ts';
 import { recordActivity } from '../activity/record.ts';
 import { requireMobileLine, type ScopedLine } from '../lines/require-line.ts';
+import { raiseLostSims } from '../notifications/lost-sims.ts';
 import { placeOrder } from '../orders/place-order.ts';
 import { withLockedLine } from './locked-line.ts';
 import { endLinksTo, holderLoginOf } from './logins.ts';
@@ -55,6 +58,7 @@ async function orderBlock(context: Context, tx: Tx, { userId }: Caller, line: Sc
         .doUpdateSet({ orderId, remedyId: null }),
     )
     .execute();
+  await raiseLostSims(tx, context.clock.now(), sql`${orderId}`);
 }
 
 async function signOutOthers(tx: Tx, caller: Caller, holderId: string) {

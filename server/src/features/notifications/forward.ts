@@ -9,7 +9,7 @@ import type { Context } from '../../context.ts';
 import type { Sweep } from '../../jobs/sweep.ts';
 import { handOver } from '../../mail.ts';
 import { describeUser } from '../accounts/users.ts';
-import { mobileLineWithNumber } from '../lines/numbers.ts';
+import { trustedLineWithNumber } from '../custody/trusted-sim.ts';
 import { settingsOf } from './settings.ts';
 import type { InboxRow } from './wording/describe.ts';
 import { composeMail, composeSms } from './wording/messages.ts';
@@ -79,8 +79,8 @@ async function send(context: Context, userId: string, rows: InboxRow[]) {
     const { deferred } = await handOver(context, mail, [email]);
     if (deferred) throw new Error('The mail server has not taken the alert yet.');
   } else if (phone) {
-    // The number of a line that has ceased may be a stranger's by now.
-    const line = await mobileLineWithNumber(db, phone).select('lines.id').executeTakeFirst();
+    // A lost SIM, or the number of a line that has ceased, may be a stranger's by now.
+    const line = await trustedLineWithNumber(db, phone).executeTakeFirst();
     if (line?.id !== primaryLineId) return;
     const sms = { to: phone, text: composeSms(language, rows) };
     await pTimeout(operator.sms.send(sms), { milliseconds: SMS_TIMEOUT_MS });

@@ -12,6 +12,7 @@ import {
   raisePromotions,
 } from './company-conditions.ts';
 import { raiseRoaming, raiseThresholds } from './line-conditions.ts';
+import { raiseLostSims } from './lost-sims.ts';
 import { raiseActivations, raiseDecisions, raiseFinishedBulkChanges } from './staged-events.ts';
 
 type Ids = RawBuilder<unknown>;
@@ -73,7 +74,12 @@ export const reactions: Record<string, Reaction> = {
   },
   charges: { after: [refreshLines('usage')] },
   orders: {
-    after: [raiseDecisions, raiseFinishedBulkChanges, refreshLines('lines', linesOfOrders)],
+    after: [
+      raiseDecisions,
+      raiseFinishedBulkChanges,
+      check(raiseLostSims, sql`select id from staged`),
+      refreshLines('lines', linesOfOrders),
+    ],
   },
   topUps: { after: [refreshLines('lines')] },
   invoices: { after: [check(raiseOverdueInvoices, stagedCompanies), refreshManagers('invoices')] },

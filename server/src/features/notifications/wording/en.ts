@@ -67,6 +67,16 @@ export const en: Wording = {
       title: 'Top-up not credited',
       body: `We could not add ${formatEuros(amountCents)} to line ${formatPhone(number)}. The money goes back to your card.`,
     }),
+    simLost: ({ number, isRejected }) =>
+      isRejected
+        ? {
+            title: 'Lost SIM not blocked',
+            body: `The block of line ${formatPhone(number)} was rejected, so its SIM may still work.`,
+          }
+        : {
+            title: 'A SIM is lost or stolen',
+            body: `A block of line ${formatPhone(number)} has been requested. Once it is confirmed, you can unblock or replace the SIM.`,
+          },
     agentReply: () => ({
       title: 'An agent has replied',
       body: 'Read the answer in the app’s chat.',

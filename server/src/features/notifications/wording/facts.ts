@@ -33,6 +33,7 @@ interface Facts {
   };
   bulkChangeDecided: { optionName: string; done: number; rejected: number };
   topUpRejected: OfLine & { amountCents: number };
+  simLost: OfLine & { isRejected: boolean };
   agentReply: object;
   promotion: { title: string; validUntil: string };
 }

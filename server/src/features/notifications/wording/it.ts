@@ -67,6 +67,16 @@ export const it: Wording = {
       title: 'Ricarica non accreditata',
       body: `Non abbiamo potuto accreditare ${formatEuros(amountCents)} sulla linea ${formatPhone(number)}. L’importo torna sulla tua carta.`,
     }),
+    simLost: ({ number, isRejected }) =>
+      isRejected
+        ? {
+            title: 'SIM smarrita non bloccata',
+            body: `Il blocco della linea ${formatPhone(number)} è stato rifiutato: la SIM potrebbe funzionare ancora.`,
+          }
+        : {
+            title: 'Furto o smarrimento di una SIM',
+            body: `È stato chiesto il blocco della linea ${formatPhone(number)}. Dopo la conferma potrai sbloccare o sostituire la SIM.`,
+          },
     agentReply: () => ({
       title: 'Un operatore ti ha risposto',
       body: 'Leggi la risposta nella chat dell’app.',
