@@ -5,7 +5,7 @@ import type { Context } from '../../context.ts';
 import type { Client, Request } from '../../http/handler.ts';
 import { Refusal } from '../../http/refusal.ts';
 import { errorCode } from '../../setup-error.ts';
-import { mobileLineWithNumber } from '../lines/numbers.ts';
+import { holdLineWithNumber, trustedLineWithNumber } from '../custody/trusted-sim.ts';
 import { startSession } from './sessions.ts';
 import { ensureHolder } from './users.ts';
 
@@ -20,10 +20,8 @@ export async function signInByNetwork(
   if (!number) throw new Refusal('numberNotRecognised');
 
   return context.db.transaction().execute(async (tx) => {
-    const line = await mobileLineWithNumber(tx, number)
-      .select(['lines.id', 'lines.companyId'])
-      .forShare('lines')
-      .executeTakeFirst();
+    await holdLineWithNumber(tx, number);
+    const line = await trustedLineWithNumber(tx, number).executeTakeFirst();
     if (!line) throw new Refusal('numberNotRecognised');
 
     const userId = await ensureHolder(tx, line, { consent, now: context.clock.now() });

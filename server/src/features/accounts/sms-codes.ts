@@ -10,7 +10,7 @@ import type { Db, Tx } from '../../db/database.ts';
 import type { Client } from '../../http/handler.ts';
 import { Refusal } from '../../http/refusal.ts';
 import { errorCode } from '../../setup-error.ts';
-import { mobileLineWithNumber } from '../lines/numbers.ts';
+import { holdLineWithNumber, trustedLineWithNumber } from '../custody/trusted-sim.ts';
 import { codeSent, issueCode, spendCode } from './codes.ts';
 
 // A curly apostrophe is outside the SMS alphabet, and would split the message in two.
@@ -65,25 +65,26 @@ export async function spendSmsCode<Result>(
   { code, ...use }: SmsCodeUse & { code: string },
   work: (tx: Tx, line: { id: string; companyId: string; cycleStart: string }) => Promise<Result>,
 ): Promise<Result> {
-  const expected = await lineFor(context.db, use).executeTakeFirst();
+  const binding = bindingOf(use, await lineFor(context.db, use).executeTakeFirst());
 
-  return spendCode(context, { ...bindingOf(use, expected), code }, async (tx) => {
-    // The lock keeps the line from ceasing until what `work` grants is there to be ended with it.
-    const line = await lineFor(tx, use).forShare('lines').executeTakeFirst();
-    if (!line || line.id !== expected?.id) throw new Refusal('wrongCode');
+  return spendCode(context, { ...binding, code }, async (tx) => {
+    await holdLineWithNumber(tx, binding.recipient);
+    const line = await lineFor(tx, use).executeTakeFirst();
+    if (!line || bindingOf(use, line).subject !== binding.subject) throw new Refusal('wrongCode');
     return work(tx, line);
   });
 }
 
-function bindingOf({ phone, purpose, asker }: SmsCodeUse, line: { id: string } | undefined) {
-  const subject = JSON.stringify([line?.id, asker?.userId]);
+function bindingOf(
+  { phone, purpose, asker }: SmsCodeUse,
+  line?: { id: string; custodyChanges: number },
+) {
+  const subject = JSON.stringify([line?.id, line?.custodyChanges, asker?.userId]);
   return { recipient: requireMobileNumber(phone), purpose, subject };
 }
 
 function lineFor(db: Db, { phone, onlyLine = {} }: SmsCodeUse) {
-  return mobileLineWithNumber(db, requireMobileNumber(phone))
-    .where((eb) => eb.and(onlyLine))
-    .select(['lines.id', 'lines.companyId', 'lines.cycleStart']);
+  return trustedLineWithNumber(db, requireMobileNumber(phone)).where((eb) => eb.and(onlyLine));
 }
 
 function requireMobileNumber(typed: string): string {
