@@ -893,6 +893,31 @@
       - current promos
       - special offers for business customers
 
+- id: savings
+  category: offer
+  roles: [manager]
+  screen: savings
+  it:
+    question: Dove può risparmiare la mia azienda?
+    answer: Risparmi esamina gli ultimi tre cicli e trova SIM e opzioni inutilizzate, e linee a cui
+      basterebbe un’offerta più economica. Ogni proposta mostra i consumi e gli euro all’anno, e
+      puoi seguirla o tenere tutto com’è.
+    phrasings:
+      - sim inutilizzate
+      - ridurre i costi delle linee aziendali
+      - paghiamo sim che nessuno usa
+      - risparmi sulle linee
+  en:
+    question: Where could my company save?
+    answer: Savings looks at the last three cycles for unused SIMs and options, and for lines that a
+      cheaper offer would cover. Each finding shows its usage and euros a year, and you can act on
+      it or keep things as they are.
+    phrasings:
+      - unused sims
+      - cut the cost of our lines
+      - we pay for sims that nobody uses
+      - savings on our lines
+
 - id: options-add
   category: options
   roles: [employee]
@@ -983,6 +1008,32 @@
       - turn on an extra service for several lines
       - add a travel pass to a staff line
       - a colleague needs more internet for a week
+
+- id: options-in-bulk
+  category: options
+  roles: [manager]
+  screen: lines
+  it:
+    question: Come attivo o tolgo un’opzione su molte linee insieme?
+    answer: In Linee scegli Modifica più linee, seleziona le linee o tutte quelle filtrate, poi
+      l’opzione e, se vuoi, il suo ultimo giorno. Prima di confermare vedi il costo totale e le
+      linee escluse.
+    phrasings:
+      - modifica massiva
+      - attivare un pacchetto a tutta la squadra
+      - stessa opzione su tutte le sim
+      - opzione a tempo per trenta linee
+  en:
+    question: How do I add or remove an option on many lines at once?
+    answer:
+      In Lines choose Bulk change, select the lines or all that match the filters, then the option
+      and, if you like, its last day. You see the total cost and the lines left out before you
+      confirm.
+    phrasings:
+      - bulk change
+      - add a pack for the whole team
+      - the same option on all sims
+      - an option with an end date for thirty lines
 
 - id: options-remove
   category: options
@@ -1629,13 +1680,13 @@
 - id: lost-own-sim
   category: lost-sim
   roles: [employee]
-  screen: chat
-  fact: person
+  screen: lostOrStolen
   it:
     question: 'Ho perso il telefono o me l’hanno rubato: cosa faccio?'
     answer:
-      'Fai bloccare subito la SIM: scrivi in chat a un operatore quale numero hai perso, anche da
-      un altro dispositivo. Avvisa il referente aziendale e, in caso di furto, fai denuncia.'
+      Blocca subito la SIM da Furto o smarrimento, con la tua password e da qualsiasi dispositivo.
+      I referenti vengono avvisati, e possono bloccarla loro se non hai una password. In caso di
+      furto fai anche denuncia.
     phrasings:
       - sim smarrita
       - furto del cellulare
@@ -1664,8 +1715,10 @@
       - mi hanno preso il telefono
   en:
     question: 'My phone is lost or stolen: what do I do?'
-    answer: 'Have the SIM blocked at once: tell an agent in the chat which number you lost, from any
-      device. Tell your company’s manager, and report a theft to the police too.'
+    answer:
+      To block the SIM, open Lost or stolen on any device and enter your password. Your managers
+      are told, and can block it for you if you have no password. Report a theft to the police
+      too.
     phrasings:
       - lost sim
       - someone stole my mobile
@@ -1698,13 +1751,12 @@
 - id: lost-company-sim
   category: lost-sim
   roles: [manager]
-  screen: chat
-  fact: person
+  screen: lostOrStolen
   it:
     question: 'Un dipendente ha perso il telefono: come blocco la SIM?'
-    answer:
-      'Fai bloccare subito la SIM: scrivi in chat a un operatore il numero della linea. In caso di
-      furto fai anche denuncia.'
+    answer: Apri la linea da Linee, vai in Furto o smarrimento e blocca la SIM. Da subito non dà più
+      accesso all’app e la password dell’assegnatario viene annullata; chiamate e dati si fermano
+      alla nostra conferma. In caso di furto fai anche denuncia.
     phrasings:
       - hanno rubato il cellulare a un collega
       - bloccare una linea aziendale
@@ -1713,8 +1765,9 @@
       - disattivare subito una sim
   en:
     question: 'An employee lost their phone: how do I block the SIM?'
-    answer: 'Have the SIM blocked at once: give the line’s number to an agent in the chat. Report a
-      theft to the police too.'
+    answer: To block the SIM, open the line from Lines and go to Lost or stolen. At once it gives no
+      access to the app, and the holder’s password is voided; calls and data stop when we confirm.
+      Report a theft to the police too.
     phrasings:
       - a colleague's mobile was stolen
       - block a company line
@@ -1724,13 +1777,11 @@
 
 - id: sim-replacement
   category: lost-sim
-  screen: chat
-  fact: person
+  screen: lostOrStolen
   it:
     question: Come si ottiene una SIM sostitutiva, o si riattiva una ritrovata?
-    answer:
-      'Se ne occupa un operatore: scrivi in chat il numero della linea e che cosa è successo alla
-      SIM.'
+    answer: Dopo il blocco, un referente può sbloccare la SIM o ordinarne una nuova con lo stesso
+      numero, da Furto o smarrimento. Anche una SIM guasta va prima bloccata.
     phrasings:
       - duplicato della sim
       - nuova scheda con lo stesso numero
@@ -1740,7 +1791,9 @@
       - sim smagnetizzata
   en:
     question: How do I get a replacement SIM, or restore one that was found?
-    answer: 'An agent sees to it: write in the chat the line’s number and what happened to the SIM.'
+    answer:
+      Once the SIM is blocked, a manager can unblock it or order a new one with the same number,
+      in Lost or stolen. A damaged SIM must be blocked first too.
     phrasings:
       - duplicate sim
       - new sim card with the same number
@@ -1884,6 +1937,87 @@
     phrasings:
       - link two numbers to a colleague
       - give an employee a second sim on their account
+
+- id: leaver
+  category: holders
+  roles: [manager]
+  screen: lines
+  it:
+    question: 'Un dipendente lascia l’azienda: come passo la linea a un altro?'
+    answer: 'Apri la linea, vai in Accessi e passaggio di linea e revoca l’accesso: nessuno potrà
+      entrare con quella SIM finché non assegni la linea a qualcuno. Il nuovo assegnatario non
+      vede consumi, addebiti e ricariche dei giorni precedenti.'
+    phrasings:
+      - revocare l'accesso a un ex dipendente
+      - un collega si è dimesso
+      - dipendente licenziato
+      - riassegnare una sim
+      - dare la linea a un nuovo assunto
+      - chi ha accesso a una linea
+  en:
+    question: 'An employee is leaving: how do I hand their line over?'
+    answer:
+      'Open the line, go to Access and hand-over and end the access: nobody can sign in with that
+      SIM until you give the line to someone. The next holder sees no usage, charge or top-up from
+      earlier days.'
+    phrasings:
+      - revoke a former employee's access
+      - a colleague has resigned
+      - a leaver still has the sim
+      - reassign a sim
+      - give the line to a new hire
+      - who has access to a line
+
+- id: holder-names
+  category: holders
+  roles: [manager]
+  screen: lines
+  it:
+    question: Come indico assegnatario e centro di costo delle linee?
+    answer:
+      'Apri una linea e scegli Assegnatario e centro di costo. Per molte linee, in Linee scegli
+      Importa o esporta e carica il tuo file CSV o Excel: vedi che cosa cambia prima di
+      applicarlo.'
+    phrasings:
+      - dare un nome a una linea
+      - importare gli assegnatari da un file
+      - esportare le linee con i nomi
+      - cambiare centro di costo
+  en:
+    question: How do I set the holder and cost centre of our lines?
+    answer:
+      'Open a line and choose Holder and cost centre. For many lines, choose Import or export in
+      Lines and upload your CSV or Excel file: you see what would change before you apply it.'
+    phrasings:
+      - put a name on a line
+      - import holders from a file
+      - export the lines with their names
+      - change a cost centre
+
+- id: earlier-holder
+  category: holders
+  roles: [employee]
+  screen: usage
+  it:
+    question: Se la linea passa a un altro assegnatario, che cosa vede del precedente?
+    answer:
+      Quando un referente riassegna la linea, il tuo accesso viene eliminato. Chi la riceve vede
+      il credito e i totali del periodo in corso, ma non consumi, addebiti e ricariche dei giorni
+      precedenti, né la tua chat.
+    phrasings:
+      - lascio l'azienda
+      - ho ereditato la linea di un ex collega
+      - la mia sim viene riassegnata
+  en:
+    question: If the line is handed over, what does the next holder see?
+    answer:
+      When a manager hands the line over, your login is deleted. The next holder sees the credit
+      and the current cycle’s totals, but no usage, charge or top-up from earlier days, and none
+      of your chat.
+    phrasings:
+      - I am leaving the company
+      - I inherited a former colleague's line
+      - my sim is being reassigned
 
 - id: password-forgotten
   category: password
@@ -2159,9 +2293,10 @@
   screen: invoices
   it:
     question: Perché la fattura è più alta del solito?
-    answer: 'Apri la fattura: ogni voce indica la linea e il tipo di costo. Le cause più comuni sono
-      roaming, traffico extra, nuove linee o opzioni e rate dei dispositivi. Se qualcosa non torna,
-      chiedi di un operatore.'
+    answer:
+      Apri la fattura e guarda «Perché questa fattura è diversa?». La differenza dalla precedente
+      è divisa per causa, come roaming, nuove linee o opzioni, e ogni causa mostra le sue linee.
+      Se qualcosa non torna, chiedi di un operatore.
     phrasings:
       - bolletta troppo cara
       - contestare una fattura
@@ -2170,15 +2305,39 @@
       - perché paghiamo di più questo mese
   en:
     question: Why is an invoice higher than usual?
-    answer: 'Open the invoice: each row names its line and the kind of cost. The usual causes are
-      roaming, extra usage, new lines or options, and device instalments. If something looks wrong,
-      ask for an agent.'
+    answer: Open the invoice and see “Why is this invoice different?”. The difference from the one
+      before is split into causes, such as roaming, new lines or options, and each cause shows its
+      lines. If something looks wrong, ask for an agent.
     phrasings:
       - the bill is too high
       - dispute an invoice
       - wrong amount on the bill
       - we were overcharged
       - why did the bill go up
+
+- id: spend-by-cost-centre
+  category: invoices
+  roles: [manager]
+  screen: invoices
+  it:
+    question: Come divido la spesa per centro di costo?
+    answer:
+      'Apri una fattura e scegli Esporta per la contabilità: il file Excel ha imponibile, IVA e
+      totale per centro di costo e per linea. Spesa nel tempo mostra gli ultimi dodici mesi.'
+    phrasings:
+      - esportare la fattura per centro di costo
+      - ripartire la fattura tra i reparti
+      - andamento della spesa nelle fatture
+  en:
+    question: How do I split the spend by cost centre?
+    answer:
+      'Open an invoice and choose Export for the accountant: the Excel file has net, VAT and total
+      by cost centre and by line. Spend over time shows the last twelve months.'
+    phrasings:
+      - export the invoice by cost centre
+      - split the bill between departments
+      - month-end export
+      - trend of our bills
 
 - id: payment-method
   category: invoices

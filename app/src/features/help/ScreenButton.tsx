@@ -52,8 +52,10 @@ function useDestinations({ iso2, lineId: namedLineId }: ChatLink): Destinations 
       usage: lines,
       offer: lines,
       sim: lines,
+      lostOrStolen: lines,
       topUps: [t`See the top-ups`, () => navigation.navigate('CompanyTopUps')],
       invoices: [t`See the invoices`, tab('Invoices')],
+      savings: [t`See the savings`, () => navigation.navigate('Savings')],
       fixedLines: [t`See the requests`, () => navigation.navigate('FixedLineRequests')],
       devices: [t`See the devices`, () => navigation.navigate('Devices')],
     };
@@ -65,6 +67,7 @@ function useDestinations({ iso2, lineId: namedLineId }: ChatLink): Destinations 
     usage: [t`See usage and charges`, () => navigation.navigate('Usage', params)],
     offer: [t`See offer and options`, () => navigation.navigate('Offer', params)],
     sim: [t`See SIM details`, () => navigation.navigate('Sim', params)],
+    lostOrStolen: [t`Lost or stolen`, () => navigation.navigate('LostOrStolen', params)],
     ...(role === 'employee' && {
       linkedSims: [t`See linked SIMs`, () => navigation.navigate('LinkedSims')],
       thresholds: [t`Choose the thresholds`, () => navigation.navigate('Thresholds', params)],

@@ -15,6 +15,7 @@ export const categoryNames: Record<FaqCategory, MessageDescriptor> = {
   'pin-puk': msg`PIN and PUK`,
   'lost-sim': msg`Loss and theft`,
   'linked-sims': msg`Linked SIMs`,
+  holders: msg`Holders and hand-overs`,
   password: msg`Password and sign-in`,
   invoices: msg`Invoices`,
   'invoice-send': msg`Sending invoices`,
