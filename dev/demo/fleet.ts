@@ -107,7 +107,7 @@ const mobileOffers = [
   offers.ricarica80,
 ];
 /** None of them has a device, whose instalments would be older than the line. */
-const NEWCOMERS = new Set([377, 378, 379, 381, 382]);
+const NEWCOMERS = new Set([377, 378, 379, 382]);
 const unusualStatuses: Record<number, LineStatus> = {
   17: 'suspended',
   41: 'ceased',

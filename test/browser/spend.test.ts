@@ -9,6 +9,7 @@ import {
   button,
   expect,
   expectAccessible,
+  field,
   heading,
   test as base,
   text,
@@ -34,6 +35,7 @@ const test = base.extend({
   manager: async ({ page, world }, provide) => {
     const session = await demoSession(world, 'marco@maestrale.example');
     await startSignedIn(page, session);
+    await page.goto('/');
     await provide(createClient(world.url, session.token));
   },
 });
@@ -46,9 +48,13 @@ async function exportFrom(page) {
   return readExport(await readFile(await (await download).path()));
 }
 
-test('a manager exports a month, and finds who was roaming', async ({ page, manager }) => {
-  const [{ id }] = (await manager.read('/invoices')).items;
-  await page.goto('/spend');
+test('a manager traces a high invoice to roaming, exports it and sends it on', async ({
+  page,
+  world,
+  manager,
+}) => {
+  const [{ number, amountCents }] = (await manager.read('/invoices')).items;
+  await button(page, 'Spend over time').click();
   await expect(heading(page, 'Billed in January 2027')).toBeVisible();
   await page.getByRole('radio', { name: 'Cost centres' }).click();
   await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', /January 2027, Autisti/);
@@ -60,9 +66,26 @@ test('a manager exports a month, and finds who was roaming', async ({ page, mana
   expect(november.invoices.map((invoice) => Math.sign(invoice.amountCents))).toEqual([1, -1]);
   expect(sumOf((await exportFrom(page)).centres, 'total')).toBe(november.totalCents);
 
-  await page.goto(`/invoices/${id}/difference/roaming`);
+  await page.getByRole('slider').press('End');
+  await rows(page, number).click();
+  await expect(text(page, /^4 new lines added/)).toBeVisible();
+  await expectAccessible(page);
+  await rows(page, /^Usage abroad \+€1\.\d{3}/).click();
   await expect(rows(page, /From €/).first()).toContainText(/\+€2\d\d,/);
   await expectAccessible(page);
+  await button(page, 'Back').click();
+
+  const exported = await exportFrom(page);
+  expect(sumOf(exported.lines, 'total')).toBe(amountCents);
+
+  const sheet = page.getByRole('dialog');
+  await button(page, 'Send').click();
+  await field(sheet, 'Recipients').fill('conti@maestrale.example');
+  await sheet.getByRole('checkbox').click();
+  await button(sheet, 'Send').click();
+  await expect(text(page, 'Invoice sent')).toBeVisible();
+  const [{ attachments }] = world.mail.sentTo('conti@maestrale.example');
+  expect(await readExport(attachments.at(-1).content)).toEqual(exported);
 });
 
 test('a manager finds the forgotten SIMs, keeps one, orders a saving and asks an agent', async ({
@@ -72,7 +95,7 @@ test('a manager finds the forgotten SIMs, keeps one, orders a saving and asks an
 }) => {
   const sheet = page.getByRole('dialog');
   const chip = (name) => page.getByRole('radio', { name });
-  await page.goto('/savings');
+  await rows(page, /^You could save €/).click();
 
   await chip('Unused SIMs · 9').click();
   await rows(page, /^SIM not used/)

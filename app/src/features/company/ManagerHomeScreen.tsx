@@ -7,6 +7,7 @@ import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { Skeleton } from '../../ui/Skeleton';
 import { InboxButton } from '../notifications/InboxButton';
+import { SavingsTile } from '../savings/SavingsTile';
 import { CompanyCard } from './CompanyCard';
 import { CompanyMenu } from './CompanyMenu';
 import { Counters } from './Counters';
@@ -27,6 +28,7 @@ export default function ManagerHomeScreen() {
             {company.paymentMethod?.valid === false && <InvalidPaymentNotice />}
             <CompanyCard company={company} />
             <Counters counters={company.counters} />
+            <SavingsTile />
             <Columns>
               {company.sharedPool && <PoolSection pool={company.sharedPool} />}
               <>

@@ -8,6 +8,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { call } from '../../api/call';
 import { useAction } from '../../api/use-action';
 import { Button } from '../../ui/Button';
+import { Checkbox } from '../../ui/form/Checkbox';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
@@ -21,6 +22,7 @@ import { invoiceTitle } from './words';
 export function SendAction({ invoice, hasXml }: { invoice: Invoice; hasXml: boolean }) {
   const { t } = useLingui();
   const recipients = useRecipients();
+  const [withExport, setWithExport] = useState(false);
   const confirmOnceSent = useSentToast(invoice.id);
   // One key for each opening of the sheet: trying again after a lost reply mails nobody twice.
   const [attemptKey, setAttemptKey] = useState<string>();
@@ -31,7 +33,7 @@ export function SendAction({ invoice, hasXml }: { invoice: Invoice; hasXml: bool
     call('sendInvoice', {
       params: { invoiceId: invoice.id },
       headers: { 'idempotency-key': attemptKey },
-      body: { recipients: addresses },
+      body: { recipients: addresses, withExport },
     }).map((send) => {
       confirmOnceSent(send.id);
       recipients.clear();
@@ -55,6 +57,11 @@ export function SendAction({ invoice, hasXml }: { invoice: Invoice; hasXml: bool
             subtitle={hasXml ? t`PDF and e-invoice (XML) attached` : t`PDF attached`}
           />
           <RecipientsField recipients={recipients} onSubmit={submit} />
+          <Checkbox
+            label={t`Also attach the Excel file by cost centre and by line`}
+            checked={withExport}
+            onChange={setWithExport}
+          />
           <SubmitButton
             form={{ ...action, submit }}
             label={t`Send`}

@@ -137,6 +137,10 @@ export const invoiceSchemas = {
         .array(recipient)
         .min(1, 'must hold an address')
         .max(MAX_RECIPIENTS, `must hold at most ${MAX_RECIPIENTS} addresses`),
+      withExport: z
+        .boolean()
+        .default(false)
+        .describe('Attach the XLSX by cost centre and by line.'),
     }),
     output: invoiceSend,
     example: { body: { recipients: ['amministrazione@example.com'] } },

@@ -53,6 +53,7 @@ create table invoice_sends (
   idempotency_key text not null,
   reply_to text,
   language text not null,
+  with_export boolean not null default false,
   requested_at timestamptz not null,
   unique (company_id, idempotency_key)
 );

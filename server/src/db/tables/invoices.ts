@@ -50,6 +50,7 @@ export interface InvoiceTables {
     idempotencyKey: string;
     replyTo: string | null;
     language: Language;
+    withExport: Generated<boolean>;
     requestedAt: Date;
   };
   invoiceRecipients: {

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { SendMailOptions } from 'nodemailer';
 
 import type { Context } from '../../context.ts';
+import { spendWorkbook } from '../spend/workbook.ts';
 import { fileName, requireFiles } from './files.ts';
 
 const wording = {
@@ -33,17 +34,33 @@ const allAddresses = sql<string[]>`array(
 
 /** The mail of a send, with the invoice as it stands now. */
 export async function composeMail(context: Context, sendId: number): Promise<SendMailOptions> {
-  const { to, replyTo, language, companyName, idempotencyKey, ...invoice } = await context.db
-    .selectFrom('invoiceSends')
-    .innerJoin('invoices', 'invoices.id', 'invoiceSends.invoiceId')
-    .innerJoin('companies', 'companies.id', 'invoices.companyId')
-    .where('invoiceSends.id', '=', sendId)
-    // Billing may have moved the invoice to another company while the send waited.
-    .whereRef('invoices.companyId', '=', 'invoiceSends.companyId')
-    .selectAll('invoices')
-    .select(['replyTo', 'language', 'idempotencyKey', 'name as companyName', allAddresses.as('to')])
-    .executeTakeFirstOrThrow();
+  const { to, replyTo, language, companyName, idempotencyKey, withExport, ...invoice } =
+    await context.db
+      .selectFrom('invoiceSends')
+      .innerJoin('invoices', 'invoices.id', 'invoiceSends.invoiceId')
+      .innerJoin('companies', 'companies.id', 'invoices.companyId')
+      .where('invoiceSends.id', '=', sendId)
+      // Billing may have moved the invoice to another company while the send waited.
+      .whereRef('invoices.companyId', '=', 'invoiceSends.companyId')
+      .selectAll('invoices')
+      .select([
+        'replyTo',
+        'language',
+        'idempotencyKey',
+        'name as companyName',
+        allAddresses.as('to'),
+      ])
+      .select('withExport')
+      .executeTakeFirstOrThrow();
   const files = await requireFiles(context, invoice);
+  const attachments = (['pdf', 'xml'] as const).flatMap((format) => {
+    const content = files[format];
+    return content ? [{ filename: fileName(invoice, format), content }] : [];
+  });
+  if (withExport) {
+    const exported = { companyId: invoice.companyId, invoiceId: invoice.id };
+    attachments.push(await spendWorkbook(context.db, exported, language));
+  }
 
   const words = wording[language];
   const kind = invoice.amountCents < 0 ? words.creditNote : words.invoice;
@@ -64,9 +81,6 @@ export async function composeMail(context: Context, sendId: number): Promise<Sen
     messageId: `<${idempotencyKey}${senderDomain}>`,
     subject: `${kind} ${invoice.number} · ${companyName}`,
     text: `${words.opening(replyTo ?? companyName)}\n\n${facts.join('\n')}\n`,
-    attachments: (['pdf', 'xml'] as const).flatMap((format) => {
-      const content = files[format];
-      return content ? [{ filename: fileName(invoice, format), content }] : [];
-    }),
+    attachments,
   };
 }

@@ -20,7 +20,10 @@ export async function sendInvoice(
 
   // The same key with other recipients is another send: someone corrected an address.
   const attempt = headers['idempotency-key'] || randomUUID();
-  const idempotencyKey = hash('sha256', JSON.stringify([attempt, invoiceId, addresses]));
+  const idempotencyKey = hash(
+    'sha256',
+    JSON.stringify([attempt, invoiceId, addresses, body.withExport]),
+  );
   const thisSend = selectSends(db, invoice).where('idempotencyKey', '=', idempotencyKey);
   const earlier = await thisSend.executeTakeFirst();
   if (earlier) return describeSend(earlier);
@@ -38,6 +41,7 @@ export async function sendInvoice(
         idempotencyKey,
         replyTo: tx.selectFrom('users').where('id', '=', caller.userId).select('email'),
         language: client.language,
+        withExport: body.withExport,
         requestedAt: clock.now(),
       })
       .onConflict((conflict) => conflict.doNothing())
