@@ -35,6 +35,11 @@ export const errors = {
     en: 'It does not exist, or it is not part of your account.',
     it: 'Non esiste, oppure non fa parte del tuo account.',
   },
+  linkExpired: {
+    status: 410,
+    en: 'This link has expired. Open the file from the app again.',
+    it: 'Il link è scaduto. Apri di nuovo il file dall’app.',
+  },
   tooLarge: {
     status: 413,
     en: 'This is too large to send.',

@@ -1,4 +1,4 @@
-import { seededRandom } from '../random.ts';
+import { newSim } from '../stand-ins/new-sim.ts';
 import { offers, options } from './catalogue.ts';
 import { companies, type DemoLine } from './fleet.ts';
 import type { DemoPart } from './part.ts';
@@ -40,12 +40,5 @@ function lineRecord(line: DemoLine) {
 }
 
 function simRecord({ id, activatedOn }: DemoLine) {
-  const random = seededRandom('sim', id);
-  return {
-    lineId: id,
-    iccid: `893999${random.digits(13)}`,
-    pin: random.digits(4),
-    puk: random.digits(8),
-    activatedAt: activatedOn,
-  };
+  return { lineId: id, ...newSim(id), activatedAt: activatedOn };
 }

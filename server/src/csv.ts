@@ -17,7 +17,14 @@ const leniently = {
 };
 
 /** The file as a whole cannot be read. The message names the cause. */
-export class UnreadableCsv extends Error {}
+export class UnreadableCsv extends Error {
+  readonly fault: 'brokenRow' | 'headingRepeated' | 'headingsMissing';
+
+  constructor(fault: UnreadableCsv['fault'], message: string) {
+    super(message);
+    this.fault = fault;
+  }
+}
 
 export interface CsvColumn {
   name: string;
@@ -93,6 +100,7 @@ async function* readRecords(text: AsyncIterable<string>, delimiter: string) {
     if (!(error instanceof CsvError)) throw error;
     const row = parser.info.records + 1;
     throw new UnreadableCsv(
+      'brokenRow',
       `Row ${row} opens a quotation mark and never closes it, or is too long.`,
     );
   }
@@ -117,12 +125,17 @@ function findLayout(opening: string, columns: CsvColumn[]) {
       if (missing.length > 0) continue;
 
       const repeated = names.find((name, index) => name && names.indexOf(name) < index);
-      if (repeated) throw new UnreadableCsv(`Two columns are headed ${repeated}: remove one.`);
+      if (repeated)
+        throw new UnreadableCsv(
+          'headingRepeated',
+          `Two columns are headed ${repeated}: remove one.`,
+        );
       const indexes = names.flatMap((name, index) => (name ? [{ name, index }] : []));
       return { delimiter, headingRow: row + 1, width: filledWidth(record), indexes };
     }
   }
   throw new UnreadableCsv(
+    'headingsMissing',
     `The file needs a row with the headings ${needed.join(', ')}. Missing: ${fewestMissing.join(', ')}.`,
   );
 }

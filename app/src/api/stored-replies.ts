@@ -10,7 +10,7 @@ type ReadName = {
  * A new GET endpoint does not compile until it is listed here. The store is not encrypted, so
  * `never` is for anything that holds a secret, grants access or tells where somebody is.
  */
-const decisions: Record<ReadName | (string & {}), 'stored' | 'never'> = {
+const decisions: Record<ReadName, 'stored' | 'never'> = {
   compareOffers: 'stored',
   countUnread: 'stored',
   getAccount: 'stored',

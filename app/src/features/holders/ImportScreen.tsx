@@ -45,6 +45,7 @@ export default function ImportScreen() {
               variant="quiet"
               label={t`Choose another file`}
               disabled={applying.isBusy}
+              needsNetwork
               onPress={chooseFile}
             />
           </Summary>
@@ -58,7 +59,12 @@ export default function ImportScreen() {
               title={t`Use the spreadsheet that you already keep`}
               text={t`XLSX or CSV. You see what would change before anything is saved.`}
             >
-              <Button label={t`Choose a file`} busy={previewing.isBusy} onPress={chooseFile} />
+              <Button
+                label={t`Choose a file`}
+                busy={previewing.isBusy}
+                needsNetwork
+                onPress={chooseFile}
+              />
             </Message>
             <FailureNotice failure={previewing.failure} />
           </Section>

@@ -8,10 +8,9 @@ import { StyleSheet } from 'react-native';
 
 import { call } from '../../api/call';
 import { apiQuery } from '../../api/queries';
-import { useAction } from '../../api/use-action';
+import { useDownload } from '../../api/use-download';
 import { openInBrowser } from '../../device/browser';
 import { download } from '../../device/download';
-import { serverOrigin } from '../../device/host';
 import { Button } from '../../ui/Button';
 import { FailureNotice } from '../../ui/form/SubmitButton';
 import { Notice } from '../../ui/Notice';
@@ -73,15 +72,10 @@ type FileButtonProps = FileRequest &
   Omit<ComponentProps<typeof Button>, 'onPress'> & { invoiceId: string };
 
 function FileButton({ invoiceId, format, disposition, ...button }: FileButtonProps) {
-  const { run, isBusy, failure } = useAction(() => {
-    const link = call('createInvoiceLink', {
-      params: { invoiceId },
-      body: { format, disposition },
-    });
-    const open = disposition === 'attachment' ? download : openInBrowser;
-    void open(link.map(({ url }) => serverOrigin() + url).unwrapOr(undefined));
-    return link;
-  });
+  const { run, isBusy, failure } = useDownload(
+    () => call('createInvoiceLink', { params: { invoiceId }, body: { format, disposition } }),
+    disposition === 'attachment' ? download : openInBrowser,
+  );
   return (
     <Stack gap="sm" style={styles.half}>
       <Button needsNetwork {...button} busy={isBusy} onPress={run} />

@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { formatPhone } from '@telecom/contract/phone';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { ScreenProps, StackParams } from '../../navigation/screen';
@@ -9,6 +8,7 @@ import { Screen } from '../../ui/Screen';
 import { Skeleton } from '../../ui/Skeleton';
 import { Stack } from '../../ui/Stack';
 import { space, useIsWide } from '../../ui/theme';
+import { describeLine } from '../holders/describe';
 import { useLine } from '../lines/queries';
 import { ChargeList } from './ChargeList';
 import { CycleFilter } from './CycleFilter';
@@ -31,7 +31,7 @@ export default function UsageScreen({ route }: ScreenProps<'Usage'>) {
       fixed
       refreshable
       title={t`Usage and charges`}
-      subtitle={line && formatPhone(line.number)}
+      subtitle={line && describeLine(line.number, line.holderName)}
     >
       <QueryView query={usage} loading={<Skeleton heights={[44, 140, 320]} />}>
         {(report) => {

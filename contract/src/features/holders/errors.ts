@@ -1,9 +1,4 @@
 export const holderErrors = {
-  linkExpired: {
-    status: 410,
-    en: 'This link has expired. Open the file from the app again.',
-    it: 'Il link è scaduto. Apri di nuovo il file dall’app.',
-  },
   spreadsheetTooLarge: {
     status: 413,
     en: 'The file is too large. The limit is 100,000 rows and 20 MB, or 100 MB once unpacked. Split it, or remove other sheets and columns.',

@@ -43,8 +43,8 @@ function refuseUnlessHeadingsMissing(error: unknown): CsvRow[] {
     throw new Refusal('spreadsheetNotUtf8');
   if (!(error instanceof UnreadableCsv)) throw error;
 
-  const detail = error.message;
-  if (detail.startsWith('Two columns')) throw new Refusal('headingRepeated', { detail });
-  if (detail.startsWith('Row')) throw new Refusal('spreadsheetQuoteUnclosed', { detail });
+  const { fault, message: detail } = error;
+  if (fault === 'headingRepeated') throw new Refusal('headingRepeated', { detail });
+  if (fault === 'brokenRow') throw new Refusal('spreadsheetQuoteUnclosed', { detail });
   return [];
 }
