@@ -18,9 +18,9 @@ const leniently = {
 
 /** The file as a whole cannot be read. The message names the cause. */
 export class UnreadableCsv extends Error {
-  readonly fault: 'brokenRow' | 'headingRepeated' | 'headingsMissing';
+  readonly fault?: 'brokenRow' | 'headingRepeated' | 'headingsMissing';
 
-  constructor(fault: UnreadableCsv['fault'], message: string) {
+  constructor(message: string, fault?: UnreadableCsv['fault']) {
     super(message);
     this.fault = fault;
   }
@@ -100,8 +100,8 @@ async function* readRecords(text: AsyncIterable<string>, delimiter: string) {
     if (!(error instanceof CsvError)) throw error;
     const row = parser.info.records + 1;
     throw new UnreadableCsv(
-      'brokenRow',
       `Row ${row} opens a quotation mark and never closes it, or is too long.`,
+      'brokenRow',
     );
   }
 }
@@ -127,16 +127,16 @@ function findLayout(opening: string, columns: CsvColumn[]) {
       const repeated = names.find((name, index) => name && names.indexOf(name) < index);
       if (repeated)
         throw new UnreadableCsv(
-          'headingRepeated',
           `Two columns are headed ${repeated}: remove one.`,
+          'headingRepeated',
         );
       const indexes = names.flatMap((name, index) => (name ? [{ name, index }] : []));
       return { delimiter, headingRow: row + 1, width: filledWidth(record), indexes };
     }
   }
   throw new UnreadableCsv(
-    'headingsMissing',
     `The file needs a row with the headings ${needed.join(', ')}. Missing: ${fewestMissing.join(', ')}.`,
+    'headingsMissing',
   );
 }
 

@@ -12,6 +12,7 @@ import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Skeleton } from '../../ui/Skeleton';
 import { LineStatusNotice } from '../lines/LineStatus';
+import { useLine } from '../lines/queries';
 import { useSim } from './queries';
 import { SimCodes } from './SimCodes';
 
@@ -21,6 +22,7 @@ export default function SimScreen({ route }: ScreenProps<'Sim'>) {
   const describeFailure = useDescribeFailure();
   const formatDate = useFormatDate();
   const isFocused = useIsFocused();
+  const holderName = useLine(lineId).data?.holderName;
   const simTypes = { standard: t`Standard`, prepaidBusiness: t`Prepaid business` };
 
   return (
@@ -38,6 +40,7 @@ export default function SimScreen({ route }: ScreenProps<'Sim'>) {
               <Facts
                 facts={[
                   [t`Number`, formatPhone(number)],
+                  [t`Holder`, holderName],
                   ['ICCID', iccid],
                   [t`SIM type`, simType && simTypes[simType]],
                   [t`Activation date`, activatedAt && formatDate(activatedAt, 'date')],
