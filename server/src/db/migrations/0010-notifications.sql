@@ -56,3 +56,15 @@ create trigger alert_new after insert on sim_links referencing new table as adde
   execute function note_new_links();
 
 create index managers_by_company on users (company_id) where role = 'manager';
+
+-- No foreign key: its cascade would deadlock with a sweep that has taken the row and needs the login.
+create index on logins_to_alert (user_id);
+create function forget_login_to_alert() returns trigger language plpgsql as $$
+begin
+  delete from logins_to_alert where ctid = any(array(
+    select ctid from logins_to_alert where user_id = old.id for update skip locked
+  ));
+  return null;
+end $$;
+create trigger forget_deleted after delete on users
+  for each row execute function forget_login_to_alert();
