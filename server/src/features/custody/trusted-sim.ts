@@ -5,7 +5,7 @@ import type { Db, Tx } from '../../db/database.ts';
 import { mobileLineWithNumber } from '../lines/numbers.ts';
 
 /** For a query on `lines`. */
-export const isSimTrusted = sql<boolean>`(
+const isSimTrusted = sql<boolean>`(
   not exists (select from hand_overs where line_id = lines.id and given_on is null)
   and not exists (select from sim_blocks where line_id = lines.id and lifted_at is null)
 )`;
