@@ -1,4 +1,4 @@
-import type { Session, User } from '@telecom/contract/features/accounts/schemas';
+import type { Agent, User } from '@telecom/contract/features/accounts/schemas';
 import { useState } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -10,8 +10,13 @@ import { answerConfirmation } from './confirmation';
 
 type Ending = 'expired' | 'passwordChanged' | 'signedOutEverywhere' | 'loginDeleted';
 
+interface SignedIn {
+  token: string;
+  user: User | Agent;
+}
+
 interface SessionState {
-  session: Pick<Session, 'token' | 'user'> | null;
+  session: SignedIn | null;
   /** The SIM on show, or null for the user's own. It is stored and wiped with the session. */
   chosenLineId: string | null;
   /** Why the last session ended, for Sign-in to explain. */
@@ -41,7 +46,7 @@ export async function restoreSession(): Promise<void> {
   if (!usePreferences.getState().deviceKey) endSession();
 }
 
-export function beginSession({ token, user, deviceKey }: Session): void {
+export function beginSession({ token, user, deviceKey }: SignedIn & { deviceKey: string }): void {
   usePreferences.setState({ deviceKey });
   useSession.setState({ ...signedOut, session: { token, user } });
 }
@@ -54,7 +59,7 @@ export function endSession(ending: Ending | null = null): void {
 /** For screens that exist only while signed in. They are unmounted with their session. */
 export function useUser(): User {
   const [user] = useState(currentUser);
-  if (!user) throw new Error('This screen needs a session.');
+  if (!user || user.role === 'agent') throw new Error("This screen needs a customer's session.");
   return user;
 }
 

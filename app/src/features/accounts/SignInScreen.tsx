@@ -93,6 +93,7 @@ function ManagerSignIn() {
       <FailureNotice failure={portal.failure} />
       <Button
         variant="secondary"
+        needsNetwork
         icon={ExternalLink}
         label={t`Register on the portal`}
         busy={portal.isBusy}

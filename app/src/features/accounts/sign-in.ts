@@ -1,4 +1,3 @@
-import type { Session } from '@telecom/contract/features/accounts/schemas';
 import type { Input } from '@telecom/contract/schemas';
 
 import { call } from '../../api/call';
@@ -7,7 +6,5 @@ import { usePreferences } from '../../device/preferences';
 
 export function signIn(body: Input<'signInWithPassword'>['body']) {
   const headers = { 'device-key': usePreferences.getState().deviceKey };
-  return call('signInWithPassword', { body, headers }).map((session) =>
-    beginSession(session as Session),
-  );
+  return call('signInWithPassword', { body, headers }).map(beginSession);
 }
