@@ -16,6 +16,14 @@ const styles = {
   shortMonth: { month: 'short' },
   /** 5 gen, 11:42 */
   moment: { day: 'numeric', month: 'short', hour: '2-digit', minute: '2-digit' },
+  /** 5 gen 2027, 11:42 */
+  fullMoment: {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+    hour: '2-digit',
+    minute: '2-digit',
+  },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof styles;

@@ -1,13 +1,11 @@
 import type { Work } from '../jobs/work.ts';
 import { forgetExpired } from './accounts/forget-expired.ts';
-import { bulkChangeWork } from './bulk-changes/jobs.ts';
 import { chatWork } from './chat/jobs.ts';
 import { rankPoolLines } from './company/heaviest-lines.ts';
 import { syncBilling } from './feed/sync.ts';
 import { invoiceWork } from './invoices/jobs.ts';
 import { notificationWork } from './notifications/jobs.ts';
 import { orderWork } from './orders/jobs.ts';
-import { savingWork } from './savings/jobs.ts';
 import { topUpWork } from './top-ups/jobs.ts';
 
 const work: Work[] = [
@@ -18,8 +16,6 @@ const work: Work[] = [
   rankPoolLines,
   ...notificationWork,
   ...chatWork,
-  ...bulkChangeWork,
-  ...savingWork,
   forgetExpired,
 ];
 

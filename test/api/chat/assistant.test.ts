@@ -159,8 +159,6 @@ test("another country's operator is no request for a person", async () => {
   expect(await answerTo('che operatore uso in Svizzera')).toContain('Partner operators');
 });
 
-test('a lost SIM goes to a person', async () => {
-  expect((await expectHandOff('mi hanno rubato il telefono')).text).toContain(
-    'Have the SIM blocked',
-  );
+test('a lost SIM leads to the screen that blocks it', async () => {
+  expect((await room.ask('mi hanno rubato il telefono')).link).toEqual({ screen: 'lostOrStolen' });
 });

@@ -57,7 +57,7 @@ test('a file as Windows saves it, with other spellings, gives the same result', 
   const spellings = ['31/05/2024', '2024/5/31', '05-31-2024', '2024-05-31T00:00:00'].map(
     (cycleStart, index) =>
       index === 0
-        ? { ...rest, cycleStart, Credit_Cents: creditCents, status: 'ACTIVE' }
+        ? { ...rest, cycleStart, Credit_Cents: String(creditCents), status: 'ACTIVE' }
         : { ...line, cycleStart },
   );
   for (const record of spellings) {

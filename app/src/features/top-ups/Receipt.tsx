@@ -49,10 +49,10 @@ export function Receipt({ topUp, note }: { topUp: TopUp; note?: string }) {
           facts={[
             [t`Amount`, formatEuros(topUp.amountCents)],
             [t`Line`, describeLine(topUp.lineNumber, topUp.holderName)],
-            [t`Date`, formatDate(topUp.createdAt, 'moment')],
+            [t`Date`, formatDate(topUp.createdAt, 'fullMoment')],
             [t`Channel`, t(channelNames[topUp.channel])],
             [t`Transaction id`, topUp.paymentRef],
-            [t`Refunded on`, refundedAt && formatDate(refundedAt, 'moment')],
+            [t`Refunded on`, refundedAt && formatDate(refundedAt, 'fullMoment')],
           ]}
         />
       </Section>

@@ -40,6 +40,7 @@ export interface BillingMirrorTables {
     numberSince: string | null;
     simType: SimType | null;
     status: LineStatus;
+    statusAsOf: Date | null;
     offerId: string;
     creditCents: number | null;
     creditAsOf: Date | null;

@@ -3,8 +3,13 @@ import { text } from '@telecom/contract/schema';
 import { z } from 'zod';
 
 export const name = text(200).trim().min(1);
-export const signedCents = z.int32();
-export const quantity = z.int32().min(0);
+export const signedCents = z.preprocess(unquote, z.int32());
+export const quantity = z.preprocess(unquote, z.int32().min(0));
+
+/** Some exports put every value in quotes. Only plain digits are beyond doubt. */
+function unquote(value: unknown): unknown {
+  return typeof value === 'string' && /^-?\d+$/.test(value) ? Number(value) : value;
+}
 
 /** A number, null (unlimited) or 0 (not included). */
 export const allowance = quantity.nullable();

@@ -42,7 +42,7 @@ const invoiceRows = defineKind({
   key: ['invoiceId', 'position'],
   record: z.object({
     invoiceId: billingId,
-    position: quantity.min(1),
+    position: quantity.pipe(z.number().min(1)),
     lineId: optional(billingId),
     category: oneOf(invoiceCategories),
     description: name,

@@ -16,10 +16,10 @@ export async function listInvoiceRows(
 ) {
   const invoice = await requireInvoice(db, caller, params.invoiceId);
   const lineOfRow = visibleLines(db, caller)
-    .select(({ ref }) =>
+    .select((eb) =>
       jsonBuildObject({
-        id: ref('lines.id'),
-        number: ref('lines.number'),
+        id: eb.ref('lines.id'),
+        number: eb.ref('lines.number'),
         holderName: holderNameOf(ref('lines.id'), caller.companyId),
       }).as('line'),
     )

@@ -1,3 +1,0 @@
-import type { Work } from '../../jobs/work.ts';
-
-export const savingWork: Work[] = [];
