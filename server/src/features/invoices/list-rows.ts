@@ -20,7 +20,7 @@ export async function listInvoiceRows(
       jsonBuildObject({
         id: eb.ref('lines.id'),
         number: eb.ref('lines.number'),
-        holderName: holderNameOf(ref('lines.id'), caller.companyId),
+        holderName: holderNameOf(eb.ref('lines.id'), caller.companyId),
       }).as('line'),
     )
     .where('lines.id', '=', sql.ref<string>('invoiceRows.lineId'));
