@@ -71,7 +71,10 @@ test('€5 twice is two top-ups, but a retry after a lost reply is not a third',
   await page.route('**/api/lines/*/top-ups', loseReply, { times: 1 });
   await enterCard(page, cards.approved);
   await button(page, 'Pay €5,00').click();
-  await button(page, 'Try again').click();
+  await expect(button(page, 'Try again')).toBeVisible();
+
+  await page.goto('/');
+  await payWith(page, cards.approved, '€5,00');
   await expect(heading(page, 'Top-up succeeded')).toBeVisible();
   await button(page, 'Close').click();
 

@@ -6,8 +6,6 @@ import { Linking, Platform } from 'react-native';
 import { endSession } from '../../app/src/api/session';
 import { forgetInstall, launch, press, signIn, type } from './app';
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-
 // On a phone, axios names no content type for a request without a body. Through Node it does.
 axios.interceptors.request.use((request) => {
   if (request.data === undefined) request.headers.setContentType(false);

@@ -1,14 +1,9 @@
-import { expect, jest, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { press, signIn, type } from './app';
-
-// The preset's own mock gives zeros, which would make every idempotency key the same.
-jest.mock('expo-crypto', () => ({
-  getRandomValues: (array) => require('node:crypto').randomFillSync(array),
-}));
 
 const expectText = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
 

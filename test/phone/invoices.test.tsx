@@ -5,7 +5,6 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { press, signIn, type } from './app';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 test('a manager opens an overdue invoice, views its PDF, sends it and reads its rows', async () => {
   await signIn('giulia@bellandi.example');

@@ -4,8 +4,6 @@ import { Linking } from 'react-native';
 
 import { press, signIn, type } from './app';
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-
 // The card is declined, since other tests share this line and read its credit.
 test('an employee pays, reads the outcome, and finds it in the list', async () => {
   await signIn('348 100 0001');

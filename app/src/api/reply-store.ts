@@ -27,7 +27,11 @@ export function openReplyStore(): PersistQueryClientProviderProps['persistOption
       setItem: (key, value) => isCurrent() && AsyncStorage.setItem(key, value),
     },
     serialize: ({ clientState, ...envelope }) =>
-      JSON.stringify({ ...envelope, clientState: { queries: fitInStore(clientState.queries) } }),
+      JSON.stringify(
+        { ...envelope, clientState: { queries: fitInStore(clientState.queries) } },
+        // The bank's page lets whoever opens it answer for the payment.
+        (key, value) => (key === 'approvalUrl' ? null : value),
+      ),
   });
 
   return {

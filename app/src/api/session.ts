@@ -19,17 +19,28 @@ interface SessionState {
   session: SignedIn | null;
   /** The SIM on show, or null for the user's own. It is stored and wiped with the session. */
   chosenLineId: string | null;
+  /** A top-up that was sent, and may have been paid, but got no reply. */
+  unansweredPayment: { lineId: string; attempt: string; sentAt: number } | null;
   /** Why the last session ended, for Sign-in to explain. */
   ending: Ending | null;
 }
 
-const signedOut: SessionState = { session: null, chosenLineId: null, ending: null };
+const signedOut: SessionState = {
+  session: null,
+  chosenLineId: null,
+  unansweredPayment: null,
+  ending: null,
+};
 
 export const useSession = create(
   persist(() => signedOut, {
     name: 'session',
     storage: createJSONStorage(() => secureStorage),
-    partialize: ({ session, chosenLineId }) => ({ session, chosenLineId }),
+    partialize: ({ session, chosenLineId, unansweredPayment }) => ({
+      session,
+      chosenLineId,
+      unansweredPayment,
+    }),
     skipHydration: true,
   }),
 );

@@ -3,13 +3,13 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { BulkPreview, BulkRequest } from '@telecom/contract/features/bulk-changes/schemas';
 import { formatEuros } from '@telecom/contract/money';
 import { formatCount } from '@telecom/contract/quantity';
-import { getRandomValues } from 'expo-crypto';
 import { useState } from 'react';
 
 import { isPassing } from '../../api/api-error';
 import { call } from '../../api/call';
 import { apiQuery } from '../../api/queries';
 import { useAction } from '../../api/use-action';
+import { randomId } from '../../device/random-id';
 import { useDescribeFailure } from '../../i18n/use-describe-failure';
 import { useFormatDate } from '../../i18n/use-format-date';
 import { Facts } from '../../ui/Facts';
@@ -36,7 +36,7 @@ export function Preview({ request, onOrdered }: Props) {
     placeholderData: keepPreviousData,
   });
   // Trying again repeats the key, so a lost reply never leads to a second order.
-  const [attempt] = useState(() => getRandomValues(new Uint32Array(4)).join('-'));
+  const [attempt] = useState(randomId);
 
   const ordering = useAction(({ lines, totalCents }: BulkPreview) =>
     call('createBulkChange', {

@@ -1,8 +1,8 @@
 import { queryOptions, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ChatMessage, MessageFrame } from '@telecom/contract/features/chat/schemas';
-import { randomUUID } from 'expo-crypto';
 
 import type { FailureCode } from '../../api/api-error';
+import { randomId } from '../../device/random-id';
 
 export interface Unsent {
   id: string;
@@ -43,7 +43,7 @@ export function useOutbox(
     retry: attempt,
     discard: ({ id }: Unsent) => change((all) => all.filter((other) => other.id !== id)),
     send: (text: string) => {
-      const message = { id: randomUUID(), text };
+      const message = { id: randomId(), text };
       change((all) => [...all.filter(isUnsent), message]);
       void attempt(message);
     },

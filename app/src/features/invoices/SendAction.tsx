@@ -1,12 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Invoice } from '@telecom/contract/features/invoices/schemas';
-import { getRandomValues } from 'expo-crypto';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Send from 'lucide-react-native/icons/send';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { call } from '../../api/call';
 import { useAction } from '../../api/use-action';
+import { randomId } from '../../device/random-id';
 import { Button } from '../../ui/Button';
 import { Checkbox } from '../../ui/form/Checkbox';
 import { SubmitButton } from '../../ui/form/SubmitButton';
@@ -24,10 +24,10 @@ export function SendAction({ invoice, hasXml }: { invoice: Invoice; hasXml: bool
   const recipients = useRecipients();
   const [withExport, setWithExport] = useState(false);
   const confirmOnceSent = useSentToast(invoice.id);
-  // One key for each opening of the sheet: trying again after a lost reply mails nobody twice.
-  const [attemptKey, setAttemptKey] = useState<string>();
-  const open = () => setAttemptKey(getRandomValues(new Uint32Array(4)).join('-'));
-  const close = () => setAttemptKey(undefined);
+  // One key until a send is answered: trying again after a lost reply mails nobody twice.
+  const [attemptKey, setAttemptKey] = useState(randomId);
+  const [isOpen, setOpen] = useState(false);
+  const close = () => setOpen(false);
 
   const action = useAction((addresses: string[]) =>
     call('sendInvoice', {
@@ -37,6 +37,7 @@ export function SendAction({ invoice, hasXml }: { invoice: Invoice; hasXml: bool
     }).map((send) => {
       confirmOnceSent(send.id);
       recipients.clear();
+      setAttemptKey(randomId());
       close();
     }),
   );
@@ -48,8 +49,8 @@ export function SendAction({ invoice, hasXml }: { invoice: Invoice; hasXml: bool
 
   return (
     <>
-      <Button needsNetwork icon={Send} label={t`Send`} onPress={open} />
-      {attemptKey !== undefined && (
+      <Button needsNetwork icon={Send} label={t`Send`} onPress={() => setOpen(true)} />
+      {isOpen && (
         <Sheet title={t`Send by e-mail`} onClose={close}>
           <Row
             icon={Paperclip}

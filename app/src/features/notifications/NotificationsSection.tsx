@@ -67,6 +67,7 @@ function useGroups(isManager: boolean): [title: string, ...types: NotificationTy
     [t`Invalid payment method`, 'invalidPayment'],
     [t`Shared data`, 'poolLow', 'poolExhausted'],
     [t`Data abroad`, 'roamingData'],
+    [t`Lost or stolen SIMs`, 'simLost'],
     [t`Fixed lines activated`, 'fixedActivated'],
     [t`Outcome of your requests`, 'orderDecided', 'bulkChangeDecided', 'topUpRejected'],
     [t`Replies in chat`, 'agentReply'],

@@ -1,5 +1,6 @@
 import type { NotificationType } from '@telecom/contract/features/notifications/rules';
 import type { Notification } from '@telecom/contract/features/notifications/schemas';
+import { simOrderTypes } from '@telecom/contract/features/orders/rules';
 import { fillPath } from '@telecom/contract/route';
 import type { LucideIcon } from 'lucide-react-native';
 import Cable from 'lucide-react-native/icons/cable';
@@ -33,8 +34,10 @@ const kinds: Record<NotificationType, { icon: LucideIcon; mood: Mood; path: stri
 };
 
 /** A newer server may send a type that this build has never heard of. */
-export function kindOf({ type, refId, lineId }: Notification) {
+export function kindOf({ type, refId, lineId, orderType }: Notification) {
   const kind = kinds[type] ?? { ...kinds.agentReply, path: '/' };
   const ids: Record<string, string | null> = { refId, lineId };
-  return { ...kind, path: fillPath(kind.path, (name) => encodeURIComponent(ids[name] ?? '')) };
+  const isAboutSim = simOrderTypes.some((simType) => simType === orderType);
+  const path = isAboutSim ? '/lines/{lineId}/lost-or-stolen' : kind.path;
+  return { ...kind, path: fillPath(path, (name) => encodeURIComponent(ids[name] ?? '')) };
 }

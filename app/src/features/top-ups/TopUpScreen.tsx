@@ -3,6 +3,7 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { LineSummary } from '@telecom/contract/features/lines/schemas';
 import { formatEuros } from '@telecom/contract/money';
 
+import { useUser } from '../../api/session';
 import type { ScreenProps, StackParams } from '../../navigation/screen';
 import { Button } from '../../ui/Button';
 import { QueryView } from '../../ui/QueryView';
@@ -51,6 +52,12 @@ interface OutcomeProps {
 function Outcome({ line, topUpId, onRetry }: OutcomeProps) {
   const { t } = useLingui();
   const navigation = useNavigation();
+  const { role } = useUser();
+  // Each goes to where the new credit shows: a manager came from the line.
+  const close = () =>
+    role === 'employee'
+      ? navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })
+      : navigation.goBack();
   const credit = formatEuros(line.creditCents ?? 0);
   return (
     <QueryView query={useTopUp(topUpId)} loading={loading}>
@@ -61,7 +68,7 @@ function Outcome({ line, topUpId, onRetry }: OutcomeProps) {
           <Button
             variant={topUp.status === 'succeeded' ? 'primary' : 'quiet'}
             label={t`Close`}
-            onPress={() => navigation.goBack()}
+            onPress={close}
           />
         </>
       )}

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { instant, pageOf, pageQuery, type SchemasFor } from '../../schema.ts';
 import { lineParams } from '../lines/schemas.ts';
+import { customerOrderTypes } from '../orders/rules.ts';
 import type { notificationRoutes } from './routes.ts';
 import { notificationTypes, thresholdMetrics, thresholdPercents, type Subject } from './rules.ts';
 
@@ -14,6 +15,7 @@ const notification = z.object({
     .string()
     .describe('Its line, invoice, company, request, order, top-up, chat thread or promotion.'),
   lineId: z.string().nullable(),
+  orderType: z.enum(customerOrderTypes).optional().describe('Of a decided order.'),
   title: z.string().describe('In the language of `Accept-Language`, like `body`.'),
   body: z.string(),
   createdAt: instant,

@@ -10,7 +10,7 @@ export const wordings = { it, en };
 /** From a query, or from JSON that a query built. */
 export interface InboxRow extends Pick<Notification, 'type' | 'refId'> {
   id: number;
-  facts: { lineId?: string };
+  facts: { lineId?: string } & Pick<Notification, 'orderType'>;
   createdAt: Date | string;
   readAt?: Date | null;
 }
@@ -23,6 +23,7 @@ export function describe(language: Language, row: InboxRow): Notification {
     type,
     refId,
     lineId: facts.lineId ?? null,
+    orderType: facts.orderType,
     ...toWords(facts),
     createdAt: new Date(createdAt).toISOString(),
     readAt: readAt?.toISOString() ?? null,
