@@ -79,3 +79,11 @@ test('nobody is left in, however the attempts and the ending interleave', async 
     expect((await managed.access()).logins).toEqual([]);
   }
 });
+
+test('giving a spare SIM to someone ends the link of whoever had borrowed it', async () => {
+  const line = await given.line({ companyId });
+  const borrower = await given.employee({ companyId });
+  await given.link(borrower, line);
+  bodyOf(await custodyOf(manager, line).give('Sara Conti'));
+  expect(await borrower.get(`/lines/${line.id}`)).toMatchObject(refusal(404, 'notFound'));
+});

@@ -90,15 +90,16 @@ test('a first cost centre covers the past, and a move leaves the past as it was'
 
   await name(manager, line, { holderName: 'Anna Neri' });
   await world.clock.moveTo('2027-01-10T10:00:00Z');
-  await name(manager, line, { costCentre: 'Vendtie' });
   await name(manager, line, { costCentre: 'Vendite' });
+  await name(manager, line, { costCentre: 'Direzoine' });
+  await name(manager, line, { costCentre: 'Direzione' });
   await world.clock.moveTo('2027-01-31T23:30:00Z');
   await name(manager, line, { costCentre: 'Acquisti' });
   await world.clock.moveTo('2027-02-03T10:00:00Z');
   await name(manager, line, { costCentre: null });
 
   const days = ['2026-06-30', '2027-01-31', '2027-02-01', '2027-02-03'];
-  expect(await Promise.all(days.map(centreOn))).toEqual(['Vendite', 'Vendite', 'Acquisti', null]);
+  expect(await Promise.all(days.map(centreOn))).toEqual(['Vendite', 'Direzione', 'Acquisti', null]);
 });
 
 test('Activity records an edit and an import, but not one that changes nothing', async () => {

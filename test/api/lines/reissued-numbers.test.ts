@@ -60,3 +60,30 @@ test('a line that changes number keeps its login and its usage', async () => {
     { reason: 'line: +393667778899 is not the number of any known line on that date' },
   ]);
 });
+
+test("usage that arrives before the new line's record moves to that line", async () => {
+  const old = await given.line({ status: 'ceased' });
+  await given.feed(
+    'usage',
+    aUsage(old, { date: '2027-01-02', dataMb: 20 }),
+    aUsage(old, { date: '2027-01-07', dataMb: 5 }),
+  );
+  const line = await given.line({ number: old.number, numberSince: '2027-01-06' });
+
+  expect(await dataUsed(await given.holderOf(line), line)).toBe(5);
+  expect(await dataUsed(await given.managerOf(old.companyId), old)).toBe(20);
+});
+
+test('a line that moves to another company leaves its itemised history behind', async () => {
+  const line = await given.line();
+  const charge = { lineId: line.id, description: 'Chiamate', amountCents: -100 };
+  await given.feed('charges', { ...charge, id: 'A-before', date: '2027-01-05' });
+  const { id: companyId } = await given.company();
+  await given.feed('lines', { ...line, companyId });
+  await given.feed('charges', { ...charge, id: 'A-after', date: '2027-01-08' });
+
+  const manager = await given.managerOf(companyId);
+  expect((await manager.read(`/lines/${line.id}/charges`)).items).toMatchObject([
+    { id: 'A-after' },
+  ]);
+});

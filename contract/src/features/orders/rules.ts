@@ -2,7 +2,7 @@ export const planOrderTypes = ['changeOffer', 'addOption', 'removeOption'] as co
 export type PlanOrderType = (typeof planOrderTypes)[number];
 
 /** Their target is the line itself. */
-const simOrderTypes = ['blockSim', 'unblockSim', 'replaceSim'] as const;
+export const simOrderTypes = ['blockSim', 'unblockSim', 'replaceSim'] as const;
 
 /** What a customer can order. A credit is an order too, but shows as its top-up. */
 export const customerOrderTypes = [...planOrderTypes, ...simOrderTypes] as const;

@@ -39,6 +39,8 @@ create table lines (
   kind text not null,
   number text collate "C" not null,
   number_since date,
+  -- The day on which it was seen to come from another company, whose history stays behind.
+  company_since date,
   sim_type text,
   status text not null,
   offer_id text collate "C" not null references offers,

@@ -38,6 +38,7 @@ export interface BillingMirrorTables {
     kind: LineKind;
     number: string;
     numberSince: string | null;
+    companySince: string | null;
     simType: SimType | null;
     status: LineStatus;
     statusAsOf: Date | null;

@@ -53,6 +53,7 @@ export function giveLine(context: Context, request: Request<'giveLine'>) {
   return withLockedLine(context, request, async (tx, { id: lineId }, now) => {
     if (await holderLoginOf(tx, lineId)) throw new Refusal('lineHasHolder');
 
+    await endLinksTo(tx, lineId);
     const givenOn = dayInRome(now);
     const { numUpdatedRows: wasClosed } = await tx
       .updateTable('handOvers')

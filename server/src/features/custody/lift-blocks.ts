@@ -4,16 +4,20 @@ import { sql } from 'kysely';
 
 import type { Tx } from '../../db/database.ts';
 
-/** For staged `lines`, as they came: the line was active at a time after billing had blocked it. */
+/**
+ * For staged `lines`, as they came: the line is active after billing had blocked it. A record
+ * without a time shows this by following the suspension.
+ */
 export async function liftBlocksOfActiveLines(tx: Tx, now: Date): Promise<void> {
   await sql`
     with newest as (
       select distinct on (staged.id) staged.id, staged.status
       from staged
+      join lines using (id)
       join sim_blocks on sim_blocks.line_id = staged.id and lifted_at is null
       join orders on orders.id = sim_blocks.order_id and orders.status = 'done',
         coalesce(staged.status_as_of, staged.credit_as_of) as as_of
-      where as_of > orders.decided_at
+      where coalesce(as_of > orders.decided_at, lines.status = 'suspended')
       order by staged.id, as_of desc, ordinal desc
     )
     update sim_blocks set lifted_at = ${now}, lifted_by = 'unblock'

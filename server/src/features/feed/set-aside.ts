@@ -43,5 +43,6 @@ export async function setAside(
 
 /** A nested value may be of any depth, and hold anything. */
 function flat(value: unknown): unknown {
+  if (typeof value === 'bigint') return String(value);
   return typeof value === 'object' && value !== null ? '…' : value;
 }

@@ -20,7 +20,8 @@ export function costCentreOn(lineId: Value, day: Value, companyId: Value) {
   return sql<string | null>`(
     select given.cost_centre from line_cost_centres as given
     where given.line_id = ${lineId} and given.company_id = ${companyId}
-    order by given.since > (${day})::date, abs(given.since - (${day})::date)
+      and given.since <= (${day})::date
+    order by given.since desc
     limit 1
   )`;
 }

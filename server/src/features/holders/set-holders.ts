@@ -37,7 +37,7 @@ export async function setHolders(tx: Tx, changes: HolderChange[], now: Date): Pr
   await sql`select refresh_line_directory(${lineIds})`.execute(tx);
 }
 
-/** A day keeps only its last change, so a slip that is mended at once leaves no trace. */
+/** A day keeps only its last move, so a slip that is mended at once leaves no trace. */
 async function noteCostCentres(
   tx: Tx,
   lineIds: Expression<string[]>,
@@ -55,7 +55,12 @@ async function noteCostCentres(
       order by line_id, company_id, since desc
     )
     insert into line_cost_centres (line_id, company_id, since, cost_centre)
-    select line_id, company_id, ${today}, max(cost_centre) filter (where is_new)
+    select
+      line_id,
+      company_id,
+      -- A line's first cost centre covers its past, which no later move may touch.
+      case when bool_and(is_new) then '-infinity' else ${today}::date end,
+      max(cost_centre) filter (where is_new)
     from (
       select *, false as is_new from latest
       union all

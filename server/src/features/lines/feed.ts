@@ -3,6 +3,7 @@ import { billingId, phoneNumber } from '@telecom/contract/schema';
 import { sql } from 'kysely';
 import { z } from 'zod';
 
+import { todayInRome } from '../../clock.ts';
 import type { Tx } from '../../db/database.ts';
 import { followStagedLines } from '../accounts/follow-lines.ts';
 import { liftBlocksOfActiveLines } from '../custody/lift-blocks.ts';
@@ -42,11 +43,12 @@ export const lines = defineKind({
     const rescheduled = await linesWithNewCycleDay(tx);
     await keepNewest(tx, 'status', 'statusAsOf');
     await keepNewest(tx, 'creditCents', 'creditAsOf');
+    await noteNewCompanies(tx, todayInRome(clock));
     const changed = await replaceByKey();
     await releaseHolds(tx);
-    await trackStagedNumbers(tx);
+    const regrouped = await trackStagedNumbers(tx);
     await followStagedLines(tx);
-    await recountCycles(tx, rescheduled);
+    await recountCycles(tx, [...rescheduled, ...regrouped]);
     return changed;
   },
 });
@@ -57,6 +59,14 @@ async function linesWithNewCycleDay(tx: Tx): Promise<string[]> {
     where date_part('day', staged.cycle_start) <> date_part('day', lines.cycle_start)
   `.execute(tx);
   return rows.map((row) => row.id);
+}
+
+async function noteNewCompanies(tx: Tx, today: string): Promise<void> {
+  await sql`
+    update lines set company_since = ${today}
+    from staged
+    where lines.id = staged.id and lines.company_id <> staged.company_id
+  `.execute(tx);
 }
 
 /** A record that dates this field never replaces a value of a later date. */

@@ -15,9 +15,11 @@ export function mobileLineWithNumber(db: Db, number: string) {
     .where('lines.status', '<>', 'ceased');
 }
 
-export async function trackStagedNumbers(tx: Tx): Promise<void> {
+/** Gives the lines that gained or lost days of usage by it. */
+export async function trackStagedNumbers(tx: Tx): Promise<string[]> {
   await recordFirstDays(tx);
   await divideIntoPeriods(tx);
+  return moveEarlyUsage(tx);
 }
 
 /**
@@ -80,4 +82,29 @@ async function divideIntoPeriods(tx: Tx) {
     where (held.number, held.line_id) = (periods.number, periods.line_id)
       and held.period <> periods.period
   `.execute(tx);
+}
+
+/** Usage that came before its line's record was stored on the line that had the number before. */
+async function moveEarlyUsage(tx: Tx): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    with takeovers as materialized (
+      select earlier.line_id as giver, taker.line_id as taker, taker.period
+      from line_numbers as taker
+      join line_numbers as earlier on earlier.number = taker.number and earlier.line_id <> taker.line_id
+      -- A line that has moved on to another number has usage of its own on those days.
+      join lines on lines.id = earlier.line_id and lines.number = earlier.number
+      where taker.since_is_stated and earlier.since < taker.since
+        and taker.number in (select number from staged where number_since is not null)
+    ), taken as (
+      delete from daily_usage using takeovers
+      where line_id = giver and period @> date
+      returning *
+    ), given as (
+      insert into daily_usage (line_id, date, roaming, data_mb, minutes, sms)
+      select taker, date, roaming, data_mb, minutes, sms from taken
+      on conflict do nothing
+    )
+    select distinct unnest(array[giver, taker]) as id from taken
+  `.execute(tx);
+  return rows.map((row) => row.id);
 }

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { Db } from '../../db/database.ts';
 import type { Caller } from '../../http/handler.ts';
 import { found, Refusal } from '../../http/refusal.ts';
@@ -11,7 +13,7 @@ export async function requireLine(db: Db, caller: Caller, lineId: string) {
     await visibleLines(db, caller)
       .where('lines.id', '=', lineId)
       .selectAll('lines')
-      .select('simLinks.historyFrom')
+      .select(sql<string | null>`greatest(history_from, company_since)`.as('historyFrom'))
       .executeTakeFirst(),
   );
 }

@@ -47,7 +47,7 @@ export async function applyStagedCredits(tx: Tx): Promise<void> {
         case
           when is_dated and credited.as_of < held.as_of then held.credit_cents else figures[1]
         end as cents,
-        greatest(credited.as_of, held.as_of) as as_of,
+        case when is_dated then greatest(credited.as_of, held.as_of) end as as_of,
         held.overtaken_cents || held.credit_cents || lines.credit_cents || figures as seen
       from credited
       join credit_holds as held using (line_id)

@@ -68,7 +68,8 @@ export async function placeOrders(
       returning
         id,
         xmax = 0 as is_new,
-        (type, target_id, ends_on) is not distinct from (${type}, ${targetId}, ${endsOn}) as is_same
+        (company_id, type, target_id, ends_on)
+          is not distinct from (${lines.companyId}, ${type}, ${targetId}, ${endsOn}) as is_same
     )
     select
       coalesce(json_agg(id) filter (where is_new), '[]') as new_ids,
