@@ -67,8 +67,12 @@ export async function expectAccessible(page) {
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
-/** Screens beneath the top one stay in the page, hidden. */
-export const text = (page, content) => page.getByText(content).filter({ visible: true });
+/** Screens beneath the top one stay in the page, hidden, and an alert's pop-up comes and goes. */
+export const text = (page, content) =>
+  page
+    .getByText(content)
+    .filter({ visible: true })
+    .and(page.locator(':not([aria-label="New notification"] *)'));
 
 /** Signs in through the screens, as `given.employee()` or `given.managerOf()`, to reach `path`. */
 export async function signIn(page, { user }, path = '/') {
