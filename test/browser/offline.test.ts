@@ -235,4 +235,5 @@ test('a stored reply that this release cannot draw is fetched again', async ({
   await crash;
   reply.release();
   await expect(text(page, 'Data left')).toBeVisible();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });

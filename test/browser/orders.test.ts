@@ -1,8 +1,6 @@
 import { button, expect, test, text } from '../support/browser.ts';
 import { creditOf, topUp } from '../support/payments.ts';
 
-test.afterEach(({ world }) => world.orderDesk.setCreditPolicy('confirm'));
-
 test('the panel holds a credit back, rejects it, and shows the refund', async ({
   page,
   world,

@@ -13,26 +13,13 @@ import {
   heading,
   test as base,
   text,
-  webRoot,
 } from '../support/browser.ts';
 import { createClient } from '../support/client.ts';
 import { readExport } from '../support/spend.ts';
-import { startTestWorld } from '../support/test-world.ts';
 
 const test = base.extend({
-  // A world of its own, since the demo's catalogue would show in other tests.
-  world: [
-    // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-    async ({}, provide) => {
-      const world = await startTestWorld({ webRoot });
-      await startDemo(world);
-      await provide(world);
-      await world.close();
-    },
-    { scope: 'worker' },
-  ],
-
   manager: async ({ page, world }, provide) => {
+    await startDemo(world);
     const session = await demoSession(world, 'marco@maestrale.example');
     await startSignedIn(page, session);
     await page.goto('/');

@@ -4,7 +4,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 
 import { PASSWORD } from './given.ts';
-import { NOW, startTestWorld } from './test-world.ts';
+import { startTestWorld } from './test-world.ts';
 
 export { expect };
 
@@ -15,26 +15,24 @@ const EXPECTED_BY_BROWSER =
   /^Failed to load resource: .*(status of 4\d\d|ERR_INTERNET_DISCONNECTED)/;
 
 export const test = base.extend({
-  world: [
-    // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-    async ({}, provide) => {
-      const world = await startTestWorld({ webRoot });
-      await provide(world);
-      await world.close();
-    },
-    { scope: 'worker' },
-  ],
+  /** Each test has a server and a database of its own, so none depends on another. */
+  // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  world: async ({}, provide) => {
+    const world = await startTestWorld({ webRoot });
+    await provide(world);
+    await world.close();
+  },
 
   given: ({ world }, provide) => provide(world.given),
   baseURL: ({ world }, provide) => provide(world.url),
 
   /** Fails its test on a console error, a request to another host or an axe violation. */
-  page: async ({ page, world }, provide) => {
-    await world.clock.moveTo(NOW);
+  page: async ({ page }, provide) => {
     const faults = watchForFaults(page);
     await provide(page);
     expect(faults).toEqual([]);
     await expectAccessible(page);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
   },
 });
 
