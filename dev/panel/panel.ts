@@ -12,6 +12,12 @@ import { sections } from './sections.ts';
 export async function startPanel(world: World, address: { host: string; port: number }) {
   const app = Fastify({ forceCloseConnections: true });
   await app.register(formBody);
+  // A script may name JSON on every request, also on one that needs no body.
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    async (_: unknown, body: string) => JSON.parse(body || '{}'),
+  );
   app.setErrorHandler((error: FastifyError, _request, reply) =>
     error instanceof ZodError
       ? reply.code(400).send({ message: describeIssues(error) })

@@ -12,6 +12,8 @@ export function forgetInstall() {
 }
 
 beforeEach(() => {
+  // A real server answers when it will, so its updates cannot be wrapped in `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   endSession();
   forgetInstall();
 });

@@ -15,6 +15,7 @@ import { useUser } from '../../api/session';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { HolderRow } from '../holders/HolderRow';
+import { ThresholdsRow } from '../notifications/ThresholdsRow';
 
 export function LineMenu({ line }: { line: LineSummary }) {
   const { t } = useLingui();
@@ -58,6 +59,7 @@ export function LineMenu({ line }: { line: LineSummary }) {
             title={t`SIM details`}
             onPress={() => navigation.navigate('Sim', params)}
           />
+          <ThresholdsRow lineId={line.id} />
           <Row
             icon={Plane}
             title={t`Abroad`}

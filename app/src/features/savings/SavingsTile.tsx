@@ -8,13 +8,18 @@ import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import { apiQuery } from '../../api/queries';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
+import { Skeleton } from '../../ui/Skeleton';
 
 /** The total for Manager Home, which says nothing while there is nothing to save. */
 export function SavingsTile() {
   const { t } = useLingui();
   const navigation = useNavigation();
   // It reads the whole fleet, so a write on another screen must not wait for it to refresh.
-  const { data: total } = useQuery({ ...apiQuery('getSavingsTotal'), enabled: useIsFocused() });
+  const { data: total, isLoading } = useQuery({
+    ...apiQuery('getSavingsTotal'),
+    enabled: useIsFocused(),
+  });
+  if (isLoading) return <Skeleton heights={[100]} />;
   if (!total?.count) return null;
 
   const amount = formatEuros(total.yearlyCents);

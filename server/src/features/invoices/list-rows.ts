@@ -1,13 +1,11 @@
 import { sql } from 'kysely';
-import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { z } from 'zod';
 
 import type { Context } from '../../context.ts';
 import type { Request } from '../../http/handler.ts';
 import { readCursor, toPage } from '../../http/paging.ts';
-import { holderNameOf } from '../holders/holder-of.ts';
 import { matchesFilter } from '../lines/filter.ts';
-import { visibleLines } from '../lines/scope.ts';
+import { namedLine } from '../lines/named-line.ts';
 import { requireInvoice } from './require-invoice.ts';
 
 export async function listInvoiceRows(
@@ -15,15 +13,7 @@ export async function listInvoiceRows(
   { caller, params, query }: Request<'listInvoiceRows'>,
 ) {
   const invoice = await requireInvoice(db, caller, params.invoiceId);
-  const lineOfRow = visibleLines(db, caller)
-    .select((eb) =>
-      jsonBuildObject({
-        id: eb.ref('lines.id'),
-        number: eb.ref('lines.number'),
-        holderName: holderNameOf(eb.ref('lines.id'), caller.companyId),
-      }).as('line'),
-    )
-    .where('lines.id', '=', sql.ref<string>('invoiceRows.lineId'));
+  const lineOfRow = namedLine(db, caller, 'invoiceRows.lineId');
 
   let rows = db
     .selectFrom('invoiceRows')

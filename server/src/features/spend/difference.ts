@@ -2,15 +2,13 @@ import type { Difference } from '@telecom/contract/features/spend/schemas';
 import { sumOf } from '@telecom/contract/money';
 import { cents, text } from '@telecom/contract/schema';
 import { sql } from 'kysely';
-import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { z } from 'zod';
 
 import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
 import type { Request } from '../../http/handler.ts';
 import { readCursor, toPage } from '../../http/paging.ts';
-import { holderNameOf } from '../holders/holder-of.ts';
-import { visibleLines } from '../lines/scope.ts';
+import { namedLine } from '../lines/named-line.ts';
 import { inAnalysis } from './analysis.ts';
 import { changesIn, comparisonOf, type Comparison } from './comparison.ts';
 
@@ -59,15 +57,7 @@ export async function listCauseLines(
     const comparison = await comparisonOf(tx, caller, params.invoiceId);
     if (!comparison?.isItemised) return [];
 
-    const line = visibleLines(tx, caller)
-      .select((eb) =>
-        jsonBuildObject({
-          id: eb.ref('lines.id'),
-          number: eb.ref('lines.number'),
-          holderName: holderNameOf(eb.ref('lines.id'), caller.companyId),
-        }).as('line'),
-      )
-      .where('lines.id', '=', sql.ref<string>('change.lineId'));
+    const line = namedLine(tx, caller, 'change.lineId');
     let page = tx
       .selectFrom(changesIn(comparison))
       .where('cause', '=', query.cause)
