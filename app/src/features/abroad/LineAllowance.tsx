@@ -1,12 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import { dataLeftAbroad } from '@telecom/contract/features/abroad/rules';
 import type { LineSummary } from '@telecom/contract/features/lines/schemas';
-import { formatPhone } from '@telecom/contract/phone';
 import { formatData } from '@telecom/contract/quantity';
 
 import { useFormatDate } from '../../i18n/use-format-date';
 import { Figure } from '../../ui/Figure';
 import { Notice } from '../../ui/Notice';
+import { describeLine } from '../holders/describe';
 import { LineStatusNotice } from '../lines/LineStatus';
 
 /** What a line's offer gives in an included zone. */
@@ -14,7 +14,7 @@ export function LineAllowance({ line }: { line: LineSummary }) {
   const { t } = useLingui();
   const formatDate = useFormatDate();
   const left = dataLeftAbroad(line.usage);
-  const number = formatPhone(line.number);
+  const number = describeLine(line.number, line.holderName);
   const day = formatDate(line.renewsOn, 'shortDay');
 
   if (line.status !== 'active') return <LineStatusNotice status={line.status} />;

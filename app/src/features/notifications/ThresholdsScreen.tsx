@@ -6,7 +6,6 @@ import {
   type ThresholdMetric,
 } from '@telecom/contract/features/notifications/rules';
 import type { Threshold } from '@telecom/contract/features/notifications/schemas';
-import { formatPhone } from '@telecom/contract/phone';
 import { formatCount, formatData } from '@telecom/contract/quantity';
 
 import { call } from '../../api/call';
@@ -19,6 +18,7 @@ import { Section } from '../../ui/Section';
 import { Skeleton } from '../../ui/Skeleton';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { describeLine } from '../holders/describe';
 import { useLine } from '../lines/queries';
 import { PermissionBanner } from './PermissionBanner';
 import { SavedSwitch } from './SavedSwitch';
@@ -31,7 +31,11 @@ export default function ThresholdsScreen({ route }: ScreenProps<'Thresholds'>) {
   const settings = useQuery(apiQuery('getNotificationSettings')).data;
 
   return (
-    <Screen title={t`Thresholds`} subtitle={line && formatPhone(line.number)} width="reading">
+    <Screen
+      title={t`Thresholds`}
+      subtitle={line && describeLine(line.number, line.holderName)}
+      width="reading"
+    >
       <PermissionBanner />
       <QueryView query={query} loading={<Skeleton heights={[180, 180, 180]} />}>
         {({ items }) => (

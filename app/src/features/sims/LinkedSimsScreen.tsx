@@ -17,6 +17,7 @@ import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useIsWide } from '../../ui/theme';
+import { describeLine } from '../holders/describe';
 import { LineStatusBadge } from '../lines/LineStatus';
 import { AddSimSheet } from './AddSimSheet';
 import { EndLinkButton } from './EndLinkButton';
@@ -62,7 +63,7 @@ function SimRow({ lineId, offerName, status, isPrimary, ...link }: SimLink) {
   return (
     <Row
       icon={CardSim}
-      title={number}
+      title={describeLine(link.number, link.holderName)}
       subtitle={offerName}
       trailing={
         <Stack row gap="sm">

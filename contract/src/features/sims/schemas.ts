@@ -11,6 +11,7 @@ const simLink = z.object({
   number: z.string().describe('E.164'),
   status: z.enum(lineStatuses),
   offerName: z.string(),
+  holderName: z.string().nullable(),
   isPrimary: z.boolean(),
 });
 export type SimLink = z.output<typeof simLink>;

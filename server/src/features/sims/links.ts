@@ -10,6 +10,7 @@ import type { Caller, Request } from '../../http/handler.ts';
 import { Refusal } from '../../http/refusal.ts';
 import { sendSmsCode, spendSmsCode, type SmsCodeUse } from '../accounts/sms-codes.ts';
 import { lockLogin, ownLineOf } from '../accounts/users.ts';
+import { holderNameOf } from '../holders/holder-of.ts';
 import { requireLine } from '../lines/require-line.ts';
 
 export async function listSimLinks({ db }: Context, { caller }: Request<'listSimLinks'>) {
@@ -77,13 +78,14 @@ async function requireRoomFor(db: Db, caller: Caller, phone: string): Promise<vo
   if (links.length >= MAX_SIMS_PER_LOGIN) throw new Refusal('simLimitReached');
 }
 
-function linksOf(db: Db, { userId }: Caller) {
+function linksOf(db: Db, { userId, companyId }: Caller) {
   return db
     .selectFrom('simLinks')
     .innerJoin('lines', 'lines.id', 'simLinks.lineId')
     .innerJoin('offers', 'offers.id', 'lines.offerId')
     .where('simLinks.userId', '=', userId)
     .select(['lineId', 'isPrimary', 'lines.number', 'lines.status', 'offers.name as offerName'])
+    .select((eb) => holderNameOf(eb.ref('lines.id'), companyId).as('holderName'))
     .orderBy('isPrimary', 'desc')
     .orderBy('lines.number')
     .execute();
