@@ -1,18 +1,10 @@
-import { queryBuilderOn } from '@telecom/server/db/database';
 import { startServer } from '@telecom/server/server';
 import { toSettings, type Settings } from '@telecom/server/settings';
 
 import { settle } from './settle.ts';
-import { createBilling } from './stand-ins/billing.ts';
 import { createMovableClock } from './stand-ins/clock.ts';
-import { createGateway } from './stand-ins/gateway.ts';
-import { createInvoiceArchive } from './stand-ins/invoice-archive.ts';
-import { startMailbox } from './stand-ins/mail.ts';
-import { createNetwork } from './stand-ins/network.ts';
-import { createOrderDesk } from './stand-ins/order-desk.ts';
-import { createSmsOutbox } from './stand-ins/sms.ts';
+import { startStandIns } from './stand-ins/stand-ins.ts';
 import { openStore } from './stand-ins/store.ts';
-import type { Surroundings } from './stand-ins/surroundings.ts';
 import type { DevVariables } from './variables.ts';
 
 export type World = Awaited<ReturnType<typeof startWorld>>;
@@ -32,25 +24,9 @@ export async function startWorld(variables: DevVariables, options: WorldOptions 
   starting.defer(() => store.pool.end());
   const clock = await createMovableClock(store);
   if (options.now) await clock.moveTo(options.now);
-  const sms = createSmsOutbox();
-  const billing = await createBilling(store);
-
-  const mail = await startMailbox();
+  const standIns = await startStandIns(store, clock);
+  const { mail, addresses, operator, runRoutines } = standIns;
   starting.defer(mail.close);
-
-  const addresses = { server: '', panel: '' };
-  const surroundings: Surroundings = {
-    store,
-    clock,
-    billing,
-    mirror: queryBuilderOn(store.pool),
-    addresses,
-    routines: [],
-  };
-  const orderDesk = await createOrderDesk(surroundings);
-  const invoiceArchive = await createInvoiceArchive(surroundings);
-  const gateway = await createGateway(surroundings);
-  const network = await createNetwork(surroundings);
 
   const { url, context, close } = await startServer({
     settings: {
@@ -62,35 +38,19 @@ export async function startWorld(variables: DevVariables, options: WorldOptions 
       },
       ...options.settings,
     },
-    operator: {
-      sms,
-      backOffice: { ...billing, ...orderDesk, ...invoiceArchive },
-      payments: gateway,
-      network,
-    },
+    operator,
     clock,
     logStream: options.logStream,
   });
   starting.defer(close);
   addresses.server = url;
 
-  async function runRoutines() {
-    for (const routine of surroundings.routines) await routine();
-  }
-
   const running = starting.move();
   return {
-    ...surroundings,
+    ...standIns,
     url,
     context,
     clock,
-    sms,
-    mail,
-    orderDesk,
-    invoiceArchive,
-    gateway,
-    network,
-    runRoutines,
     settle: () => runRoutines().then(() => settle(context)),
     close: () => running.disposeAsync(),
   };

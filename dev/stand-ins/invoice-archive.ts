@@ -5,7 +5,7 @@ import { writeXml } from './invoices/xml.ts';
 import type { Surroundings } from './surroundings.ts';
 
 /** Makes an invoice's files when asked, once all of its rows have arrived. */
-export async function createInvoiceArchive({ mirror }: Surroundings): Promise<InvoiceArchive> {
+export function createInvoiceArchive({ mirror }: Surroundings): InvoiceArchive {
   return {
     async invoiceFiles(invoiceId) {
       const document = await readDocument(mirror, invoiceId);

@@ -62,7 +62,7 @@ create index on invoice_sends (company_id, id);
 
 -- A mail server takes or refuses each address by itself, so each has its own state.
 create table invoice_recipients (
-  send_id bigint not null references invoice_sends,
+  send_id bigint not null references invoice_sends on delete cascade,
   address text not null,
   status text not null default 'queued',
   problem text,
