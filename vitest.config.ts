@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{contract,server,app}/src/**/*.test.ts', 'test/api/**/*.test.ts'],
+    include: ['{contract,server,app}/src/**/*.test.ts', 'test/{api,faults}/**/*.test.ts'],
     setupFiles: ['test/support/seed.ts'],
     // Each file runs a server with its own pools, and PostgreSQL allows 100 connections by default.
     maxWorkers: 2,

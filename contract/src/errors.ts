@@ -89,4 +89,6 @@ export interface Problem {
   code: ErrorCode;
   title: string;
   detail?: string;
+  /** With a 500 or a 503: the `reqId` of the request's lines in the log. */
+  requestId?: string;
 }

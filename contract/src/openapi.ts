@@ -11,6 +11,7 @@ const problem = z.object({
   code: z.enum(Object.keys(errors)),
   title: z.string(),
   detail: z.string().optional(),
+  requestId: z.string().optional(),
 });
 
 export function openApiDocument() {

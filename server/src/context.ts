@@ -1,6 +1,7 @@
 import type pg from 'pg';
 import type { PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
+import type { Registry } from 'prom-client';
 
 import type { Clock } from './clock.ts';
 import type { Db } from './db/database.ts';
@@ -26,4 +27,6 @@ export interface Context {
   limiter: Limiter;
   tokens: Tokens;
   log: Logger;
+  /** This process's own figures. */
+  metrics: Registry;
 }

@@ -1,15 +1,8 @@
 import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-import type { Operator } from './operator.ts';
+import { operatorMethods, type Operator } from './operator.ts';
 import { SetupError } from './setup-error.ts';
-
-const requiredMethods: { [Part in keyof Operator]-?: (keyof NonNullable<Operator[Part]>)[] } = {
-  sms: ['send'],
-  backOffice: ['changesSince', 'submitOrder', 'invoiceFiles'],
-  payments: ['createSession', 'charge', 'statusOf', 'verifyCallback', 'refund'],
-  network: ['numberOf'],
-};
 
 const optionalParts = new Set(['network']);
 
@@ -21,7 +14,7 @@ export async function loadOperator(path: string): Promise<Operator> {
     },
   );
 
-  const missing = Object.entries(requiredMethods)
+  const missing = Object.entries(operatorMethods)
     .filter(([part]) => operator?.[part] || !optionalParts.has(part))
     .flatMap(([part, methods]) =>
       methods

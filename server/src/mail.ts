@@ -5,12 +5,17 @@ import type { Settings } from './settings.ts';
 
 export type Mailer = ReturnType<typeof createMailer>;
 
-/** By default nodemailer waits ten minutes for a silent server, and reads any path or URL it is given. */
-export function createMailer({ smtpUrl, mailFrom }: Settings) {
+/**
+ * By default nodemailer waits ten minutes for a silent server, reads any path or URL it is given,
+ * and sends the password in the clear to a server that offers no TLS.
+ */
+export function createMailer({ smtpUrl, mailFrom, timeouts }: Settings) {
   const url = new URL(smtpUrl);
   const defaults = {
-    connectionTimeout: '15000',
-    socketTimeout: '60000',
+    connectionTimeout: String(timeouts.mail / 4),
+    greetingTimeout: String(timeouts.mail / 2),
+    socketTimeout: String(timeouts.mail),
+    requireTLS: String(url.password !== ''),
     disableFileAccess: 'true',
     disableUrlAccess: 'true',
   };

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { collectDefaultMetrics } from 'prom-client';
 import { z } from 'zod';
 
 import { systemClock } from './clock.ts';
@@ -19,6 +20,7 @@ await runCommand(async () => {
 
   const settings = { ...toSettings(values), webRoot };
   const server = await startServer({ settings, operator, clock: systemClock });
+  collectDefaultMetrics({ register: server.context.metrics });
 
   onStopSignal(async () => {
     server.context.log.info('stopping');

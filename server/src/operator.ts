@@ -15,3 +15,10 @@ export interface Operator {
   /** Without it there is no automatic login. */
   network?: NetworkIdentity;
 }
+
+export const operatorMethods = {
+  sms: ['send'],
+  backOffice: ['changesSince', 'submitOrder', 'invoiceFiles'],
+  payments: ['createSession', 'charge', 'statusOf', 'verifyCallback', 'refund'],
+  network: ['numberOf'],
+} satisfies { [Part in keyof Operator]-?: (keyof NonNullable<Operator[Part]>)[] };

@@ -1,4 +1,5 @@
 import type { DestinationStream } from 'pino';
+import { Registry } from 'prom-client';
 
 import type { Clock } from './clock.ts';
 import type { Context } from './context.ts';
@@ -21,6 +22,7 @@ import { createMailer } from './mail.ts';
 import type { Operator } from './operator.ts';
 import type { Settings } from './settings.ts';
 import { explainBusyPort, explainDatabaseFailure } from './setup-error.ts';
+import { withTimeouts } from './timeouts.ts';
 
 interface ServerParts {
   settings: Settings;
@@ -35,18 +37,23 @@ export async function startServer({ settings, operator, clock, logStream }: Serv
   await using starting = new AsyncDisposableStack();
   const log = createLog(settings.logLevel, logStream);
 
-  const { db, pool } = openDatabase(settings.databaseUrl, (err) =>
-    log.warn({ err }, 'database connection lost'),
-  );
+  const { databaseUrl, timeouts } = settings;
+  const onConnectionLost = (err: Error) => log.warn({ err }, 'database connection lost');
+  {
+    // A migration may take any time.
+    await using patient = openDatabase(databaseUrl, onConnectionLost).db;
+    await migrate(patient).catch(explainDatabaseFailure(databaseUrl));
+  }
+
+  const { db, pool } = openDatabase(databaseUrl, onConnectionLost, timeouts.database);
   starting.defer(() => pool.end());
-  await migrate(db).catch(explainDatabaseFailure(settings.databaseUrl));
   await adoptSimKey(db, settings.simKey);
 
-  const queue = createQueue(settings.databaseUrl, log);
+  const queue = createQueue(settings, log);
   starting.defer(() => queue.stop({ timeout: 20_000 }));
   await queue.start();
 
-  const hub = openHub(settings.databaseUrl, log);
+  const hub = openHub(databaseUrl, log);
   starting.defer(() => hub.close());
   const connections = watchConnections({ db, clock, log });
   starting.defer(() => connections.closeAll());
@@ -55,7 +62,7 @@ export async function startServer({ settings, operator, clock, logStream }: Serv
   const tokens = createTokens(settings.sessionSecret);
   const context: Context = {
     settings,
-    operator,
+    operator: withTimeouts(operator, timeouts),
     clock,
     db,
     pool,
@@ -66,6 +73,7 @@ export async function startServer({ settings, operator, clock, logStream }: Serv
     limiter,
     tokens,
     log,
+    metrics: new Registry(),
   };
   for (const job of jobs) await startWorker(context, job);
   for (const sweep of sweeps) await scheduleSweep(context, sweep);

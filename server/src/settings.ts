@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { defaultLimits, type Limits } from './limits.ts';
 import { SetupError } from './setup-error.ts';
+import { defaultTimeouts } from './timeouts.ts';
 
 const secret = z.string().min(32, 'must have at least 32 characters');
 
@@ -19,6 +20,8 @@ export const variables = z.object({
   PORTAL_URL_A: webAddress,
   PORTAL_URL_B: webAddress,
   TRUSTED_PROXIES: z.string().optional(),
+  // Savings are found from the days of three whole cycles.
+  USAGE_RETENTION_MONTHS: z.coerce.number('must be a number').int().min(3).max(1200).default(6),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -42,7 +45,11 @@ export function toSettings(values: z.output<typeof variables>, limits: Limits = 
     portalUrls: { A: values.PORTAL_URL_A, B: values.PORTAL_URL_B },
     trustedProxies: values.TRUSTED_PROXIES,
     logLevel: values.LOG_LEVEL,
+    usageMonths: values.USAGE_RETENTION_MONTHS,
     limits,
+    /** For each endpoint, in each process. */
+    maxRequestsInFlight: 500,
+    timeouts: defaultTimeouts,
   };
 }
 

@@ -10,7 +10,7 @@ const topUp = () => screen.findByRole('button', { name: 'Ricarica' });
 
 test('Home outlives a restart in airplane mode, recovers, and leaves with its user', async () => {
   expect(NetInfo.configure).toHaveBeenCalledWith(
-    expect.objectContaining({ reachabilityUrl: `${process.env.EXPO_PUBLIC_API_URL}/api/health` }),
+    expect.objectContaining({ reachabilityUrl: `${process.env.EXPO_PUBLIC_API_URL}/api/live` }),
   );
   await signIn('348 100 0001');
   await waitFor(async () => expect(await AsyncStorage.getItem('replies')).toContain('getLine'));

@@ -2,13 +2,16 @@ import type { ErrorCode } from '@telecom/contract/errors';
 
 export type FailureCode = ErrorCode | 'unreachable';
 
-/** Keeps only the code: an axios error would hold the request's body and token. */
+/** Keeps no more than this: an axios error would hold the request's body and token. */
 export class ApiError extends Error {
   readonly code: FailureCode;
+  /** Names the request in the server's log, when the fault was the server's. */
+  readonly requestId: string | undefined;
 
-  constructor(code: FailureCode) {
+  constructor(code: FailureCode, requestId?: string) {
     super(code);
     this.code = code;
+    this.requestId = requestId;
   }
 }
 

@@ -69,10 +69,11 @@ function send<Name extends EndpointName>(
   });
 
   return ResultAsync.fromPromise(request, (error) => {
-    const code = (isAxiosError<Problem>(error) && error.response?.data?.code) || 'unreachable';
+    const problem = isAxiosError<Problem>(error) ? error.response?.data : undefined;
+    const code = problem?.code ?? 'unreachable';
     // A refusal that was meant for an earlier session must not end this one.
     if (code === 'unauthenticated' && token && token === currentToken()) endSession('expired');
-    return new ApiError(code);
+    return new ApiError(code, problem?.requestId);
   }).map((response) => response.data);
 }
 

@@ -79,6 +79,8 @@ const decisions: Record<ReadName, 'stored' | 'never'> = {
   // Of no use offline.
   getCoverageGrid: 'never',
   getHealth: 'never',
+  getLiveness: 'never',
+  getMetrics: 'never',
   getOpenApi: 'never',
   joinChat: 'never',
   listOptions: 'never',

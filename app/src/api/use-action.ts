@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ResultAsync } from 'neverthrow';
 import { useRef, useState } from 'react';
 
-import type { ApiError, FailureCode } from './api-error';
+import type { ApiError } from './api-error';
 
 export type Attempt = ResultAsync<unknown, ApiError>;
 
@@ -12,7 +12,7 @@ export type Attempt = ResultAsync<unknown, ApiError>;
  */
 export function useAction<Args extends unknown[]>(attempt: (...args: Args) => Attempt) {
   const queryClient = useQueryClient();
-  const [state, setState] = useState<{ isBusy: boolean; failure?: FailureCode }>({ isBusy: false });
+  const [state, setState] = useState<{ isBusy: boolean; failure?: ApiError }>({ isBusy: false });
   // A second tap can land before the busy state has been drawn.
   const isRunning = useRef(false);
 
@@ -23,7 +23,7 @@ export function useAction<Args extends unknown[]>(attempt: (...args: Args) => At
     const result = await attempt(...args);
     if (result.isOk()) await queryClient.invalidateQueries();
     isRunning.current = false;
-    setState({ isBusy: false, failure: result.isErr() ? result.error.code : undefined });
+    setState({ isBusy: false, failure: result.isErr() ? result.error : undefined });
   }
 
   return { run, ...state };

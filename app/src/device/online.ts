@@ -10,7 +10,7 @@ import { serverOrigin } from './host';
 const subscribe = (listener: () => void) => onlineManager.subscribe(listener);
 
 export function healthUrl(): string {
-  return serverOrigin() + API_BASE + routes.getHealth.path;
+  return serverOrigin() + API_BASE + routes.getLiveness.path;
 }
 
 export function isOnline(): boolean {

@@ -39,7 +39,7 @@ export function QueryView<Data>({ query, loading, empty, children }: Props<Data>
     );
   }
   if (data === undefined) {
-    if (!code) return loading ?? <Skeleton heights={[64, 64, 64]} />;
+    if (!error) return loading ?? <Skeleton heights={[64, 64, 64]} />;
     if (!isOnline) {
       return (
         <Message
@@ -55,7 +55,7 @@ export function QueryView<Data>({ query, loading, empty, children }: Props<Data>
         icon={CloudOff}
         mood="warning"
         title={t`This did not load`}
-        text={describeFailure(code)}
+        text={describeFailure(error)}
       >
         <Button label={t`Try again`} busy={isFetching} onPress={refetch} />
       </Message>

@@ -8,6 +8,7 @@ import {
 } from 'kysely';
 import pg from 'pg';
 
+import { connectionOptions } from './connection.ts';
 import type { Tables } from './tables.ts';
 
 /** The database, or a transaction on it. */
@@ -19,8 +20,12 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, String);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
-export function openDatabase(url: string, onConnectionLost: (error: Error) => void) {
-  const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 10_000 });
+export function openDatabase(
+  url: string,
+  onConnectionLost: (error: Error) => void,
+  timeoutMs?: number,
+) {
+  const pool = new pg.Pool({ ...connectionOptions(url, timeoutMs), types });
   // Unheard, a dropped connection would end the process. One in use fails its own query.
   pool.on('error', onConnectionLost);
   pool.on('connect', (client) => client.on('error', () => {}));

@@ -18,6 +18,7 @@ import type { HandlersFor, SessionCaller } from './handler.ts';
 import { clientOf, inputReader } from './input.ts';
 import { outputWriter } from './output.ts';
 import { Refusal } from './refusal.ts';
+import { shedLoad } from './shed-load.ts';
 
 export interface Api {
   handlers: HandlersFor<typeof routes>;
@@ -40,7 +41,10 @@ export function serveApi(app: FastifyInstance, context: Context, api: Api): void
   for (const name of endpointNames) {
     const { method, path }: Route = routes[name];
     const schema: EndpointSchema = schemas[name];
-    const handle = guardedHandler(context, api, name);
+    const handle = shedLoad(
+      context.settings.maxRequestsInFlight,
+      guardedHandler(context, api, name),
+    );
     const write = outputWriter(schema);
     const route: RouteOptions = {
       method,

@@ -28,6 +28,8 @@ type CallerWith<Allowed> = Allowed extends 'agent' ? AgentCaller : Caller;
 
 export interface Client {
   address: string;
+  /** For rate limits. */
+  addressRange: string;
   language: Language;
   /** Unchecked. They are for the operator's module to judge: the server trusts none of them. */
   headers: Record<string, string | string[] | undefined>;

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import helmet from '@fastify/helmet';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 
@@ -17,7 +19,9 @@ export async function createHttpServer(context: Context, api: Api): Promise<Fast
     loggerInstance: context.log as FastifyBaseLogger,
     // A logger for each request costs more than naming the request in the two lines that need it.
     childLoggerFactory: (logger) => logger,
-    logController: new RequestLog(),
+    logController: new RequestLog(context.metrics),
+    // Short enough to read out to support, and unlike a counter it differs between processes.
+    genReqId: () => randomUUID().slice(-12),
     trustProxy: trustedProxies ?? false,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 60_000,

@@ -4,6 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { describeIssues, plainWords } from '../describe-issues.ts';
+import { addressRange } from './address-range.ts';
 import type { Client } from './handler.ts';
 import { Refusal } from './refusal.ts';
 
@@ -32,5 +33,10 @@ export function inputReader(endpoint: EndpointSchema) {
 
 export function clientOf(request: FastifyRequest): Client {
   const tags = request.headers['accept-language']?.split(',') ?? [];
-  return { address: request.ip, language: chooseLanguage(tags), headers: request.headers };
+  return {
+    address: request.ip,
+    addressRange: addressRange(request.ip),
+    language: chooseLanguage(tags),
+    headers: request.headers,
+  };
 }

@@ -9,6 +9,8 @@ export interface Job<Data extends object = object> {
   name: string;
   /** How often a failed run is tried again. The wait doubles from 5 seconds up to 5 minutes. */
   retries: number;
+  /** How many each process runs at once: 4 unless given. */
+  atOnce?: number;
   run(context: Context, data: Data, attempt: { isLast: boolean }): Promise<void>;
 }
 
@@ -34,7 +36,7 @@ export async function startWorker(context: Context, job: Job): Promise<void> {
   // A retry that comes due sends no notification, so the worker polls as well.
   const options = {
     includeMetadata: true,
-    localConcurrency: 4,
+    localConcurrency: job.atOnce ?? 4,
     burstWhenBatchFull: true,
     notifyPollingIntervalSeconds: 5,
   } as const;

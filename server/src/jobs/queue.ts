@@ -1,20 +1,25 @@
 import { PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
 
+import { connectionOptions } from '../db/connection.ts';
 import { describeError } from '../log.ts';
+import type { Settings } from '../settings.ts';
 
 /** With pg-boss's defaults a job takes a second to start, and a dead worker's 15 minutes to recover. */
 export const promptQueue = { notify: true, heartbeatSeconds: 10 };
 
-export function createQueue(databaseUrl: string, log: Logger): PgBoss {
+export function createQueue({ databaseUrl, timeouts }: Settings, log: Logger): PgBoss {
   const queue = new PgBoss({
-    connectionString: databaseUrl,
+    ...connectionOptions(databaseUrl, timeouts.database),
     max: 4,
     useListenNotify: true,
     superviseIntervalSeconds: 5,
     monitorIntervalSeconds: 5,
+    // Finished jobs are removed this often. By default it is once a day.
+    maintenanceIntervalSeconds: 3600,
   });
   queue.on('error', (err) => log.error({ err }, 'job queue failed'));
+  queue.on('warning', ({ message }) => log.warn({ warning: message }, 'job queue warns'));
   return queue;
 }
 

@@ -1,1 +1,1 @@
-export const publicEndpoints = ['getHealth', 'getOpenApi'];
+export const publicEndpoints = ['getLiveness', 'getHealth', 'getOpenApi'];

@@ -9,10 +9,15 @@ const world = await worldForFile({
 });
 const { api, given, context } = world;
 
-test('health follows the database', async () => {
+test('readiness follows the database, and liveness does not', async () => {
   expect(await api.read('/health')).toEqual({ status: 'ok' });
-  vi.spyOn(context.pool, 'connect').mockRejectedValueOnce(new Error('no route'));
-  expect(await api.get('/health')).toMatchObject(refusal(503, 'unavailable'));
+  vi.spyOn(context.pool, 'connect').mockRejectedValue(
+    Object.assign(new Error('no route'), { code: 'EHOSTUNREACH' }),
+  );
+  const reply = await api.get('/health');
+  expect(reply).toMatchObject(refusal(503, 'unavailable'));
+  expect(reply.headers.get('retry-after')).toBe('5');
+  expect(await api.read('/live')).toEqual({ status: 'ok' });
 });
 
 test('the server outlives its database connections', async () => {
@@ -60,7 +65,7 @@ test('an id of any shape is simply not found', async () => {
   }
 });
 
-test('a failure is logged, and tells the caller nothing', async () => {
+test('a failure tells the caller only the id under which it is logged', async () => {
   const employee = await given.employee();
   const failure = Object.assign(new Error('disk on fire'), {
     detail: 'Failing row contains a secret',
@@ -72,8 +77,9 @@ test('a failure is logged, and tells the caller nothing', async () => {
     status: 500,
     code: 'internal',
     title: 'Something went wrong on our side.',
+    requestId: expect.stringMatching(/^\w{12}$/),
   });
-  expect(world.logs.join()).toContain('disk on fire');
+  expect(world.logs.find((line) => line.includes(body.requestId))).toContain('disk on fire');
   expect(world.logs.join()).not.toContain('Failing row');
 });
 

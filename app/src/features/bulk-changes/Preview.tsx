@@ -46,7 +46,7 @@ export function Preview({ request, onOrdered }: Props) {
       .andTee(({ id }) => onOrdered(id))
       .orTee(({ code }) => isPassing(code) || preview.refetch()),
   );
-  const mayHaveOrdered = ordering.failure !== undefined && isPassing(ordering.failure);
+  const mayHaveOrdered = ordering.failure !== undefined && isPassing(ordering.failure.code);
 
   return (
     <QueryView query={preview}>

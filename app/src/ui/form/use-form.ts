@@ -40,7 +40,7 @@ export function useForm<Values extends FieldValues>({
     control,
     getValues,
     isBusy,
-    failure: failure && !fieldOf?.[failure] ? failure : undefined,
+    failure: failure && !fieldOf?.[failure.code] ? failure : undefined,
     submit: () => void handleSubmit((values) => run(values))(),
   };
 }

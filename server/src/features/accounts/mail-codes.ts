@@ -26,7 +26,7 @@ export async function sendResetMail(
   { body: { email }, client }: Request<'sendResetMail'>,
 ) {
   const user = await userWith(context.db, email).executeTakeFirst();
-  const code = await issueCode(context, bindingOf(email, user), client.address);
+  const code = await issueCode(context, bindingOf(email, user), client.addressRange);
   if (!user) return codeSent;
 
   // Neither awaited, since the delay would reveal the login, nor a job, which would store the code.

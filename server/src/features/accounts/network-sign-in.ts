@@ -1,5 +1,4 @@
 import { toE164 } from '@telecom/contract/phone';
-import pTimeout from 'p-timeout';
 
 import type { Context } from '../../context.ts';
 import type { Client, Request } from '../../http/handler.ts';
@@ -9,13 +8,11 @@ import { holdLineWithNumber, trustedLineWithNumber } from '../custody/trusted-si
 import { startSession } from './sessions.ts';
 import { ensureHolder } from './users.ts';
 
-const NETWORK_PATIENCE_MS = 3000;
-
 export async function signInByNetwork(
   context: Context,
   { body: { consent }, client }: Request<'signInByNetwork'>,
 ) {
-  await context.limiter.take('networkSignInsPerAddress', client.address);
+  await context.limiter.take('networkSignInsPerAddress', client.addressRange);
   const number = await vouchedNumber(context, client);
   if (!number) throw new Refusal('numberNotRecognised');
 
@@ -32,10 +29,7 @@ export async function signInByNetwork(
 
 async function vouchedNumber({ operator, log }: Context, { address, headers }: Client) {
   try {
-    const number = await pTimeout(
-      Promise.resolve(operator.network?.numberOf({ address, headers })),
-      { milliseconds: NETWORK_PATIENCE_MS, message: false },
-    );
+    const number = await operator.network?.numberOf({ address, headers });
     return number ? toE164(number) : null;
   } catch (error) {
     log.error({ cause: errorCode(error) }, 'the network identity failed');

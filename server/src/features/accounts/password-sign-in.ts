@@ -28,7 +28,9 @@ export async function signInWithPassword(
     );
   const isRight = await (isOwnDevice
     ? guessAs('own device')
-    : limiter.guess('wrongPasswordsPerAddress', client.address, () => guessAs(client.address)));
+    : limiter.guess('wrongPasswordsPerAddress', client.addressRange, () =>
+        guessAs(client.addressRange),
+      ));
   if (!login || !isRight) throw new Refusal('wrongCredentials');
 
   return db.transaction().execute(async (tx) => {

@@ -46,7 +46,7 @@ export interface SmsCodeUse {
 export async function sendSmsCode(context: Context, client: Client, use: SmsCodeUse) {
   const line = await lineFor(context.db, use).executeTakeFirst();
   const binding = bindingOf(use, line);
-  const code = await issueCode(context, binding, client.address);
+  const code = await issueCode(context, binding, client.addressRange);
   if (!line) return codeSent;
 
   const purpose = purposes[use.purpose](formatPhone(use.asker?.number ?? ''));

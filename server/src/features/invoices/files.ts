@@ -1,13 +1,9 @@
 // An invoice's files are fetched from billing when first wanted, and kept until it is corrected.
-import pTimeout from 'p-timeout';
-
 import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
 import type { Request } from '../../http/handler.ts';
 import { Refusal } from '../../http/refusal.ts';
 import { requireInvoice } from './require-invoice.ts';
-
-const ARCHIVE_TIMEOUT_MS = 25_000;
 
 interface Edition {
   id: string;
@@ -72,9 +68,7 @@ async function fetchFiles(context: Context, { id, edition }: Edition) {
 
 async function askArchive({ operator, log }: Context, invoiceId: string) {
   try {
-    return await pTimeout(operator.backOffice.invoiceFiles(invoiceId), {
-      milliseconds: ARCHIVE_TIMEOUT_MS,
-    });
+    return await operator.backOffice.invoiceFiles(invoiceId);
   } catch (err) {
     log.error({ err, invoiceId }, 'invoice archive failed');
     throw new Refusal('unavailable');

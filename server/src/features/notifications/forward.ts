@@ -2,7 +2,6 @@
 import { DAY_MS, MINUTE_MS } from '@telecom/contract/calendar';
 import { sql } from 'kysely';
 import pMap from 'p-map';
-import pTimeout from 'p-timeout';
 
 import { fromNow } from '../../clock.ts';
 import type { Context } from '../../context.ts';
@@ -15,7 +14,6 @@ import type { InboxRow } from './wording/describe.ts';
 import { composeMail, composeSms } from './wording/messages.ts';
 
 const LOGINS_AT_ONCE = 20;
-const SMS_TIMEOUT_MS = 30_000;
 const RETRY_AFTER_MS = 5 * MINUTE_MS;
 
 type Due = InboxRow & { userId: string; createdAt: Date };
@@ -82,7 +80,6 @@ async function send(context: Context, userId: string, rows: InboxRow[]) {
     // A lost SIM, or the number of a line that has ceased, may be a stranger's by now.
     const line = await trustedLineWithNumber(db, phone).executeTakeFirst();
     if (line?.id !== primaryLineId) return;
-    const sms = { to: phone, text: composeSms(language, rows) };
-    await pTimeout(operator.sms.send(sms), { milliseconds: SMS_TIMEOUT_MS });
+    await operator.sms.send({ to: phone, text: composeSms(language, rows) });
   }
 }

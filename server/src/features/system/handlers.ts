@@ -1,19 +1,21 @@
 import type { systemRoutes } from '@telecom/contract/features/system/routes';
 import { openApiDocument } from '@telecom/contract/openapi';
 import { sql } from 'kysely';
+import pTimeout from 'p-timeout';
 
 import type { HandlersFor } from '../../http/handler.ts';
-import { Refusal } from '../../http/refusal.ts';
+import { getMetrics } from './metrics.ts';
 
-const document = openApiDocument();
+const PROBE_TIMEOUT_MS = 3000;
+
+let document: ReturnType<typeof openApiDocument> | undefined;
 
 export const systemHandlers: HandlersFor<typeof systemRoutes> = {
-  async getHealth({ db, log }) {
-    await sql`select`.execute(db).catch((err: unknown) => {
-      log.error({ err }, 'the database does not answer');
-      throw new Refusal('unavailable');
-    });
+  getLiveness: async () => ({ status: 'ok' }),
+  async getHealth({ db }) {
+    await pTimeout(sql`select`.execute(db), { milliseconds: PROBE_TIMEOUT_MS });
     return { status: 'ok' };
   },
-  getOpenApi: async () => document,
+  getMetrics,
+  getOpenApi: async () => (document ??= openApiDocument()),
 };

@@ -10,7 +10,6 @@ import {
   requirePrepaid,
   type ScopedLine,
 } from '../lines/require-line.ts';
-import { inTime } from './in-time.ts';
 import { visibleTopUps } from './read-top-ups.ts';
 import { settleTopUp } from './settle.ts';
 
@@ -73,7 +72,7 @@ async function pay(context: Context, line: ScopedLine, { caller, headers, body }
 
 async function openSession({ operator, log }: Context, amountCents: number): Promise<string> {
   try {
-    return (await inTime(operator.payments.createSession(amountCents))).sessionId;
+    return (await operator.payments.createSession(amountCents)).sessionId;
   } catch (err) {
     log.error({ err }, 'the gateway opened no session');
     throw new Refusal('unavailable');
@@ -87,7 +86,7 @@ async function charge(
   card: Card,
 ) {
   try {
-    const state = await inTime(context.operator.payments.charge(sessionId, card));
+    const state = await context.operator.payments.charge(sessionId, card);
     await settleTopUp(context, { sessionId, state });
   } catch {
     // The error stays out of the log, since its message may quote the card.

@@ -3,7 +3,6 @@ import type { topUpRoutes } from '@telecom/contract/features/top-ups/routes';
 import type { HandlersFor } from '../../http/handler.ts';
 import { found, Refusal } from '../../http/refusal.ts';
 import { createTopUp } from './create-top-up.ts';
-import { inTime } from './in-time.ts';
 import { listTopUps, visibleTopUps } from './read-top-ups.ts';
 import { settleTopUp } from './settle.ts';
 
@@ -21,7 +20,7 @@ export const topUpHandlers: HandlersFor<typeof topUpRoutes> = {
   },
 
   async receivePaymentCallback(context, { bytes, client: { headers } }) {
-    const notice = await inTime(context.operator.payments.verifyCallback({ bytes, headers }));
+    const notice = await context.operator.payments.verifyCallback({ bytes, headers });
     if (!notice) throw new Refusal('callbackNotVerified');
     await settleTopUp(context, notice);
   },

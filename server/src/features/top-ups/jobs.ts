@@ -6,11 +6,16 @@ import type { Db } from '../../db/database.ts';
 import type { Sweep } from '../../jobs/sweep.ts';
 import type { Work } from '../../jobs/work.ts';
 import { announceLine } from '../notifications/changes.ts';
-import { inTime } from './in-time.ts';
 import { settleTopUp } from './settle.ts';
 
 const MOST_PER_RUN = 200;
 const AT_ONCE = 5;
+
+/** Of a row of `top_ups`: its payment is pending, or its refund is due. */
+export const awaitsGateway = sql`
+  channel = 'app'
+  and (status = 'pending' or (failure_reason = 'creditRejected' and refunded_at is null))
+`;
 
 interface Unfinished {
   id: string;
@@ -38,8 +43,7 @@ async function takeLongestWaiting(db: Db): Promise<Unfinished[]> {
     update top_ups set asked_at = now()
     where id = any(array(
       select id from top_ups
-      where channel = 'app'
-        and (status = 'pending' or (failure_reason = 'creditRejected' and refunded_at is null))
+      where ${awaitsGateway}
       order by asked_at nulls first
       limit ${MOST_PER_RUN}
       for update skip locked
@@ -50,12 +54,12 @@ async function takeLongestWaiting(db: Db): Promise<Unfinished[]> {
 }
 
 async function ask(context: Context, { sessionId }: Unfinished) {
-  const state = await inTime(context.operator.payments.statusOf(sessionId));
+  const state = await context.operator.payments.statusOf(sessionId);
   await settleTopUp(context, { sessionId, state });
 }
 
 async function refund({ db, clock, operator }: Context, { id, lineId, sessionId }: Unfinished) {
-  await inTime(operator.payments.refund(sessionId));
+  await operator.payments.refund(sessionId);
   await db.updateTable('topUps').set({ refundedAt: clock.now() }).where('id', '=', id).execute();
   await announceLine(db, lineId);
 }
