@@ -1,4 +1,4 @@
-# The default FAQs, model-written. docs/help.md describes the format.
+# The default FAQs, model-written. docs/feed.md describes the format.
 
 - id: credit-left
   category: credit

@@ -1,5 +1,5 @@
 import { faqCategories } from '@telecom/contract/features/help/rules';
-import { currentMatcher } from '@telecom/server/features/help/current-matcher';
+import { listFaqs, matchFaqs } from '@telecom/server/features/help/faqs';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -78,8 +78,7 @@ test('any text is only text, up to 1,000 characters', async () => {
 });
 
 test('the matcher tells one answer from two and from none, and names the account fact', async () => {
-  const matcher = await currentMatcher(context.db);
-  const match = (question) => matcher.match(question, { role: 'employee', language: 'en' });
+  const match = (question) => matchFaqs(context.db, question, { role: 'employee', language: 'en' });
 
   for (const [question, fact] of [
     ['quanti soldi ho ancora', 'credit'],
@@ -89,24 +88,23 @@ test('the matcher tells one answer from two and from none, and names the account
     ['prices in Japan', 'countryPrices'],
     ['operatore', 'person'],
   ]) {
-    const { fit, faqs } = match(question);
+    const { fit, faqs } = await match(question);
     expect([question, fit, faqs[0]?.fact]).toEqual([question, 'one', fact]);
   }
-  const both = match('credito e giga');
+  const both = await match('credito e giga');
   expect(both.fit).toBe('two');
   expect(new Set(both.faqs.slice(0, 2).map(({ fact }) => fact))).toEqual(
     new Set(['credit', 'dataLeft']),
   );
-  expect(match('ricetta del tiramisù')).toEqual({ fit: 'none', faqs: [] });
+  expect(await match('ricetta del tiramisù')).toEqual({ fit: 'none', faqs: [] });
 });
 
 test.each(['employee', 'manager'])(
   "a FAQ's own question finds it alone, for a %s",
   async (role) => {
-    const matcher = await currentMatcher(context.db);
     const reader = { role, language: 'it' };
-    for (const { id, question } of matcher.list(reader)) {
-      const { fit, faqs } = matcher.match(question, reader);
+    for (const { id, question } of await listFaqs(context.db, reader)) {
+      const { fit, faqs } = await matchFaqs(context.db, question, reader);
       expect([fit, faqs[0].id]).toEqual(['one', id]);
     }
   },

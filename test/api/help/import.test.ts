@@ -18,11 +18,12 @@ const voicemail = `- id: voicemail
 
 test('a file with a bad FAQ changes nothing, and each fault has its line', async () => {
   const before = await ids();
-  const file = voicemail + voicemail.replace('options', 'extras') + voicemail;
+  const file = voicemail + voicemail.replace('options', 'extras') + voicemail + '- id: *new*\n';
   const { exitCode, output } = await runImport(world, 'faqs', file);
 
   expect(output).toMatch(/line 5: category: .*\nline 9: id: is used by an earlier FAQ/);
-  expect(output).toContain('faqs: 0 loaded, 2 rejected');
+  expect(output).toMatch(/line 13: not valid YAML: .* Quote any text that starts with \*/);
+  expect(output).toContain('faqs: 0 loaded, 3 rejected');
   expect(exitCode).toBe(1);
   expect(await ids()).toEqual(before);
 });

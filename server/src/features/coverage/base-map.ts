@@ -13,10 +13,9 @@ import type { TileAddress } from './pixels.ts';
 /** By zoom, the fewest people that a place needs to be named. Beyond these, all are. */
 const NAMED_FROM = [1e6, 1e6, 1e6, 500_000, 300_000, 140_000, 45_000, 15_000, 5000, 1000];
 
-let layers: ReturnType<typeof indexLayers> | undefined;
+const layers = indexLayers();
 
 export function baseTile({ z, x, y }: TileAddress): Uint8Array {
-  layers ??= indexLayers();
   const isTooSmall = (population: unknown) => Number(population) < (NAMED_FROM[z] ?? 0);
   const tiles = layers.map(({ name, index }) => {
     const features = index.getTile(z, x, y)?.features ?? [];

@@ -8,7 +8,7 @@ import maplibre from 'maplibre-gl/package.json' with { type: 'json' };
 import type { Context } from '../../context.ts';
 import type { Request } from '../../http/handler.ts';
 import { Refusal } from '../../http/refusal.ts';
-import { baseTile } from './base-map.ts';
+import { askGeography } from './ask-geography.ts';
 import { HAS_DATA, qualityOf } from './pixels.ts';
 import { toImageData, toPng } from './png.ts';
 
@@ -37,7 +37,7 @@ export async function getCoverageTile({ db }: Context, { params }: Request<'getC
 }
 
 export async function getBaseTile(_context: Context, { params }: Request<'getBaseTile'>) {
-  const content = await compress(baseTile(params));
+  const content = await compress(await askGeography('baseTile', params));
   return { content, headers: { ...headersFor(FOR_A_WEEK), ...gzipped } };
 }
 

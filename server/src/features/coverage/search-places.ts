@@ -6,21 +6,19 @@ import { findFits, indexPlaces, TYPO_COST } from './place-index.ts';
 
 const MOST_RESULTS = 8;
 
-let tables: ReturnType<typeof loadTables> | undefined;
+const index = indexPlaces(readPlaces());
 
-function loadTables() {
-  const provinces = Object.entries(readProvinces()).flatMap(([code, name]) =>
+const provinces = new Map(
+  Object.entries(readProvinces()).flatMap(([code, name]) =>
     [code, name].map((said) => [spellingKey(said), code] as const),
-  );
-  return { index: indexPlaces(readPlaces()), provinces: new Map(provinces) };
-}
+  ),
+);
 
 /**
  * Keeps the places whose name and province account for the most of the text. Of those, the closest
  * spelling comes first, and then the largest.
  */
 export function searchPlaces(text: string): KnownPlace[] {
-  const { index, provinces } = (tables ??= loadTables());
   const phrases = phrasesOf(text);
   const byProvince = Map.groupBy(phrases, ({ words }) => provinces.get(words.join('')));
 

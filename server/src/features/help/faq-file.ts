@@ -1,7 +1,7 @@
 import { faqCategories, faqScreens } from '@telecom/contract/features/help/rules';
 import { customers } from '@telecom/contract/route';
 import { text } from '@telecom/contract/schema';
-import { isSeq, LineCounter, parseDocument } from 'yaml';
+import { isSeq, LineCounter, parseDocument, type Document, type ParsedNode } from 'yaml';
 import { z } from 'zod';
 
 import { describeIssues, plainWords } from '../../describe-issues.ts';
@@ -58,11 +58,23 @@ export function readFaqFile(source: string) {
     reject(0, 'the file must be a YAML or JSON list of at least one FAQ');
   } else {
     for (const node of document.contents.items) {
-      const { data, error } = faqEntry.safeParse(node.toJS(document), plainWords);
-      if (error) reject(node.range[0], describeIssues(error));
-      else if (entries.has(data.id)) reject(node.range[0], 'id: is used by an earlier FAQ');
-      else entries.set(data.id, data);
+      const entry = readEntry(node, document);
+      if (typeof entry === 'string') reject(node.range[0], entry);
+      else if (entries.has(entry.id)) reject(node.range[0], 'id: is used by an earlier FAQ');
+      else entries.set(entry.id, entry);
     }
   }
   return { entries: [...entries.values()], rejections };
+}
+
+/** Gives the FAQ, or the reason why it cannot be used. */
+function readEntry(node: ParsedNode, document: Document): FaqEntry | string {
+  try {
+    const { data, error } = faqEntry.safeParse(node.toJS(document), plainWords);
+    return error ? describeIssues(error) : data;
+  } catch (error) {
+    // The parser finds a wrong alias only here.
+    if (!(error instanceof ReferenceError)) throw error;
+    return `not valid YAML: ${error.message}. Quote any text that starts with *`;
+  }
 }

@@ -1,13 +1,12 @@
 import type { helpRoutes } from '@telecom/contract/features/help/routes';
 
 import type { HandlersFor } from '../../http/handler.ts';
-import { currentMatcher } from './current-matcher.ts';
+import { listFaqs, matchFaqs } from './faqs.ts';
 
 export const helpHandlers: HandlersFor<typeof helpRoutes> = {
-  async listFaqs({ db }, { caller, client, query }) {
-    const matcher = await currentMatcher(db);
+  async listFaqs({ db }, { caller, client, query: { q } }) {
     const reader = { role: caller.role, language: client.language };
-    const items = query.q.trim() ? matcher.match(query.q, reader).faqs : matcher.list(reader);
+    const items = q.trim() ? (await matchFaqs(db, q, reader)).faqs : await listFaqs(db, reader);
     return { items, nextCursor: null };
   },
 };

@@ -13,7 +13,7 @@ const MOST_MATCHES = 6;
 const WORTH_LISTING = 0.5;
 const FITS_AS_WELL = 0.85;
 
-interface Reader {
+export interface Reader {
   role: Role;
   language: Language;
 }

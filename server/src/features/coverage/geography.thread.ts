@@ -1,0 +1,3 @@
+export { baseTile } from './base-map.ts';
+export { nearestPlace } from './nearest-place.ts';
+export { searchPlaces } from './search-places.ts';
