@@ -6,10 +6,10 @@ import type { DemoPart } from './part.ts';
 
 const files = { roamingZones: 'roaming-zones.csv', roamingCountries: 'roaming-countries.csv' };
 
-export const demoAbroad: DemoPart = {
+export const demoAbroad = {
   async setUp({ context }) {
     for (const [kind, file] of Object.entries(files)) {
       await importWhole(context, kind, createReadStream(join(import.meta.dirname, file)));
     }
   },
-};
+} satisfies DemoPart;

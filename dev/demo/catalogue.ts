@@ -1,11 +1,12 @@
 import type { SimType } from '@telecom/contract/features/lines/rules';
+import { MB_PER_GB } from '@telecom/contract/quantity';
 import type { Tables } from '@telecom/server/db/tables';
 
 export type Offer = Tables['offers'];
 export type Option = Tables['options'];
 
 const UNLIMITED = null;
-const gb = (amount: number | null) => (amount === null ? UNLIMITED : amount * 1024);
+const gb = (amount: number | null) => (amount === null ? UNLIMITED : amount * MB_PER_GB);
 
 type Includes = [
   dataGb: number | null,

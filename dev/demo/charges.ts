@@ -1,9 +1,9 @@
 import { addDays } from '@telecom/contract/calendar';
+import type { InvoiceCategory } from '@telecom/contract/features/invoices/rules';
 import { MB_PER_GB } from '@telecom/contract/quantity';
 
 import { seededRandom } from '../random.ts';
-import { isInService, type DemoLine } from './fleet.ts';
-import { isMobile } from './lines.ts';
+import { isInService, isMobile, type DemoLine } from './fleet.ts';
 import type { DemoPart } from './part.ts';
 import { isAbroad, isForgotten, isPosted, usageOn } from './usage.ts';
 
@@ -11,13 +11,11 @@ export const demoCharges: DemoPart = {
   onDay: ({ fleet }, day) => ({ charges: fleet.flatMap((line) => chargesOn(line, day)) }),
 };
 
-type Category = 'offer' | 'option' | 'roaming' | 'extraUsage' | 'oneOff';
-
 /** A charge is negative, and a credit positive. The category is the one its invoice row gets. */
 export function chargesOn(line: DemoLine, date: string) {
   if (!isInService(line, date)) return [];
   const random = seededRandom('charges', line.id, date);
-  const items: [Category, description: string, amountCents: number][] = [];
+  const items: [InvoiceCategory, description: string, amountCents: number][] = [];
 
   if (renewsOn(line, date)) {
     items.push(['offer', `Canone ${line.offer.name}`, -line.offer.monthlyFeeCents]);

@@ -1,19 +1,19 @@
 import { addDays } from '@telecom/contract/calendar';
 import type { RequestStep } from '@telecom/contract/features/fixed-lines/rules';
+import { MB_PER_GB } from '@telecom/contract/quantity';
 
 import { deviceRecordsOn } from './devices.ts';
 import { companies } from './fleet.ts';
 import type { DemoPart } from './part.ts';
 
 const [studio, logistica] = [companies.studio.id, companies.logistica.id];
-const GB = 1024;
 
 export const demoCompany: DemoPart = {
   atStart: (demo) => ({
     promotions: promotions(demo.firstDay),
     sharedPools: [
-      { companyId: studio, totalMb: 100 * GB, usedMb: 62 * GB },
-      { companyId: logistica, totalMb: 4000 * GB, usedMb: 3410 * GB },
+      { companyId: studio, totalMb: 100 * MB_PER_GB, usedMb: 62 * MB_PER_GB },
+      { companyId: logistica, totalMb: 4000 * MB_PER_GB, usedMb: 3410 * MB_PER_GB },
     ],
     paymentMethods: [
       { companyId: studio, kind: 'directDebit', lastDigits: '4821', valid: true },

@@ -1,7 +1,6 @@
 // The demo's phones and routers, and what billing charges for them. The makes are invented.
 import { seededRandom } from '../random.ts';
-import { companies, type DemoLine } from './fleet.ts';
-import { isMobile } from './lines.ts';
+import { companies, isMobile, type DemoLine } from './fleet.ts';
 import type { Demo } from './part.ts';
 
 const models = [

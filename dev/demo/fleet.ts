@@ -47,6 +47,10 @@ export interface DemoLine {
   usesOptions?: boolean;
 }
 
+export function isMobile(line: DemoLine): boolean {
+  return line.offer.eligibleSimTypes.length > 0;
+}
+
 export function isInService({ status, activatedOn, ceasedOn }: DemoLine, day: string): boolean {
   return day >= activatedOn && (ceasedOn ? day < ceasedOn : status === 'active');
 }

@@ -1,10 +1,8 @@
 // All of these people are invented.
-import { todayInRome } from '@telecom/server/clock';
 import { setHolders } from '@telecom/server/features/holders/set-holders';
 
 import { seededRandom } from '../random.ts';
-import { demoFleet, type DemoLine } from './fleet.ts';
-import { isMobile } from './lines.ts';
+import { isMobile, type DemoLine } from './fleet.ts';
 import type { DemoPart } from './part.ts';
 
 const studio: Record<string, [holderName: string | null, costCentre: string]> = {
@@ -38,8 +36,8 @@ const costCentres = [
 ];
 
 export const demoHolders: DemoPart = {
-  async setUp({ context, clock }) {
-    const changes = demoFleet(todayInRome(clock)).map((line) => {
+  async setUp({ context, clock }, { fleet }) {
+    const changes = fleet.map((line) => {
       const [holderName, costCentre] = studio[line.id] ?? inventHolder(line);
       return { lineId: line.id, holderName, costCentre };
     });

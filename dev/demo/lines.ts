@@ -1,6 +1,6 @@
 import { newSim } from '../stand-ins/new-sim.ts';
 import { offers, options } from './catalogue.ts';
-import { companies, type DemoLine } from './fleet.ts';
+import { companies, isMobile, type DemoLine } from './fleet.ts';
 import type { DemoPart } from './part.ts';
 
 export const demoLines: DemoPart = {
@@ -19,10 +19,6 @@ export const demoLines: DemoPart = {
     sims: fleet.filter(isMobile).map(simRecord),
   }),
 };
-
-export function isMobile(line: DemoLine): boolean {
-  return line.offer.eligibleSimTypes.length > 0;
-}
 
 function lineRecord(line: DemoLine) {
   const { id, companyId, number, status, offer, creditCents, activatedOn } = line;

@@ -1,7 +1,6 @@
 import type { Session } from '@telecom/contract/features/accounts/schemas';
-import { API_BASE } from '@telecom/contract/route';
-import { routes, type EndpointName } from '@telecom/contract/routes';
 
+import { callServer, ServerRefusal } from '../call-server.ts';
 import type { World } from '../world.ts';
 import { companies } from './fleet.ts';
 
@@ -28,35 +27,28 @@ export const unregisteredNumbers = ['348 100 0003', '348 100 0004', '348 100 000
 
 /** Creates the logins as their users and the portal would: through the API. */
 export async function createDemoLogins(world: World): Promise<void> {
-  const password = DEMO_PASSWORD;
-  for (const { name, manages, isAgent } of demoLogins) {
-    if (manages) {
-      await post(world, 'createManager', { vatNumber: manages.vatNumber, email: name, password });
-    } else if (isAgent) {
-      await post(world, 'createAgent', { email: name, password });
-    } else {
-      await post(world, 'sendCode', { phone: name, purpose: 'register' });
-      const code = world.sms.lastCodeFor(name);
-      await post(world, 'register', { phone: name, code, password, consent: true });
-    }
+  for (const login of demoLogins) {
+    await createLogin(world, login).catch((error: unknown) => {
+      // A conflict means that an interrupted first start already made this login.
+      if (!(error instanceof ServerRefusal && error.statusCode === 409)) throw error;
+    });
   }
 }
 
-export function demoSession(world: World, name: string): Promise<Session> {
-  const login = name.includes('@') ? { email: name } : { phone: name };
-  return post(world, 'signInWithPassword', { ...login, password: DEMO_PASSWORD });
+async function createLogin(world: World, { name, manages, isAgent }: (typeof demoLogins)[number]) {
+  const password = DEMO_PASSWORD;
+  if (isAgent) return callServer(world, 'createAgent', { body: { email: name, password } });
+  if (manages) {
+    const body = { vatNumber: manages.vatNumber, email: name, password };
+    return callServer(world, 'createManager', { body });
+  }
+  await callServer(world, 'sendCode', { body: { phone: name, purpose: 'register' } });
+  const code = world.sms.lastCodeFor(name)!;
+  return callServer(world, 'register', { body: { phone: name, code, password, consent: true } });
 }
 
-async function post({ url, context }: World, name: EndpointName, body: object) {
-  const response = await fetch(url + API_BASE + routes[name].path, {
-    method: 'POST',
-    headers: {
-      authorization: `Bearer ${context.settings.internalToken}`,
-      'content-type': 'application/json',
-    },
-    body: JSON.stringify(body),
-  });
-  // A conflict means that an interrupted first start already made this login.
-  if (!response.ok && response.status !== 409) throw new Error(`${name}: ${await response.text()}`);
-  return response.json();
+export function demoSession(world: World, name: string) {
+  const login = name.includes('@') ? { email: name } : { phone: name };
+  const body = { ...login, password: DEMO_PASSWORD };
+  return callServer(world, 'signInWithPassword', { body, headers: {} }) as Promise<Session>;
 }

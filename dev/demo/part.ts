@@ -17,5 +17,5 @@ export interface DemoPart {
   /** What billing reports about one day, from six months before the start onwards. */
   onDay?(demo: Demo, day: string): Records;
   /** What does not come from billing, such as planning files. It runs once, after the first sync. */
-  setUp?(world: World): Promise<void>;
+  setUp?(world: World, demo: Demo): Promise<void>;
 }

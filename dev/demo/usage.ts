@@ -1,8 +1,7 @@
 import { addDays } from '@telecom/contract/calendar';
 
 import { seededRandom } from '../random.ts';
-import { isInService, type DemoLine } from './fleet.ts';
-import { isMobile } from './lines.ts';
+import { isInService, isMobile, type DemoLine } from './fleet.ts';
 import type { DemoPart } from './part.ts';
 
 /** Each weekday's use against the average day, from Sunday. */

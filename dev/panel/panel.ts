@@ -18,11 +18,11 @@ export async function startPanel(world: World, address: { host: string; port: nu
     { parseAs: 'string' },
     async (_: unknown, body: string) => JSON.parse(body || '{}'),
   );
-  app.setErrorHandler((error: FastifyError, _request, reply) =>
-    error instanceof ZodError
-      ? reply.code(400).send({ message: describeIssues(error) })
-      : reply.code(error.statusCode ?? 500).send({ message: error.message }),
-  );
+  app.setErrorHandler((error: FastifyError, _request, reply) => {
+    if (error instanceof ZodError) return reply.code(400).send({ message: describeIssues(error) });
+    const { statusCode = error.name === 'SyntaxError' ? 400 : 500, message } = error;
+    return reply.code(statusCode).send({ message });
+  });
 
   app.get('/', async (_request, reply) =>
     reply.type('text/html').send(await renderPage(world, sections)),

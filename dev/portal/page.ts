@@ -4,15 +4,20 @@ import { html } from 'htm/preact';
 import { companies } from '../demo/fleet.ts';
 import { htmlPage } from '../html-page.ts';
 import { formScript, panelStyles } from '../panel/page.ts';
+import { Field } from '../panel/parts.ts';
 
 export function renderPortal(family: OfferFamily): string {
   const title = `Business portal, offer family ${family}`;
   const demo = Object.values(companies).find(({ offerFamily }) => offerFamily === family);
   const VatField = () => html`
-    <label class="wide">
-      VAT number
-      <input name="vatNumber" inputmode="numeric" required value=${demo?.vatNumber} />
-    </label>
+    <${Field}
+      wide
+      label="VAT number"
+      name="vatNumber"
+      inputmode="numeric"
+      required
+      value=${demo?.vatNumber}
+    />
   `;
 
   const content = html`
@@ -28,13 +33,15 @@ export function renderPortal(family: OfferFamily): string {
         <h2 id="register">Register as a manager</h2>
         <form action="/portal/${family}/managers">
           <${VatField} />
-          <label class="wide"
-            >E-mail<input name="email" type="email" autocomplete="email" required
-          /></label>
-          <label class="wide">
-            Password
-            <input name="password" type="password" autocomplete="new-password" required />
-          </label>
+          <${Field} wide label="E-mail" name="email" type="email" autocomplete="email" required />
+          <${Field}
+            wide
+            label="Password"
+            name="password"
+            type="password"
+            autocomplete="new-password"
+            required
+          />
           <button>Register</button>
         </form>
       </section>
@@ -42,16 +49,19 @@ export function renderPortal(family: OfferFamily): string {
         <h2 id="payment">Change the payment method</h2>
         <form action="/portal/${family}/payment-method">
           <${VatField} />
-          <label>
-            Pay by
+          <${Field} label="Pay by">
             <select name="kind">
               <option value="directDebit">Direct debit</option>
               <option value="card">Card</option>
             </select>
-          </label>
-          <label
-            >Last four digits<input name="lastDigits" inputmode="numeric" maxlength="4" required
-          /></label>
+          <//>
+          <${Field}
+            label="Last four digits"
+            name="lastDigits"
+            inputmode="numeric"
+            maxlength="4"
+            required
+          />
           <button>Save the payment method</button>
         </form>
       </section>

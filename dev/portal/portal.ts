@@ -5,9 +5,9 @@ import { vatNumber } from '@telecom/contract/schema';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
+import { callServer } from '../call-server.ts';
 import { PanelError } from '../panel/section.ts';
 import type { World } from '../world.ts';
-import { callInternal } from './internal-api.ts';
 import { renderPortal } from './page.ts';
 
 const portal = z.object({ family: z.enum(offerFamilies) });
@@ -25,9 +25,9 @@ export function servePortals(app: FastifyInstance, world: World): void {
   });
 
   app.post('/portal/:family/managers', async (request) => {
-    const company = await companyOf(world, request);
-    const body = { ...login.parse(request.body), vatNumber: company.vatNumber };
-    const { companyName } = await callInternal(world, 'createManager', { body });
+    const { id: _, ...account } = await companyOf(world, request);
+    const body = { ...login.parse(request.body), ...account };
+    const { companyName } = await callServer(world, 'createManager', { body });
     return { message: `Done. Go back to the app and sign in as a manager of ${companyName}` };
   });
 
@@ -44,7 +44,7 @@ async function companyOf({ mirror }: World, { params, body }: FastifyRequest) {
   return mirror
     .selectFrom('companies')
     .where((eb) => eb.and({ ...visitor.parse(body), offerFamily: family }))
-    .select(['id', 'vatNumber'])
+    .select(['id', 'vatNumber', 'billingAccount'])
     .executeTakeFirstOrThrow(
       () => new PanelError(`No customer of offer family ${family} has this VAT number.`),
     );

@@ -3,6 +3,7 @@ import { fromNow } from '@telecom/server/clock';
 import { html } from 'htm/preact';
 import { z } from 'zod';
 
+import { Field } from '../parts.ts';
 import type { Section } from '../section.ts';
 
 const inRome = new Intl.DateTimeFormat('en-GB', {
@@ -23,7 +24,7 @@ export const clockSection: Section = {
       <button class="quiet" name="hours" value="168">+1 week</button>
     </form>
     <form action="/clock">
-      <label>Go to<input name="now" value=${`${new Date().toISOString().slice(0, 16)}Z`} /></label>
+      <${Field} label="Go to" name="now" value=${`${new Date().toISOString().slice(0, 16)}Z`} />
       <button>Set the clock</button>
     </form>
   `,

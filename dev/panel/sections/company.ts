@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
 import { addDays } from '@telecom/contract/calendar';
+import { MB_PER_GB } from '@telecom/contract/quantity';
 import { todayInRome } from '@telecom/server/clock';
 import { html } from 'htm/preact';
 import { z } from 'zod';
 
 import { companies } from '../../demo/fleet.ts';
 import type { World } from '../../world.ts';
+import { Field } from '../parts.ts';
 import { PanelError, type Section } from '../section.ts';
 
-const NEW_POOL_MB = 100 * 1024;
+const NEW_POOL_MB = 100 * MB_PER_GB;
 const PROMOTION_DAYS = 30;
 
 const poolUse = z.object({ percent: z.coerce.number().min(0).max(1000) });
@@ -20,10 +22,12 @@ const promotion = z.object({
 });
 
 const CompanyField = () => html`
-  <label>
-    Company id
-    <input name="companyId" list="demo-company-ids" value=${companies.studio.id} />
-  </label>
+  <${Field}
+    label="Company id"
+    name="companyId"
+    list="demo-company-ids"
+    value=${companies.studio.id}
+  />
 `;
 
 export const companySection: Section = {
@@ -40,14 +44,12 @@ export const companySection: Section = {
     </form>
     <form action="/shared-pool" aria-label="Shared pool">
       <${CompanyField} />
-      <label>Shared pool used (%)<input name="percent" type="number" min="0" value="100" /></label>
+      <${Field} label="Shared pool used (%)" name="percent" type="number" min="0" value="100" />
       <button>Set the pool's use</button>
     </form>
     <form action="/promotions" aria-label="Promotion">
-      <label class="wide">Promotion<input name="title" value="Un mese di giga in regalo" /></label>
-      <label class="wide"
-        >Text<input name="body" value="10 GB in più su ogni linea mobile."
-      /></label>
+      <${Field} wide label="Promotion" name="title" value="Un mese di giga in regalo" />
+      <${Field} wide label="Text" name="body" value="10 GB in più su ogni linea mobile." />
       <${CompanyField} />
       <button>Publish promotion</button>
     </form>

@@ -5,6 +5,7 @@ import { readJsonLines } from '@telecom/server/features/feed/json-lines';
 import { html } from 'htm/preact';
 import { z } from 'zod';
 
+import { Field, Table } from '../parts.ts';
 import { PanelError, type Section } from '../section.ts';
 
 const kinds = [...feedKinds.keys()];
@@ -12,31 +13,32 @@ const kinds = [...feedKinds.keys()];
 export const feedSection: Section = {
   title: 'Billing feed',
 
-  async render({ context }) {
-    const rejected = await context.db
+  async render({ mirror }) {
+    const rejected = await mirror
       .selectFrom('rejectedRecords')
       .select(['kind', 'position', 'reason'])
       .orderBy('id', 'desc')
       .limit(5)
       .execute();
+    const rows = rejected.map(({ kind, position, reason }) => [`${kind} ${position}`, reason]);
 
     return html`
       <form action="/billing">
-        <label class="wide">Records, one JSON object on each line<textarea name="records" rows="3" required /></label>
-        <label>Kind<select name="kind">${kinds.map((kind) => html`<option>${kind}</option>`)}</select></label>
+        <${Field} wide label="Records, one JSON object on each line">
+          <textarea name="records" rows="3" required></textarea>
+        <//>
+        <${Field} label="Kind">
+          <select name="kind">
+            ${kinds.map((kind) => html`<option>${kind}</option>`)}
+          </select>
+        <//>
         <button>Publish</button>
       </form>
       <div id="rejected" data-live>
-        <p>${rejected.length > 0 ? 'The latest rejected records:' : 'No record has been rejected.'}</p>
-        <table>
-          ${rejected.map(
-            ({ kind, position, reason }) =>
-              html`<tr>
-                <th scope="row">${kind} ${position}</th>
-                <td>${reason}</td>
-              </tr>`,
-          )}
-        </table>
+        <p>
+          ${rejected.length > 0 ? 'The latest rejected records:' : 'No record has been rejected.'}
+        </p>
+        <${Table} rows=${rows} />
       </div>
     `;
   },

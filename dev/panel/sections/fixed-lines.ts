@@ -4,6 +4,7 @@ import { todayInRome } from '@telecom/server/clock';
 import { html } from 'htm/preact';
 import { z } from 'zod';
 
+import { Field } from '../parts.ts';
 import { PanelError, type Section } from '../section.ts';
 
 const DAYS_TO_THE_VISIT = 7;
@@ -28,18 +29,16 @@ export const fixedLinesSection: Section = {
 
     return html`
       <form action="/fixed-line-requests">
-        <label class="wide">
-          Request
+        <${Field} wide label="Request">
           <select id="fixed-line-requests" name="id" required data-live>
             ${choices}
           </select>
-        </label>
-        <label>
-          Step
+        <//>
+        <${Field} label="Step">
           <select name="step">
             ${requestSteps.map((step) => html`<option>${step}</option>`)}
           </select>
-        </label>
+        <//>
         <button>Move request</button>
       </form>
     `;

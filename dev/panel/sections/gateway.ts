@@ -3,9 +3,10 @@ import { text } from '@telecom/contract/schema';
 import { html } from 'htm/preact';
 import { z } from 'zod';
 
-import type { Stage } from '../../stand-ins/ledger.ts';
+import type { Payment, Stage } from '../../stand-ins/ledger.ts';
 import { testCards } from '../../stand-ins/test-cards.ts';
 import { renderBankPage } from '../bank-page.ts';
+import { Table } from '../parts.ts';
 import { PanelError, type Section } from '../section.ts';
 
 const SHOWN = 8;
@@ -21,6 +22,12 @@ const stageNames: Record<Stage, string> = {
   refunded: 'Refunded',
 };
 
+const cardRows = Object.entries(testCards).map(([number, { about }]) => [number, about]);
+
+function paymentRow({ serial, amountCents, stage }: Payment) {
+  return [`PG-${serial}`, formatEuros(amountCents), stageNames[stage]];
+}
+
 const session = z.object({ sessionId: text(64) });
 
 export const gatewaySection: Section = {
@@ -30,27 +37,10 @@ export const gatewaySection: Section = {
     const payments = await gateway.ledger.latest(SHOWN);
     return html`
       <p>Test cards take any future expiry and any security code.</p>
-      <table>
-        ${Object.entries(testCards).map(
-          ([number, { about }]) =>
-            html`<tr>
-              <th scope="row">${number}</th>
-              <td>${about}</td>
-            </tr>`,
-        )}
-      </table>
+      <${Table} rows=${cardRows} />
       <div id="ledger" data-live>
         <p>${payments.length > 0 ? 'The ledger, newest first:' : 'The ledger is empty.'}</p>
-        <table>
-          ${payments.map(
-            ({ serial, amountCents, stage }) =>
-              html`<tr>
-                <th scope="row">PG-${serial}</th>
-                <td>${formatEuros(amountCents)}</td>
-                <td>${stageNames[stage]}</td>
-              </tr>`,
-          )}
-        </table>
+        <${Table} rows=${payments.map(paymentRow)} />
       </div>
     `;
   },

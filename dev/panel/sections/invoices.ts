@@ -10,6 +10,7 @@ import { z } from 'zod';
 import { companies } from '../../demo/fleet.ts';
 import { invoiceRecords } from '../../stand-ins/invoices/records.ts';
 import type { World } from '../../world.ts';
+import { Field, Table } from '../parts.ts';
 import { PanelError, type Section } from '../section.ts';
 
 const SHOWN = 8;
@@ -34,36 +35,31 @@ export const invoicesSection: Section = {
       .orderBy('invoices.id', 'desc')
       .limit(SHOWN)
       .execute();
+    const rows = owed.map(({ id, number, amountCents, companyName }) => [
+      number,
+      `${companyName}, ${formatEuros(amountCents)}`,
+      html`
+        <form action="/invoices/pay">
+          <button class="quiet" name="invoiceId" value=${id} aria-label="Pay ${number}">Pay</button>
+        </form>
+      `,
+    ]);
 
     return html`
       <form action="/invoices">
-        <label class="wide"
-          >Company's VAT number<input name="vatNumber" value=${companies.studio.vatNumber}
-        /></label>
-        <label class="wide"
-          >For<input name="description" value="Intervento del tecnico in sede"
-        /></label>
-        <label>Net euros<input name="netEuros" type="number" step="0.01" value="90" /></label>
-        <label>Due in days<input name="dueInDays" type="number" value="30" /></label>
+        <${Field}
+          wide
+          label="Company's VAT number"
+          name="vatNumber"
+          value=${companies.studio.vatNumber}
+        />
+        <${Field} wide label="For" name="description" value="Intervento del tecnico in sede" />
+        <${Field} label="Net euros" name="netEuros" type="number" step="0.01" value="90" />
+        <${Field} label="Due in days" name="dueInDays" type="number" value="30" />
         <button>Issue</button>
       </form>
       <p>Negative euros make a credit note, and negative days an overdue invoice.</p>
-      <table id="owed-invoices" data-live>
-        ${owed.map(
-          ({ id, number, amountCents, companyName }) =>
-            html`<tr>
-              <th scope="row">${number}</th>
-              <td>${companyName}, ${formatEuros(amountCents)}</td>
-              <td>
-                <form action="/invoices/pay">
-                  <button class="quiet" name="invoiceId" value=${id} aria-label=${`Pay ${number}`}>
-                    Pay
-                  </button>
-                </form>
-              </td>
-            </tr>`,
-        )}
-      </table>
+      <div id="owed-invoices" data-live><${Table} rows=${rows} /></div>
     `;
   },
 

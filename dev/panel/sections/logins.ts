@@ -1,6 +1,7 @@
 import { html } from 'htm/preact';
 
 import { DEMO_PASSWORD, demoLogins, unregisteredNumbers } from '../../demo/logins.ts';
+import { Table } from '../parts.ts';
 import type { Section } from '../section.ts';
 
 export const loginsSection: Section = {
@@ -8,15 +9,7 @@ export const loginsSection: Section = {
 
   render: () => html`
     <p>The password of each is <b>${DEMO_PASSWORD}</b></p>
-    <table>
-      ${demoLogins.map(
-        ({ name, about }) =>
-          html`<tr>
-            <th scope="row">${name}</th>
-            <td>${about}</td>
-          </tr>`,
-      )}
-    </table>
+    <${Table} rows=${demoLogins.map(({ name, about }) => [name, about])} />
     <p>Numbers to register, in family A: ${unregisteredNumbers.join(', ')}.</p>
   `,
 };

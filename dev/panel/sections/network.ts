@@ -3,6 +3,7 @@ import { html } from 'htm/preact';
 import { z } from 'zod';
 
 import { unregisteredNumbers } from '../../demo/logins.ts';
+import { Field } from '../parts.ts';
 import type { Section } from '../section.ts';
 
 const sim = z.object({
@@ -24,11 +25,11 @@ export const networkSection: Section = {
         }
       </p>
       <form action="/network/sim">
-        <label
-          >SIM's number<input
-            name="number"
-            value=${number ? formatPhone(number) : unregisteredNumbers[0]}
-        /></label>
+        <${Field}
+          label="SIM's number"
+          name="number"
+          value=${number ? formatPhone(number) : unregisteredNumbers[0]}
+        />
         <button>Put it in the phone</button>
       </form>
       <form action="/network/no-sim">

@@ -9,6 +9,7 @@ import { z } from 'zod';
 
 import { creditPolicies } from '../../stand-ins/order-desk.ts';
 import type { World } from '../../world.ts';
+import { Field } from '../parts.ts';
 import { PanelError, type Section } from '../section.ts';
 
 const SHOWN = 10;
@@ -58,19 +59,17 @@ export const ordersSection: Section = {
         </table>
       </div>
       <form id="decide-order" action="/orders/decide">
-        <label class="wide"
-          >Reason for a rejection<input name="reason" value=${DEFAULT_REASON}
-        /></label>
+        <${Field} wide label="Reason for a rejection" name="reason" value=${DEFAULT_REASON} />
       </form>
       <form action="/orders/confirm-options">
         <button class="quiet">Accept all option orders</button>
       </form>
       <form action="/orders/credit-policy">
-        <label class="wide"
-          >Credits for top-ups<select name="policy">
+        <${Field} wide label="Credits for top-ups">
+          <select name="policy">
             ${policies}
-          </select></label
-        >
+          </select>
+        <//>
         <button class="quiet">Save</button>
       </form>
     `;

@@ -1,8 +1,9 @@
 import { html } from 'htm/preact';
 import { z } from 'zod';
 
-import { callInternal } from '../../portal/internal-api.ts';
+import { callServer } from '../../call-server.ts';
 import { servePortals } from '../../portal/portal.ts';
+import { Field } from '../parts.ts';
 import type { Section } from '../section.ts';
 
 export const portalSection: Section = {
@@ -14,7 +15,7 @@ export const portalSection: Section = {
       <a href="/portal/B">portal of family B</a>. Only the operator removes one.
     </p>
     <form action="/managers/remove">
-      <label>Manager's e-mail<input name="email" type="email" required /></label>
+      <${Field} label="Manager's e-mail" name="email" type="email" required />
       <button>Remove the manager</button>
     </form>
   `,
@@ -23,7 +24,7 @@ export const portalSection: Section = {
     servePortals(app, world);
     app.post('/managers/remove', async (request) => {
       const query = z.object({ email: z.string() }).parse(request.body);
-      await callInternal(world, 'removeManager', { query });
+      await callServer(world, 'removeManager', { query });
       return { message: `${query.email} can no longer sign in.` };
     });
   },

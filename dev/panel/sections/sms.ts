@@ -1,10 +1,14 @@
 import { formatPhone } from '@telecom/contract/phone';
+import type { Sms } from '@telecom/server/operator/sms-sender';
 import { html } from 'htm/preact';
 import { z } from 'zod';
 
+import { Table } from '../parts.ts';
 import type { Section } from '../section.ts';
 
 const SHOWN = 6;
+
+const smsRow = ({ to, text }: Sms) => [formatPhone(to), text];
 
 export const smsSection: Section = {
   title: 'SMS',
@@ -12,18 +16,7 @@ export const smsSection: Section = {
   render: ({ sms }) => html`
     <div id="sms" data-live>
       <p>${sms.messages.length > 0 ? 'Newest first.' : 'None yet. Ask for a code in the app.'}</p>
-      <table>
-        ${sms.messages
-          .slice(-SHOWN)
-          .reverse()
-          .map(
-            ({ to, text }) =>
-              html`<tr>
-                <th scope="row">${formatPhone(to)}</th>
-                <td>${text}</td>
-              </tr>`,
-          )}
-      </table>
+      <${Table} rows=${sms.messages.slice(-SHOWN).reverse().map(smsRow)} />
     </div>
   `,
 

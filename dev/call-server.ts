@@ -1,13 +1,21 @@
 import type { Problem } from '@telecom/contract/errors';
 import { API_BASE } from '@telecom/contract/route';
-import { routes } from '@telecom/contract/routes';
+import { routes, type EndpointName } from '@telecom/contract/routes';
 import type { Input, Output } from '@telecom/contract/schemas';
 
-import { PanelError } from '../panel/section.ts';
-import type { World } from '../world.ts';
+import type { World } from './world.ts';
 
-/** Calls the server as the operator's own systems do: over HTTP, with the internal token. */
-export async function callInternal<Name extends 'createManager' | 'removeManager'>(
+export class ServerRefusal extends Error {
+  readonly statusCode: number;
+
+  constructor({ status, title, detail }: Problem) {
+    super(detail ?? title);
+    this.statusCode = status;
+  }
+}
+
+/** Calls a public or internal endpoint as the operator's own systems do: over HTTP. */
+export async function callServer<Name extends EndpointName>(
   { url, context }: World,
   name: Name,
   input: Input<Name>,
@@ -25,10 +33,7 @@ export async function callInternal<Name extends 'createManager' | 'removeManager
     },
     body: JSON.stringify(body),
   });
-  if (!response.ok) {
-    const { title, detail }: Problem = await response.json();
-    throw new PanelError(detail ?? title);
-  }
+  if (!response.ok) throw new ServerRefusal(await response.json());
   const output: unknown = response.status === 204 ? undefined : await response.json();
   return output as Output<Name>;
 }
