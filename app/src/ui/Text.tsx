@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import { typography, useColors, type Tone } from './theme';
+import { LARGEST_TEXT_SCALE, useColors, useTypography, type Tone, type typography } from './theme';
 
 interface Props extends Omit<TextProps, 'style'> {
   variant?: keyof typeof typography;
@@ -12,12 +12,14 @@ interface Props extends Omit<TextProps, 'style'> {
 
 export function Text({ variant = 'body', tone = 'ink', align, level, ...props }: Props) {
   const colors = useColors();
+  const largestScale = props.maxFontSizeMultiplier ?? LARGEST_TEXT_SCALE;
+  const font = useTypography(variant, largestScale);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={largestScale}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
-      style={[typography[variant], { color: colors[tone], textAlign: align, flexShrink: 1 }]}
+      style={[font, { color: colors[tone], textAlign: align, flexShrink: 1 }]}
     />
   );
 }

@@ -3,6 +3,7 @@ import { Appearance, useWindowDimensions } from 'react-native';
 import { create } from 'zustand';
 
 import { fontFamilies } from '../device/fonts';
+import { systemEnlargesText, useSystemTextScale } from '../device/text-size';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 };
 export type Space = keyof typeof space;
@@ -10,6 +11,7 @@ export type Space = keyof typeof space;
 export const radius = { section: 8, pill: 999 };
 
 export const TOUCH_TARGET = 44;
+export const LARGEST_TEXT_SCALE = 2;
 const WIDE_FROM = 900;
 
 const { regular, semibold } = fontFamilies;
@@ -111,7 +113,24 @@ export function useSeriesColors(): string[] {
   return seriesColors[useTheme()];
 }
 
+/** How many times its usual size text is drawn, by the user's choice. */
+export function useTextScale(): number {
+  return Math.min(useSystemTextScale(), LARGEST_TEXT_SCALE);
+}
+
+export function useTypography(variant: keyof typeof typography, largestScale = LARGEST_TEXT_SCALE) {
+  const wanted = Math.min(useSystemTextScale(), largestScale);
+  const scale = systemEnlargesText ? 1 : wanted;
+  const { fontFamily, fontSize, lineHeight } = typography[variant];
+  return { fontFamily, fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+}
+
+/** The width to choose a layout by: for text of twice the size, a window is half as wide. */
+export function useWidthForText(): number {
+  return useWindowDimensions().width / Math.max(1, useTextScale());
+}
+
 /** Whether the window has room for the desktop layout. */
 export function useIsWide(): boolean {
-  return useWindowDimensions().width >= WIDE_FROM;
+  return useWidthForText() >= WIDE_FROM;
 }

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Stack } from '../Stack';
 import { Text } from '../Text';
-import { radius, space, typography, useColors } from '../theme';
+import { LARGEST_TEXT_SCALE, radius, space, useColors, useTypography } from '../theme';
 
 export interface InputProps extends Omit<ComponentProps<typeof TextInput>, 'style'> {
   label: string;
@@ -17,7 +17,10 @@ export interface InputProps extends Omit<ComponentProps<typeof TextInput>, 'styl
 export function Input({ label, hint, error, trailing, ...props }: InputProps) {
   const colors = useColors();
   const noteId = useId();
+  const { fontFamily, fontSize } = useTypography('body');
   const look = {
+    fontFamily,
+    fontSize,
     color: colors.ink,
     backgroundColor: colors.surface,
     borderColor: error ? colors.danger : colors.outline,
@@ -36,7 +39,7 @@ export function Input({ label, hint, error, trailing, ...props }: InputProps) {
           aria-describedby={(error ?? hint) && noteId}
           autoCapitalize="none"
           autoCorrect={false}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
           placeholderTextColor={colors.muted}
           {...props}
           style={[styles.input, look]}
@@ -64,8 +67,6 @@ export function FieldNote({ id, hint, error }: { id?: string; hint?: string; err
 
 const styles = StyleSheet.create({
   input: {
-    fontFamily: typography.body.fontFamily,
-    fontSize: typography.body.fontSize,
     minHeight: 48,
     paddingLeft: space.lg,
     paddingVertical: space.sm,
