@@ -1,58 +1,55 @@
-// Photographs screens of the built web app, with the demo's data:
-// node scripts/screenshots.ts [--login NAME] [--out FOLDER] [--language en] PATH…
+// Photographs the last build of the web app, with the demo's data.
+//
+//   node scripts/screenshots.ts --readme
+//     remakes the README's pictures in docs/images.
+//   node scripts/screenshots.ts [--login NAME] [--language en] [--only REGEX] [--out FOLDER] PATH…
+//     pictures each path as phone-light, phone-dark, phone-large (200% text), desktop-light and so
+//     on. In a path, a list's name such as :lines or :invoices stands for its first item's id.
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { chromium } from '@playwright/test';
+import { openStudio, variants } from './studio.ts';
 
-import { chromiumOptions } from '../dev/chromium.ts';
-import { createScratchDatabase } from '../dev/databases.ts';
-import { startDemo } from '../dev/demo/demo.ts';
-import { demoSession } from '../dev/demo/logins.ts';
-import { startSignedIn } from '../dev/signed-in-page.ts';
-import { readDevVariables } from '../dev/variables.ts';
-import { startWorld } from '../dev/world.ts';
+const EMPLOYEE = '348 100 0001';
+const MANAGER = 'marco@maestrale.example';
 
-const viewports = { phone: { width: 360, height: 780 }, desktop: { width: 1300, height: 780 } };
+const readmePictures = [
+  { name: 'home', login: EMPLOYEE, path: '/', variant: 'phone-light' },
+  { name: 'usage', login: EMPLOYEE, path: '/lines/:lines/usage', variant: 'phone-dark' },
+  { name: 'top-up', login: EMPLOYEE, path: '/lines/:lines/top-up', variant: 'phone-light' },
+  { name: 'home', login: MANAGER, path: '/', variant: 'desktop-light' },
+] as const;
 
 const { values, positionals: paths } = parseArgs({
   allowPositionals: true,
   options: {
+    readme: { type: 'boolean' },
     login: { type: 'string' },
-    out: { type: 'string', default: 'test-results/screenshots' },
     language: { type: 'string', default: 'it' },
+    only: { type: 'string', default: '' },
+    out: { type: 'string', default: 'test-results/screenshots' },
   },
 });
 
-await using running = new AsyncDisposableStack();
-const variables = readDevVariables();
-const database = await createScratchDatabase(variables.DATABASE_URL);
-running.defer(database.drop);
-const webRoot = join(import.meta.dirname, '../app/dist/web');
-const world = await startWorld(
-  { ...variables, DATABASE_URL: database.url, PORT: 0 },
-  { settings: { webRoot } },
-);
-running.defer(world.close);
-await startDemo(world);
+await using studio = await openStudio();
 
-const browser = running.use(await chromium.launch(chromiumOptions()));
-const page = await browser.newPage({ locale: values.language });
-if (values.login) await startSignedIn(page, await demoSession(world, values.login));
-
-for (const path of paths) {
-  for (const [device, viewport] of Object.entries(viewports)) {
-    await page.setViewportSize(viewport);
-    for (const colorScheme of ['light', 'dark'] as const) {
-      await page.emulateMedia({ colorScheme });
-      await page.goto(world.url + path);
-      await page.getByRole('heading').first().waitFor();
-      await page
-        .getByRole('progressbar', { name: /^(Loading|Caricamento)$/ })
-        .first()
-        .waitFor({ state: 'hidden' });
-      const name = path.slice(1).replace(/\W+/g, '-') || 'home';
-      await page.screenshot({ path: join(values.out, `${name}-${device}-${colorScheme}.png`) });
+if (values.readme) {
+  for (const { name, login, path, variant } of readmePictures) {
+    const visitor = await studio.admit(login, 'en');
+    await visitor.open(path);
+    await visitor.photograph(variant, join(import.meta.dirname, '../docs/images', name));
+  }
+} else {
+  const visitor = await studio.admit(values.login, values.language);
+  for (const path of paths) {
+    await visitor.open(path);
+    const name =
+      path
+        .slice(1)
+        .replace(/\/:[\w-]+/g, '-one')
+        .replace(/\W+/g, '-') || 'home';
+    for (const variant of variants.filter((each) => each.match(values.only))) {
+      await visitor.photograph(variant, join(values.out, name), { whole: true });
     }
   }
 }
