@@ -30,21 +30,19 @@ export default function TopUpScreen({ route }: ScreenProps<'TopUp'>) {
       subtitle={query.data && describeLine(query.data.number, query.data.holderName)}
       width="form"
     >
-      <QueryView query={query} loading={loading}>
-        {(line) =>
-          topUpId ? (
-            <Outcome line={line} topUpId={topUpId} onRetry={show} />
-          ) : (
-            <TopUpForm line={line} onAnswer={({ id }) => show(id)} />
-          )
-        }
-      </QueryView>
+      {topUpId ? (
+        <Outcome line={query.data} topUpId={topUpId} onRetry={show} />
+      ) : (
+        <QueryView query={query} loading={loading}>
+          {(line) => <TopUpForm line={line} onAnswer={({ id }) => show(id)} />}
+        </QueryView>
+      )}{' '}
     </Screen>
   );
 }
 
 interface OutcomeProps {
-  line: LineSummary;
+  line: LineSummary | undefined;
   topUpId: string;
   onRetry: () => void;
 }
@@ -58,12 +56,12 @@ function Outcome({ line, topUpId, onRetry }: OutcomeProps) {
     role === 'employee'
       ? navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })
       : navigation.goBack();
-  const credit = formatEuros(line.creditCents ?? 0);
+  const credit = line && formatEuros(line.creditCents ?? 0);
   return (
     <QueryView query={useTopUp(topUpId)} loading={loading}>
       {(topUp) => (
         <>
-          <Receipt topUp={topUp} note={t`The credit is now ${credit}.`} />
+          <Receipt topUp={topUp} note={credit && t`The credit is now ${credit}.`} />
           {topUp.status === 'failed' && <Button label={t`Try again`} onPress={onRetry} />}
           <Button
             variant={topUp.status === 'succeeded' ? 'primary' : 'quiet'}
