@@ -3,7 +3,7 @@ export const LONGEST_LABEL = 100;
 
 const MB = 1024 * 1024;
 
-/** `spreadsheetTooLarge` and docs/holders.md state these. */
+/** `spreadsheetTooLarge` and docs/using.md state these. */
 export const spreadsheetLimits = { rows: 100_000, bytes: 20 * MB, unpackedBytes: 100 * MB };
 
 export function tidyLabel(typed: string): string {

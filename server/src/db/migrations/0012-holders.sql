@@ -57,7 +57,6 @@ create table line_directory (
   status_key text collate "C" not null,
   search_text text collate "C" not null
 );
-insert into line_directory select * from line_directory_source;
 
 -- One index for each sort. A page merges its runs, of which there is one for each kind and status.
 create index line_directory_by_number on line_directory
@@ -100,8 +99,13 @@ create table line_counts (
   lines integer not null,
   primary key (company_id, kind, status)
 );
-insert into line_counts
-select company_id, kind, status, count(*) from line_directory group by company_id, kind, status;
+
+create table cost_centre_counts (
+  company_id text collate "C" not null,
+  name text not null,
+  lines integer not null,
+  primary key (company_id, name)
+);
 
 create function count_directory_lines() returns trigger language plpgsql as $$
 begin
@@ -110,6 +114,13 @@ begin
   from entries
   group by company_id, kind, status
   on conflict (company_id, kind, status) do update set lines = counted.lines + excluded.lines;
+
+  insert into cost_centre_counts as counted
+  select company_id, cost_centre, case tg_op when 'DELETE' then -count(*) else count(*) end
+  from entries
+  where cost_centre is not null
+  group by company_id, cost_centre
+  on conflict (company_id, name) do update set lines = counted.lines + excluded.lines;
   return null;
 end $$;
 create trigger count_added after insert on line_directory referencing new table as entries

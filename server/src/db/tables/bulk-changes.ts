@@ -1,4 +1,5 @@
 import type { ErrorCode } from '@telecom/contract/errors';
+import type { LineOutcome } from '@telecom/contract/features/bulk-changes/rules';
 import type { OptionOrderType } from '@telecom/contract/features/offers/rules';
 import type { Generated } from 'kysely';
 
@@ -15,10 +16,13 @@ export interface BulkChangeTables {
     requestedBy: string | null;
     createdAt: Date;
   };
-  bulkChangeLines: {
+  bulkOutcomes: {
     bulkChangeId: string;
-    number: string;
     lineId: string;
+    number: string;
+    outcome: LineOutcome;
     obstacle: ErrorCode | null;
+    reason: string | null;
   };
+  bulkCounts: { bulkChangeId: string } & Record<LineOutcome, Generated<number>>;
 }

@@ -1,7 +1,9 @@
 import type { SavingKind } from '@telecom/contract/features/savings/rules';
 import type { Generated } from 'kysely';
 
-export interface SavingTables {
+import type { SpendTables } from './spend.ts';
+
+export interface SavingTables extends SpendTables {
   savingChoices: {
     companyId: string;
     lineId: string;
@@ -10,4 +12,5 @@ export interface SavingTables {
     isKept: Generated<boolean>;
     askedAt: Date | null;
   };
+  judgedFleets: { companyId: string };
 }

@@ -44,16 +44,11 @@ function entriesOf(db: Db, companyId: string) {
         )
         else details ->> 'costCentre'
       end`.as('targetName'),
-      sql<BulkChange>`case when activity.bulk_change_id is not null then (
-        select json_build_object(
-          'id', activity.bulk_change_id,
-          'pending', count(*) filter (where part.status = 'pending'),
-          'done', count(*) filter (where part.status = 'done'),
-          'rejected', count(*) filter (where part.status = 'rejected')
-        )
-        from orders as part
-        where part.bulk_change_id = activity.bulk_change_id
-      ) end`.as('bulkChange'),
+      sql<BulkChange>`(
+        select json_build_object('id', bulk_change_id, 'pending', pending, 'done', done, 'rejected', rejected)
+        from bulk_counts
+        where bulk_change_id = activity.bulk_change_id
+      )`.as('bulkChange'),
     ]);
 }
 

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 
 import { todayInRome } from '../../clock.ts';
 import type { Context } from '../../context.ts';
@@ -55,27 +55,49 @@ async function store(context: Context, tx: Tx, { caller, headers, body }: Creati
     .returning('id')
     .executeTakeFirstOrThrow();
 
-  const { rows } = await sql<{ lines: number }>`
-    with stored as (
-      insert into bulk_change_lines (bulk_change_id, number, line_id, obstacle)
-      select ${id}, number, id, obstacle from ${judged} as judged
-      returning obstacle
-    )
-    select count(*) as lines from stored where obstacle is null
-  `.execute(tx);
-
-  const { lines } = rows[0]!;
+  const { lines, selected } = await storeLines(tx, id, judged);
   if (agreed && (agreed.lines !== lines || agreed.totalCents !== lines * feeCents)) {
     throw new Refusal('previewOutdated');
   }
   if (lines === 0) throw new Refusal('noLineQualifies');
 
   const ids = sql<string[]>`array(
-    select line_id from bulk_change_lines where bulk_change_id = ${id} and obstacle is null
+    select line_id from bulk_outcomes where bulk_change_id = ${id} and outcome = 'pending'
   )`;
   const terms = { type, targetId: optionId, endsOn, requestedBy, bulkChangeId: id };
-  await placeOrders(context, tx, { ids, companyId }, terms);
+  const pending = (await placeOrders(context, tx, { ids, companyId }, terms)).newIds.length;
+  if (pending < lines) await skipOvertakenLines(tx, id);
+
+  const counts = { bulkChangeId: id, pending, skipped: selected - pending };
+  await tx.insertInto('bulkCounts').values(counts).execute();
   return id;
+}
+
+/** Counts the lines that qualify, and all that were selected. */
+async function storeLines(tx: Tx, id: string, judged: Expression<unknown>) {
+  const { rows } = await sql<{ lines: number; selected: number }>`
+    with judged as materialized ${judged}, stored as (
+      insert into bulk_outcomes (bulk_change_id, line_id, number, obstacle, outcome)
+      select ${id}, id, number, obstacle, case when obstacle is null then 'pending' else 'skipped' end
+      from judged
+      returning obstacle
+    )
+    select count(*) filter (where obstacle is null) as lines, count(*) as selected from stored
+  `.execute(tx);
+  return rows[0]!;
+}
+
+/** A line that qualified is left without an order if another was placed at that very moment. */
+async function skipOvertakenLines(tx: Tx, id: string) {
+  await sql`
+    update bulk_outcomes set outcome = 'skipped', obstacle = 'otherOrderPending'
+    where (bulk_change_id, line_id) in (
+      select bulk_change_id, line_id from bulk_outcomes
+      where bulk_change_id = ${id} and outcome = 'pending'
+      except
+      select bulk_change_id, line_id from orders where bulk_change_id = ${id}
+    )
+  `.execute(tx);
 }
 
 /** Without `agreed`: once the first try has ordered, a fresh preview shows other figures. */

@@ -10,21 +10,11 @@ export async function listCostCentres(
   { db }: Context,
   { caller, query: { q, cursor, limit } }: Request<'listCostCentres'>,
 ) {
-  const counted = db
-    .selectFrom('lineDirectory')
-    .where('companyId', '=', caller.companyId)
-    .where('costCentre', 'is not', null)
-    .select([sql<string>`cost_centre`.as('name'), sql<number>`count(*)`.as('lines')])
-    .groupBy('costCentre');
-
   let centres = db
-    // Otherwise the search would be made on each line, and not on each name.
-    .with(
-      (name) => name('counted').materialized(),
-      () => counted,
-    )
-    .selectFrom('counted')
-    .selectAll()
+    .selectFrom('costCentreCounts')
+    .select(['name', 'lines'])
+    .where('companyId', '=', caller.companyId)
+    .where('lines', '>', 0)
     .where(sql<boolean>`strpos(plain_words(name), plain_words(${q})) > 0`)
     .orderBy(sql`plain_words(name)`)
     .orderBy('name')

@@ -1,11 +1,9 @@
 // Compares a spreadsheet with the company's lines.
-import { LONGEST_LABEL, type RowProblem } from '@telecom/contract/features/holders/rules';
+import type { RowProblem } from '@telecom/contract/features/holders/rules';
 import type { Holder, ImportResult } from '@telecom/contract/features/holders/schemas';
 
-import type { CsvRow } from '../../csv.ts';
-import { Refusal } from '../../http/refusal.ts';
-import { findTable } from './find-table.ts';
-import { readRow, type Statement } from './read-row.ts';
+import type { ReadRow } from './read-import.thread.ts';
+import type { Statement } from './read-row.ts';
 import type { HolderChange } from './set-holders.ts';
 
 const MOST_LISTED = 1000;
@@ -13,30 +11,21 @@ const MOST_LISTED = 1000;
 type Line = Holder & { id: string; number: string };
 
 interface Match {
-  row: CsvRow;
+  row: ReadRow;
   line: Line;
   stated: Statement;
 }
 
-/** `linesJson` lists the company's lines, the ceased ones last. */
-export default async function planImport({
-  bytes,
-  linesJson,
-}: {
-  bytes: Uint8Array;
+/** `linesJson` lists the lines that have these rows' numbers, the ceased ones last. */
+export default function planImport(input: {
+  sheet: string | null;
+  rowsJson: string;
   linesJson: string;
 }) {
-  try {
-    const { sheet, rows } = await findTable(bytes);
-    return { plan: compare(sheet, rows, JSON.parse(linesJson)) };
-  } catch (error) {
-    // An error loses its class on the way back from a thread.
-    if (error instanceof Refusal) return { refusal: { code: error.code, options: error.options } };
-    throw error;
-  }
+  return compare(input.sheet, JSON.parse(input.rowsJson), JSON.parse(input.linesJson));
 }
 
-function compare(sheet: string | null, rows: CsvRow[], lines: Line[]) {
+function compare(sheet: string | null, rows: ReadRow[], lines: Line[]) {
   const { matches, problems } = match(rows, lines);
   const changed = matches.filter(({ line, stated }) => !agree(line, applied(line, stated)));
 
@@ -65,16 +54,16 @@ function compare(sheet: string | null, rows: CsvRow[], lines: Line[]) {
 }
 
 /** Gives at most one match for each line. */
-function match(rows: CsvRow[], lines: Line[]) {
+function match(rows: ReadRow[], lines: Line[]) {
   const problems: ImportResult['problems'] = [];
-  function reject({ position, cells }: CsvRow, problem: RowProblem): [] {
-    problems.push({ row: position, number: cells.number?.slice(0, LONGEST_LABEL) ?? '', problem });
+  function reject({ position, written }: ReadRow, problem: RowProblem): [] {
+    problems.push({ row: position, number: written, problem });
     return [];
   }
 
   const byNumber = Map.groupBy(lines, (line) => line.number);
   const all = rows.flatMap((row): Match[] => {
-    const stated = readRow(row);
+    const { stated } = row;
     if (typeof stated === 'string') return reject(row, stated);
     // A ceased line may share its number with a newer one, and an export lists both.
     const candidates = byNumber.get(stated.number) ?? [];

@@ -1,4 +1,4 @@
-// Which lines can be judged, and what they used. The rules are explained in docs/savings.md.
+// Which lines can be judged, and what they used. The rules are explained in docs/feed.md.
 import { allowanceNames } from '@telecom/contract/features/offers/rules';
 import { sql, type Expression } from 'kysely';
 

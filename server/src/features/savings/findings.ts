@@ -6,17 +6,16 @@ import { sql, type Expression, type RawBuilder } from 'kysely';
 import { isAlternative } from '../offers/eligibility.ts';
 import { establishedSims, fullCycles, hasNoHole, reportedDays } from './evidence.ts';
 
-interface Finding {
+export interface Finding {
   kind: SavingKind;
   lineId: string;
   /** Empty unless the finding is about an option. */
   optionId: string;
   cheaperOfferId: string | null;
   yearlyCents: number;
-  isKept: boolean;
 }
 
-export function findingsOf(companyId: string, day: string) {
+export function judgeFleet(companyId: string, day: string) {
   const today = sql<string>`${day}::date`;
   return sql<Finding>`(
     with fleet as materialized (${establishedSims(companyId, today)}),
@@ -26,16 +25,10 @@ export function findingsOf(companyId: string, day: string) {
       select id from (select distinct line_id as id, cycle_start from found offset 0) as lines
       where ${hasNoHole(today)}
     )
-    select
-      kind, line_id, option_id, cheaper_offer_id,
-      12 * monthly_cents::bigint as yearly_cents,
-      (line_id, kind, option_id) in (
-        select line_id, kind, option_id from saving_choices
-        where company_id = ${companyId} and is_kept
-      ) as is_kept
+    select line_id, kind, option_id, cheaper_offer_id, 12 * monthly_cents::bigint as yearly_cents
     from found
     where monthly_cents > 0 and (line_id in (table complete)) is true
-  )`.as('finding');
+  )`;
 }
 
 /** An option that is already due to end leaves nothing to save, and nothing to count on. */

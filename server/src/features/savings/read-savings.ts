@@ -15,7 +15,7 @@ import type { ScopedLine } from '../lines/require-line.ts';
 import { obstacleToAnyOffer, obstacleToAnyOption } from '../offers/eligibility.ts';
 import { inAnalysis } from '../spend/analysis.ts';
 import { fullCycles } from './evidence.ts';
-import { findingsOf } from './findings.ts';
+import { findingsOf } from './large-fleets.ts';
 
 const sortKey = z.tuple([cents, billingId, z.enum(savingKinds), text(64)]);
 const largestFirst = sql`-yearly_cents, finding.line_id, finding.kind, finding.option_id`;
@@ -48,17 +48,19 @@ export async function requireSaving(
   return saving;
 }
 
-const selectFindings = (db: Db, companyId: string, today: string) =>
-  db.selectFrom(findingsOf(companyId, today)).selectAll();
+const selectFindings = (db: Db, findings: Awaited<ReturnType<typeof findingsOf>>) =>
+  db.selectFrom(findings).selectAll();
 type Findings = ReturnType<typeof selectFindings>;
 
 /** Gathers the evidence only for the findings that `choose` lets through. */
 function readSavings(context: Context, companyId: string, choose: (all: Findings) => Findings) {
   const today = todayInRome(context.clock);
   return inAnalysis(context.db, async (tx) => {
+    const all = selectFindings(tx, await findingsOf(tx, companyId, today));
     const findings = await tx
-      .selectFrom(choose(selectFindings(tx, companyId, today)).as('finding'))
+      .selectFrom(choose(all).as('finding'))
       .innerJoin('lines', 'lines.id', 'finding.lineId')
+      .where('lines.companyId', '=', companyId)
       .selectAll('finding')
       .select(['lines.number', 'lines.offerId', usageByCycle(today).as('cycles')])
       .select(holderNameOf(sql.ref('lines.id'), companyId).as('holderName'))

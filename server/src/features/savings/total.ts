@@ -6,15 +6,15 @@ import { todayInRome } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Request } from '../../http/handler.ts';
 import { inAnalysis } from '../spend/analysis.ts';
-import { findingsOf } from './findings.ts';
+import { findingsOf } from './large-fleets.ts';
 
 export async function getSavingsTotal(
   { db, clock }: Context,
   { caller }: Request<'getSavingsTotal'>,
 ) {
-  const sums = await inAnalysis(db, (tx) =>
+  const sums = await inAnalysis(db, async (tx) =>
     tx
-      .selectFrom(findingsOf(caller.companyId, todayInRome(clock)))
+      .selectFrom(await findingsOf(tx, caller.companyId, todayInRome(clock)))
       .select(['kind', 'isKept', sql<number>`count(*)`.as('count')])
       .select(sql<number>`sum(yearly_cents)::bigint`.as('yearlyCents'))
       .groupBy(['kind', 'isKept'])

@@ -9,8 +9,12 @@ export function inAnalysis<Result>(db: Db, read: (tx: Tx) => Promise<Result>): P
     .setIsolationLevel('repeatable read')
     .setAccessMode('read only')
     .execute(async (tx) => {
-      // Compiling these statements takes longer than running them, and they group best in memory.
-      await sql`set local jit = off; set local work_mem = '64MB'`.execute(tx);
+      await tuneForAnalysis(tx);
       return read(tx);
     });
+}
+
+/** Compiling these statements takes longer than running them, and they group best in memory. */
+export async function tuneForAnalysis(tx: Tx): Promise<void> {
+  await sql`set local jit = off; set local work_mem = '64MB'`.execute(tx);
 }

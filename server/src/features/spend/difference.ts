@@ -1,25 +1,25 @@
-import type { Difference } from '@telecom/contract/features/spend/schemas';
 import { sumOf } from '@telecom/contract/money';
 import { cents, text } from '@telecom/contract/schema';
 import { sql } from 'kysely';
 import { z } from 'zod';
 
 import type { Context } from '../../context.ts';
-import type { Db } from '../../db/database.ts';
 import type { Request } from '../../http/handler.ts';
 import { readCursor, toPage } from '../../http/paging.ts';
+import { requireInvoice } from '../invoices/require-invoice.ts';
 import { namedLine } from '../lines/named-line.ts';
 import { inAnalysis } from './analysis.ts';
-import { changesIn, comparisonOf, type Comparison } from './comparison.ts';
+import { causesIn, changesIn } from './changes.ts';
+import { comparisonOf } from './comparison.ts';
 
 export function getDifference({ db }: Context, { caller, params }: Request<'getDifference'>) {
   return inAnalysis(db, async (tx) => {
-    const comparison = await comparisonOf(tx, caller, params.invoiceId);
+    const comparison = await comparisonOf(tx, await requireInvoice(tx, caller, params.invoiceId));
     if (!comparison) return { previous: null, differenceCents: 0, isItemised: false, causes: [] };
 
     const { invoice, previous, isItemised } = comparison;
     const differenceCents = invoice.amountCents - previous.amountCents;
-    const causes = isItemised ? await causesInRows(tx, comparison) : [];
+    const causes = isItemised ? await causesIn(tx, comparison) : [];
     if (invoice.vatCents !== null && previous.vatCents !== null) {
       const taxCents = invoice.vatCents - previous.vatCents;
       causes.push({ cause: 'tax', differenceCents: taxCents, lineCount: 0 });
@@ -36,16 +36,6 @@ export function getDifference({ db }: Context, { caller, params }: Request<'getD
   });
 }
 
-function causesInRows(db: Db, comparison: Comparison): Promise<Difference['causes']> {
-  return db
-    .selectFrom(changesIn(comparison))
-    .select(['cause', sql<number>`count(line_id)`.as('lineCount')])
-    .select(sql<number>`sum(difference_cents)::bigint`.as('differenceCents'))
-    .groupBy('cause')
-    .orderBy(sql`abs(sum(difference_cents)) desc, cause`)
-    .execute();
-}
-
 const sortKey = z.tuple([cents, text(64)]);
 const largestFirst = sql`-abs(difference_cents), coalesce(line_id, '')`;
 
@@ -54,7 +44,7 @@ export async function listCauseLines(
   { caller, params, query }: Request<'listCauseLines'>,
 ) {
   const changes = await inAnalysis(db, async (tx) => {
-    const comparison = await comparisonOf(tx, caller, params.invoiceId);
+    const comparison = await comparisonOf(tx, await requireInvoice(tx, caller, params.invoiceId));
     if (!comparison?.isItemised) return [];
 
     const line = namedLine(tx, caller, 'change.lineId');

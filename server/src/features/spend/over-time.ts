@@ -3,12 +3,12 @@ import { sql } from 'kysely';
 
 import { todayInRome } from '../../clock.ts';
 import type { Context } from '../../context.ts';
-import type { Db, Tx } from '../../db/database.ts';
+import type { Db } from '../../db/database.ts';
 import type { Request } from '../../http/handler.ts';
 import { visibleInvoices } from '../invoices/require-invoice.ts';
 import { statusOn } from '../invoices/status.ts';
 import { inAnalysis } from './analysis.ts';
-import { rowsWithCostCentre } from './cost-centres.ts';
+import { totalsByCostCentre } from './cost-centre-totals.ts';
 
 const MONTHS = 12;
 
@@ -27,7 +27,7 @@ export function getSpend({ db, clock }: Context, { caller, query }: Request<'get
     const ids = invoices.map(({ id }) => id);
     const parts = await (query.by === 'category'
       ? byCategory(tx, ids)
-      : byCostCentre(tx, caller.companyId, ids));
+      : totalsByCostCentre(tx, caller.companyId, ids));
 
     const months = recent.map((month) => {
       const issued = invoices.filter(({ issuedAt }) => issuedAt.startsWith(month));
@@ -58,14 +58,6 @@ function byCategory(db: Db, invoiceIds: string[]): Promise<Part[]> {
     .selectFrom('invoiceTotals')
     .where('invoiceId', '=', sql<string>`any(${invoiceIds})`)
     .select(['invoiceId', 'category as name', 'netCents'])
-    .execute();
-}
-
-async function byCostCentre(tx: Tx, companyId: string, invoiceIds: string[]): Promise<Part[]> {
-  return tx
-    .selectFrom(await rowsWithCostCentre(tx, companyId, invoiceIds))
-    .select(['invoiceId', 'costCentre as name', sql<number>`sum(net_cents)`.as('netCents')])
-    .groupBy(['invoiceId', 'costCentre'])
     .execute();
 }
 
