@@ -5,6 +5,9 @@ import { chromiumOptions } from './dev/chromium.ts';
 export default defineConfig({
   testDir: 'test/browser',
   workers: 2,
+  fullyParallel: true,
+  // Node runs these as they are.
+  build: { external: ['**/{contract,server,dev}/**'] },
   forbidOnly: true,
   reporter: 'list',
   timeout: 120_000,

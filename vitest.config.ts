@@ -6,6 +6,8 @@ export default defineConfig({
     setupFiles: ['test/support/seed.ts'],
     // Each file runs a server with its own pools, and PostgreSQL allows 100 connections by default.
     maxWorkers: 2,
+    // Each file has a world of its own, and importing the server anew would cost seconds each time.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000 } },
