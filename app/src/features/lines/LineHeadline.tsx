@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { daysBetween } from '@telecom/contract/calendar';
-import type { Allowance, LineSummary } from '@telecom/contract/features/lines/schemas';
+import type { LineSummary } from '@telecom/contract/features/lines/schemas';
 import { formatEuros } from '@telecom/contract/money';
 import { formatData } from '@telecom/contract/quantity';
 
@@ -20,7 +20,7 @@ export function LineHeadline({ line }: { line: LineSummary }) {
     <DeepPanel>
       <Stack row wrap gap="xl" align="flex-end">
         <Stack style={{ flexGrow: 1, flexBasis: 260 }}>
-          <DataLeft {...line.usage.data} />
+          <DataLeft {...line} />
         </Stack>
         <Stack row wrap gap="xl" align="flex-start" style={{ flexGrow: 1, flexBasis: 260 }}>
           {line.creditCents !== null && (
@@ -38,17 +38,20 @@ export function LineHeadline({ line }: { line: LineSummary }) {
   );
 }
 
-function DataLeft({ used, total }: Allowance) {
+function DataLeft({ usage, offerName }: LineSummary) {
   const { t } = useLingui();
-  if (!total)
-    return <Figure large label={t`Data`} value={total === null ? t`Unlimited` : t`Not included`} />;
+  const { used, total } = usage.data;
+  if (!total) {
+    const value = total === null ? t`Unlimited` : t`Not included`;
+    return <Figure large label={t`Data`} value={value} note={offerName} />;
+  }
   const allowance = formatData(total);
   return (
     <Figure
       large
       label={t`Data left`}
       value={formatData(Math.max(0, total - used))}
-      note={t`of ${allowance}`}
+      note={[t`of ${allowance}`, offerName].join(' · ')}
     />
   );
 }

@@ -26,7 +26,7 @@ export function LineMenu({ line }: { line: LineSummary }) {
 
   return (
     <Section gap="xs">
-      <HolderRow line={line} />
+      {role === 'manager' && <HolderRow line={line} />}
       {role === 'manager' && line.kind === 'mobile' && (
         <Row
           icon={KeyRound}

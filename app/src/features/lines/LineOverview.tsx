@@ -3,23 +3,35 @@ import type { LineSummary } from '@telecom/contract/features/lines/schemas';
 import type { ReactNode } from 'react';
 
 import { Columns } from '../../ui/Columns';
+import { useHasRoom } from '../../ui/pane';
 import { QueryView } from '../../ui/QueryView';
 import { Skeleton } from '../../ui/Skeleton';
 import { LineOrders } from '../offers/LineOrders';
+import { useLatestOrders } from '../offers/queries';
+import { usePendingTopUps } from '../top-ups/queries';
 import { CycleUsage } from '../usage/CycleUsage';
 import { ForecastNotices } from '../usage/ForecastNotices';
 import { LineHeadline } from './LineHeadline';
 import { LineMenu } from './LineMenu';
 import { LineStatusNotice } from './LineStatus';
+import { useLine } from './queries';
+
+/** The line, asked for together with what the overview's parts would ask for only after it. */
+export function useLineOverview(lineId: string) {
+  useLatestOrders(lineId);
+  usePendingTopUps(lineId);
+  return useLine(lineId);
+}
 
 interface Props {
   query: UseQueryResult<LineSummary>;
-  /** Further sections, which follow the menu. */
+  /** Further sections, which go beside the menu, or on a phone after it. */
   children?: ReactNode;
 }
 
 /** How a line is doing, for its holder and for a manager alike. */
 export function LineOverview({ query, children }: Props) {
+  const hasRoom = useHasRoom();
   return (
     <QueryView query={query} loading={<Skeleton heights={[240, 280]} />}>
       {(line) => (
@@ -28,11 +40,14 @@ export function LineOverview({ query, children }: Props) {
           {line.status !== 'ceased' && <LineHeadline line={line} />}
           <ForecastNotices line={line} />
           <Columns>
-            <CycleUsage line={line} />
             <>
+              <CycleUsage line={line} />
               <LineOrders line={line} />
+              {hasRoom && children}
+            </>
+            <>
               <LineMenu line={line} />
-              {children}
+              {!hasRoom && children}
             </>
           </Columns>
         </>

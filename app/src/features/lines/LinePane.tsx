@@ -9,10 +9,9 @@ import { Message } from '../../ui/Message';
 import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { LineDevices } from '../devices/LineDevices';
+import { LineDevices, useLineDevices } from '../devices/LineDevices';
 import { describeHolder } from '../holders/describe';
-import { LineOverview } from './LineOverview';
-import { useLine } from './queries';
+import { LineOverview, useLineOverview } from './LineOverview';
 
 /** The chosen line, beside the table of lines. */
 export function LinePane({ lineId, onClose }: { lineId?: string; onClose: () => void }) {
@@ -36,7 +35,8 @@ export function LinePane({ lineId, onClose }: { lineId?: string; onClose: () => 
 
 function ChosenLine({ lineId, onClose }: { lineId: string; onClose: () => void }) {
   const { t } = useLingui();
-  const query = useLine(lineId);
+  const query = useLineOverview(lineId);
+  const devices = useLineDevices(lineId);
   const holder = query.data && describeHolder(query.data);
   return (
     <>
@@ -50,7 +50,7 @@ function ChosenLine({ lineId, onClose }: { lineId: string; onClose: () => void }
         <IconButton label={t`Close the detail`} icon={X} onPress={onClose} />
       </Stack>
       <LineOverview query={query}>
-        <LineDevices lineId={lineId} />
+        <LineDevices query={devices} />
       </LineOverview>
     </>
   );

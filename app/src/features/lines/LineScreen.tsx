@@ -1,19 +1,17 @@
 import { useLingui } from '@lingui/react/macro';
 import { formatPhone } from '@telecom/contract/phone';
 
-import { useUser } from '../../api/session';
 import type { ScreenProps } from '../../navigation/screen';
 import { Screen } from '../../ui/Screen';
-import { LineDevices } from '../devices/LineDevices';
+import { LineDevices, useLineDevices } from '../devices/LineDevices';
 import { describeHolder } from '../holders/describe';
-import { LineOverview } from './LineOverview';
-import { useLine } from './queries';
+import { LineOverview, useLineOverview } from './LineOverview';
 
 export default function LineScreen({ route }: ScreenProps<'Line'>) {
   const { t } = useLingui();
   const { lineId } = route.params;
-  const { role } = useUser();
-  const query = useLine(lineId);
+  const query = useLineOverview(lineId);
+  const devices = useLineDevices(lineId);
   return (
     <Screen
       refreshable
@@ -21,7 +19,7 @@ export default function LineScreen({ route }: ScreenProps<'Line'>) {
       subtitle={query.data && describeHolder(query.data)}
     >
       <LineOverview query={query}>
-        {role === 'manager' && <LineDevices lineId={lineId} />}
+        <LineDevices query={devices} />
       </LineOverview>
     </Screen>
   );
