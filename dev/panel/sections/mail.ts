@@ -12,6 +12,7 @@ export const mailSection: Section = {
   title: 'Mail',
 
   render: (world) => html`
+    <p>Every address at refused.example is refused.</p>
     <form action="/mail/server">
       <button class="quiet" name="state" value="down">Take the mail server down</button>
       <button class="quiet" name="state" value="up">Bring it back</button>

@@ -62,7 +62,7 @@ export const ordersSection: Section = {
         <${Field} wide label="Reason for a rejection" name="reason" value=${DEFAULT_REASON} />
       </form>
       <form action="/orders/confirm-options">
-        <button class="quiet">Accept all option orders</button>
+        <button class="quiet">Confirm all option orders</button>
       </form>
       <form action="/orders/credit-policy">
         <${Field} wide label="Credits for top-ups">
