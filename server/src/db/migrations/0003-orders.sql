@@ -43,15 +43,6 @@ create index on orders (line_id, created_at, id);
 create index on orders (requested_by);
 create index on orders (bulk_change_id, line_id) where bulk_change_id is not null;
 
--- Each line that was selected, with the code of its refusal if it got no order.
-create table bulk_change_lines (
-  bulk_change_id uuid not null references bulk_changes,
-  number text collate "C" not null,
-  line_id text collate "C" not null,
-  obstacle text,
-  primary key (bulk_change_id, number, line_id)
-);
-
 -- Billing's credit for a line whose own record may be behind a top-up, or ahead of its decision.
 create table credit_holds (
   line_id text collate "C" primary key references lines,

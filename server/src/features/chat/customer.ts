@@ -29,15 +29,11 @@ export async function getChatCustomer(
   };
 }
 
-async function simsOf(db: Db, employee: Omit<Caller, 'sessionId'>) {
-  const lines = await visibleLines(db, employee)
+function simsOf(db: Db, employee: Omit<Caller, 'sessionId'>) {
+  return visibleLines(db, employee)
     .innerJoin('offers', 'offers.id', 'lines.offerId')
-    .select(['number', 'status', 'simType', 'offers.name as offerName', creditShown.as('credit')])
+    .select(['number', 'status', 'offers.name as offerName', creditShown.as('creditCents')])
     .orderBy('simLinks.isPrimary', 'desc')
     .orderBy('number')
     .execute();
-  return lines.map(({ simType, credit, ...line }) => ({
-    ...line,
-    creditCents: simType === 'prepaidBusiness' ? credit : null,
-  }));
 }

@@ -1,3 +1,4 @@
+import { MESSAGES_PER_PAGE } from '@telecom/contract/features/chat/rules';
 import {
   chatFrame,
   chatMessage,
@@ -12,7 +13,7 @@ import { Refusal } from '../../http/refusal.ts';
 import type { SocketRoom } from '../../live/socket.ts';
 import { postMessage } from './post-message.ts';
 import { requireThread, topicOf } from './threads.ts';
-import { messagesOf, PAGE_SIZE } from './transcript.ts';
+import { messagesOf } from './transcript.ts';
 import { markRead } from './unread-replies.ts';
 
 /** Live events and the replay are the same thing: whatever the rows hold beyond what was sent. */
@@ -36,8 +37,8 @@ export async function joinChat(
       const { lastSeq, state, stateVersion } = thread;
       while (sent.seq < lastSeq) {
         const unsent = messagesOf(db, thread).where('seq', '>', sent.seq).orderBy('seq');
-        for (const row of await unsent.limit(PAGE_SIZE).execute()) await sendMessage(row);
-        sent.seq = Math.min(sent.seq + PAGE_SIZE, lastSeq);
+        for (const row of await unsent.limit(MESSAGES_PER_PAGE).execute()) await sendMessage(row);
+        sent.seq = Math.min(sent.seq + MESSAGES_PER_PAGE, lastSeq);
       }
       if (stateVersion !== sent.stateVersion) await send({ type: 'state', state, stateVersion });
       sent.stateVersion = stateVersion;

@@ -1,7 +1,7 @@
+import { MESSAGES_PER_PAGE } from '@telecom/contract/features/chat/rules';
+
 import type { Db } from '../../db/database.ts';
 import type { Thread } from './threads.ts';
-
-export const PAGE_SIZE = 50;
 
 /** Stops where the thread stood when its reader's right to it was checked. */
 export function messagesOf(db: Db, { id, lastSeq }: Thread) {
@@ -16,7 +16,7 @@ export async function transcriptOf(db: Db, thread: Thread, before = thread.lastS
   const latest = await messagesOf(db, thread)
     .where('seq', '<', before)
     .orderBy('seq', 'desc')
-    .limit(PAGE_SIZE)
+    .limit(MESSAGES_PER_PAGE)
     .execute();
   return { ...thread, threadId: thread.id, messages: latest.toReversed() };
 }

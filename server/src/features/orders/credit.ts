@@ -9,15 +9,20 @@ const pendingCredits = sql`
   where orders.line_id = credit_holds.line_id and orders.status = 'pending' and orders.type = 'credit'
 `;
 
-/** For a query on `lines`: billing's credit, plus the paid top-ups that it does not yet include. */
-export const creditShown = sql<number | null>`coalesce(
-  (
-    select credit_holds.credit_cents + (select coalesce(sum(amount_cents), 0) from ${pendingCredits})
-    from credit_holds
-    where credit_holds.line_id = lines.id
-  ),
-  lines.credit_cents
-)`;
+/**
+ * For a query on `lines`: billing's credit, plus the paid top-ups that it does not yet include.
+ * Only a prepaid SIM has any.
+ */
+export const creditShown = sql<number | null>`
+  case when lines.sim_type = 'prepaidBusiness' then coalesce(
+    (
+      select credit_holds.credit_cents + (select coalesce(sum(amount_cents), 0) from ${pendingCredits})
+      from credit_holds
+      where credit_holds.line_id = lines.id
+    ),
+    lines.credit_cents
+  ) end
+`;
 
 /** While a credit is pending, nothing tells whether a line's record includes it. */
 export async function holdCredit(tx: Tx, lineId: string): Promise<void> {

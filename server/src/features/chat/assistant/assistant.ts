@@ -1,5 +1,5 @@
 import type { Context } from '../../../context.ts';
-import { currentMatcher } from '../../help/current-matcher.ts';
+import { matchFaqs } from '../../help/faqs.ts';
 import type { Answer } from '../../help/matcher.ts';
 import type { Draft, Thread, Turn } from '../threads.ts';
 import { fixedLineRequest, sharedPool, unpaidInvoices } from './company-facts.ts';
@@ -37,12 +37,11 @@ export async function assistantTurn(
     waitingSince: context.clock.now(),
   });
 
-  const matcher = await currentMatcher(context.db);
-  const intent = matcher.intentOf(text);
+  const reader = { role: caller.role, language: client.language };
+  const { intent, fit, faqs } = await matchFaqs(context.db, text, reader);
   if (intent === 'person') return handOff();
   if (intent) return say({ text: words[intent] });
 
-  const { fit, faqs } = matcher.match(text, { role: caller.role, language: client.language });
   const [faq, ...others] = faqs;
   if (!faq) {
     const misses = thread.misses + 1;
