@@ -66,10 +66,11 @@ test('replies do not reveal who is a customer', async () => {
   expect(sms.sentTo('3399999999')).toEqual([]);
 });
 
-test('a failing SMS gateway is logged without the text, and not revealed', async () => {
+test('a failing SMS gateway is logged without the text, not revealed, and tried again', async () => {
   const { number } = await given.line();
-  vi.spyOn(sms, 'send').mockImplementation(({ text }) => Promise.reject(new Error(text)));
+  vi.spyOn(sms, 'send').mockImplementationOnce(({ text }) => Promise.reject(new Error(text)));
   expect((await ask(number)).status).toBe(200);
+  await expect.poll(() => sms.sentTo(number)).toHaveLength(1);
   expect(world.logs.join()).toContain('the SMS gateway failed');
   expect(world.logs.join()).not.toContain('Area Business');
 });

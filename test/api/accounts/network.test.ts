@@ -1,9 +1,12 @@
+import { defaultTimeouts } from '@telecom/server/timeouts';
 import { expect, test, vi } from 'vitest';
 
 import { worldForFile } from '../../support/api-world.ts';
 import { refusal } from '../../support/client.ts';
 
-const { api, given, network, sms } = await worldForFile();
+const { api, given, network, sms } = await worldForFile({
+  timeouts: { ...defaultTimeouts, network: 100 },
+});
 
 const notRecognised = refusal(401, 'numberNotRecognised');
 const signIn = (headers) => api.post('/auth/network', { consent: true }, headers);

@@ -79,7 +79,9 @@ test('replies do not reveal who is a manager, even while the mail server is down
   const replies = await repliesFor(user.email);
   expect(replies.map(({ status }) => status)).toEqual([401, 200, 200, 200, 200, 200, 429]);
   expect(await repliesFor('nobody@example.com')).toEqual(replies);
-  await expect.poll(() => logs.join('').match(/the reset mail failed/g), patiently).toHaveLength(5);
+  await expect
+    .poll(() => logs.join('').match(/"attempt":1,"msg":"the reset mail failed/g), patiently)
+    .toHaveLength(5);
 });
 
 test("a removed manager's code does not open a later login with their address", async () => {

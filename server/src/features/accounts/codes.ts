@@ -3,12 +3,14 @@ import { randomInt } from 'node:crypto';
 
 import { MINUTE_MS } from '@telecom/contract/calendar';
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '@telecom/contract/features/accounts/rules';
+import pRetry from 'p-retry';
 
 import { fromNow } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import { lock, type Tx } from '../../db/database.ts';
 import { Refusal } from '../../http/refusal.ts';
 import { sign } from '../../secrets.ts';
+import { errorCode } from '../../setup-error.ts';
 
 const TRIES_PER_CODE = 5;
 
@@ -42,6 +44,20 @@ export async function issueCode(context: Context, use: CodeUse, address: string)
       .execute();
   });
   return code;
+}
+
+/**
+ * Not awaited, since a delay or a failure would reveal who is a customer; nor a job, which would
+ * store the code. So a code that outlasts these tries, or its process, is one to ask for again.
+ */
+export function deliverCode({ log }: Context, failure: string, send: () => Promise<unknown>): void {
+  pRetry(send, {
+    retries: 3,
+    unref: true,
+    // The error is not logged whole, since it may quote the code.
+    onFailedAttempt: ({ error, attemptNumber: attempt }) =>
+      log.error({ cause: errorCode(error), attempt }, failure),
+  }).catch(() => {});
 }
 
 /** Spends a right code on `work`, in one transaction: if `work` refuses, the code stays good. */

@@ -6,8 +6,7 @@ import type { Context } from '../../context.ts';
 import type { Db, Tx } from '../../db/database.ts';
 import type { Request } from '../../http/handler.ts';
 import { Refusal } from '../../http/refusal.ts';
-import { errorCode } from '../../setup-error.ts';
-import { codeSent, issueCode, spendCode } from './codes.ts';
+import { codeSent, deliverCode, issueCode, spendCode } from './codes.ts';
 
 const messages: Record<Language, (code: string) => { subject: string; text: string }> = {
   it: (code) => ({
@@ -29,12 +28,8 @@ export async function sendResetMail(
   const code = await issueCode(context, bindingOf(email, user), client.addressRange);
   if (!user) return codeSent;
 
-  // Neither awaited, since the delay would reveal the login, nor a job, which would store the code.
-  context.mailer
-    .sendMail({ to: email, ...messages[client.language](code) })
-    .catch((error: unknown) =>
-      context.log.error({ userId: user.id, cause: errorCode(error) }, 'the reset mail failed'),
-    );
+  const mail = { to: email, ...messages[client.language](code) };
+  deliverCode(context, 'the reset mail failed', () => context.mailer.sendMail(mail));
   return codeSent;
 }
 

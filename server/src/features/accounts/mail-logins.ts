@@ -3,6 +3,7 @@ import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
 import type { Request } from '../../http/handler.ts';
 import { found, Refusal } from '../../http/refusal.ts';
+import { eraseLogin } from './erase-login.ts';
 import { hashPassword, requireGoodPassword } from './passwords.ts';
 import { describeUser } from './users.ts';
 
@@ -52,11 +53,10 @@ async function createLogin({ db, clock }: Context, { password, ...login }: Login
 }
 
 export async function removeLogin(db: Db, role: Login['role'], email: string): Promise<void> {
-  found(
-    await db
-      .deleteFrom('users')
-      .where((eb) => eb.and({ role, email }))
-      .returning('id')
-      .executeTakeFirst(),
-  );
+  const login = db
+    .selectFrom('users')
+    .where((eb) => eb.and({ role, email }))
+    .select('id');
+  const { id } = found(await login.executeTakeFirst());
+  await db.transaction().execute((tx) => eraseLogin(tx, id));
 }

@@ -3,6 +3,7 @@ import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
 import type { AnyCaller, Request } from '../../http/handler.ts';
 import { Refusal } from '../../http/refusal.ts';
+import { eraseLogin } from './erase-login.ts';
 import { hashPassword, isRightPassword, requireGoodPassword } from './passwords.ts';
 import { endSessionsOf } from './sessions.ts';
 
@@ -51,7 +52,7 @@ export async function changePassword(
 export async function deleteLogin(context: Context, { caller, body }: Request<'deleteLogin'>) {
   const { db } = context;
   if (await passwordHashOf(db, caller)) await requireOwnPassword(context, caller, body.password);
-  await db.deleteFrom('users').where('id', '=', caller.userId).execute();
+  await db.transaction().execute((tx) => eraseLogin(tx, caller.userId));
 }
 
 async function passwordHashOf(db: Db, { userId }: AnyCaller): Promise<string | null> {

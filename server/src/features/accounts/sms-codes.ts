@@ -9,9 +9,8 @@ import type { Context } from '../../context.ts';
 import type { Db, Tx } from '../../db/database.ts';
 import type { Client } from '../../http/handler.ts';
 import { Refusal } from '../../http/refusal.ts';
-import { errorCode } from '../../setup-error.ts';
 import { holdLineWithNumber, trustedLineWithNumber } from '../custody/trusted-sim.ts';
-import { codeSent, issueCode, spendCode } from './codes.ts';
+import { codeSent, deliverCode, issueCode, spendCode } from './codes.ts';
 
 // A curly apostrophe is outside the SMS alphabet, and would split the message in two.
 const purposes = {
@@ -51,12 +50,8 @@ export async function sendSmsCode(context: Context, client: Client, use: SmsCode
 
   const purpose = purposes[use.purpose](formatPhone(use.asker?.number ?? ''));
   const text = messages[client.language](code, purpose[client.language]);
-  // Not awaited: the gateway's delay or failure would tell the caller that this is a customer.
-  // Its error is not logged whole, since it may quote the text.
-  Promise.try(() => context.operator.sms.send({ to: binding.recipient, text })).catch(
-    (error: unknown) =>
-      context.log.error({ lineId: line.id, cause: errorCode(error) }, 'the SMS gateway failed'),
-  );
+  const sms = { to: binding.recipient, text };
+  deliverCode(context, 'the SMS gateway failed', () => context.operator.sms.send(sms));
   return codeSent;
 }
 
