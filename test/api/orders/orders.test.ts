@@ -1,4 +1,6 @@
+import { submitOrders } from '@telecom/server/features/orders/jobs';
 import { placeOrder } from '@telecom/server/features/orders/place-order';
+import { defaultTimeouts, withTimeouts } from '@telecom/server/timeouts';
 import { expect, test, vi } from 'vitest';
 
 import { createOrderDesk } from '../../../dev/stand-ins/order-desk.ts';
@@ -98,4 +100,20 @@ test('an order outlasts an outage of billing, and a restart of it', async () => 
   expect(await atBilling(employee)).toMatchObject([{ id }]);
   const restarted = await createOrderDesk(world);
   expect(await restarted.decide(id, { status: 'done' })).toBe(true);
+});
+
+test('a batch goes on past an order that fails, but not past one that gets no answer', async () => {
+  const employee = await given.employee();
+  const orderIds = [
+    await order(employee, 'addOption', option),
+    await order(employee, 'changeOffer', offer),
+  ];
+  async function callsWhen(answer) {
+    const backOffice = { submitOrder: vi.fn(answer) };
+    const operator = withTimeouts({ backOffice }, { ...defaultTimeouts, billing: 10 });
+    await expect(submitOrders.run({ ...world.context, operator }, { orderIds })).rejects.toThrow();
+    return backOffice.submitOrder.mock.calls.length;
+  }
+  expect(await callsWhen(() => Promise.reject(new Error('refused')))).toBe(2);
+  expect(await callsWhen(() => new Promise(() => {}))).toBe(1);
 });

@@ -73,6 +73,8 @@ async function record(
     .set(outcome)
     .where('sendId', '=', sendId)
     .where('address', 'in', addresses)
+    // A slow try may end after the one that took over from it.
+    .where('status', '<>', 'sent')
     .execute();
   await announceSends(db, [sendId]);
 }

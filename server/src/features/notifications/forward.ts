@@ -1,5 +1,6 @@
 // Reaches those whose app was closed: an employee by SMS, a manager by e-mail.
 import { DAY_MS, MINUTE_MS } from '@telecom/contract/calendar';
+import type { CustomerRole } from '@telecom/contract/route';
 import { sql } from 'kysely';
 import pMap from 'p-map';
 
@@ -18,20 +19,35 @@ const RETRY_AFTER_MS = 5 * MINUTE_MS;
 
 type Due = InboxRow & { userId: string; createdAt: Date };
 
+// A sweep for each, so that a hung SMS gateway holds up no e-mail, nor the other way round.
+export const forwardBySms = forwardTo('employee');
+export const forwardByMail = forwardTo('manager');
+
 export const forwardAlerts: Sweep = {
   name: 'forward-alerts',
   every: '10 seconds',
-  async run(context) {
-    for (let due = await takeDue(context); due.length > 0; due = await takeDue(context)) {
-      const byUser = Map.groupBy(due, ({ userId }) => userId);
-      await pMap(byUser, ([userId, rows]) => forward(context, userId, rows));
-    }
-  },
+  run: (context) => forwardBySms.run(context).then(() => forwardByMail.run(context)),
 };
 
+function forwardTo(role: CustomerRole): Sweep {
+  return {
+    name: `forward-${role}-alerts`,
+    every: '10 seconds',
+    async run(context) {
+      for (;;) {
+        const byUser = Map.groupBy(await takeDue(context, role), ({ userId }) => userId);
+        if (byUser.size === 0) return;
+        await pMap(byUser, ([userId, rows]) => forward(context, userId, rows));
+      }
+    },
+  };
+}
+
 /** Putting them off keeps other processes away, and is their retry if this one fails or dies. */
-async function takeDue({ db, clock }: Context): Promise<Due[]> {
-  const isDue = sql`forward_at <= ${clock.now()}`;
+async function takeDue({ db, clock }: Context, role: CustomerRole): Promise<Due[]> {
+  const isDue = sql`
+    forward_at <= ${clock.now()} and (select role from users where id = user_id) = ${role}
+  `;
   const { rows } = await sql<Due>`
     update notifications set forward_at = ${fromNow(clock, RETRY_AFTER_MS)}
     where (user_id, id) in (

@@ -1,3 +1,6 @@
+import { sql } from 'kysely';
+import { TimeoutError } from 'p-timeout';
+
 import type { Job } from '../../jobs/job.ts';
 import type { Work } from '../../jobs/work.ts';
 
@@ -10,14 +13,18 @@ export const submitOrders: Job<{ orderIds: string[] }> = {
       .selectFrom('orders')
       .where('id', 'in', orderIds)
       .select(['id', 'type', 'lineId', 'targetId', 'amountCents', 'endsOn', 'status'])
-      .orderBy('lineId')
+      // So that an order that billing never answers does not hold back the same others each time.
+      .orderBy(sql`random()`)
       .execute();
 
-    // An order that billing never takes must not hold back those after it.
     const failures: unknown[] = [];
     for (const { status, ...order } of orders) {
       if (status !== 'pending') continue;
-      await operator.backOffice.submitOrder(order).catch((error: unknown) => failures.push(error));
+      await operator.backOffice.submitOrder(order).catch((error: unknown) => {
+        // Waiting out a silent billing system for each order in turn would take hours.
+        if (error instanceof TimeoutError) throw error;
+        failures.push(error);
+      });
     }
     if (failures.length > 0) throw failures[0];
   },
@@ -27,6 +34,7 @@ export const submitOrders: Job<{ orderIds: string[] }> = {
 export const submitBulkOrders: typeof submitOrders = {
   ...submitOrders,
   name: 'submit-bulk-orders',
+  atOnce: 1,
 };
 
 export const orderWork: Work[] = [submitOrders, submitBulkOrders];
