@@ -36,7 +36,7 @@ export function shareOut(amountCents: number, weights: number[]): number[] {
   });
 
   const spareCents = amountCents - sumOf(shares, 'cents');
-  const neediest = shares.toSorted((a, b) => b.remainder - a.remainder);
+  const neediest = [...shares].sort((a, b) => b.remainder - a.remainder);
   for (const share of neediest.slice(0, spareCents)) share.cents += 1;
   return shares.map((share) => share.cents);
 }

@@ -8,7 +8,7 @@ import { migrate } from './db/migrate.ts';
 import { findCaller } from './features/accounts/sessions.ts';
 import { handlers } from './features/handlers.ts';
 import { jobs, sweeps } from './features/jobs.ts';
-import { adoptSimKey } from './features/sims/secrets.ts';
+import { adoptSimKey } from './features/sims/keys.ts';
 import { createHttpServer } from './http/http-server.ts';
 import { createLimiter } from './http/limiter.ts';
 import { createTokens } from './http/tokens.ts';
@@ -47,7 +47,7 @@ export async function startServer({ settings, operator, clock, logStream }: Serv
 
   const { db, pool } = openDatabase(databaseUrl, onConnectionLost, timeouts.database);
   starting.defer(() => pool.end());
-  await adoptSimKey(db, settings.simKey);
+  await adoptSimKey(db, settings);
 
   const queue = createQueue(settings, log);
   starting.defer(() => queue.stop({ timeout: 20_000 }));
@@ -59,7 +59,7 @@ export async function startServer({ settings, operator, clock, logStream }: Serv
   starting.defer(() => connections.closeAll());
 
   const limiter = createLimiter(pool, settings.limits);
-  const tokens = createTokens(settings.sessionSecret);
+  const tokens = createTokens(settings.sessionSecret, settings.accepted.sessionSecrets);
   const context: Context = {
     settings,
     operator: withTimeouts(operator, timeouts),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { defaultLimits, type Limits } from './limits.ts';
+import { defaultLimits } from './limits.ts';
 import { SetupError } from './setup-error.ts';
 import { defaultTimeouts } from './timeouts.ts';
 
@@ -15,6 +15,9 @@ export const variables = z.object({
   SESSION_SECRET: secret,
   SIM_KEY: secret,
   INTERNAL_TOKEN: secret,
+  SPARE_SESSION_SECRET: secret.optional(),
+  SPARE_SIM_KEY: secret.optional(),
+  SPARE_INTERNAL_TOKEN: secret.optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }),
   MAIL_FROM: z.string().optional(),
   PORTAL_URL_A: webAddress,
@@ -30,7 +33,7 @@ export type Settings = ReturnType<typeof toSettings> & {
   webRoot?: string;
 };
 
-export function toSettings(values: z.output<typeof variables>, limits: Limits = defaultLimits) {
+export function toSettings(values: z.output<typeof variables>) {
   return {
     databaseUrl: values.DATABASE_URL,
     host: values.HOST,
@@ -38,6 +41,12 @@ export function toSettings(values: z.output<typeof variables>, limits: Limits = 
     sessionSecret: values.SESSION_SECRET,
     simKey: values.SIM_KEY,
     internalToken: values.INTERNAL_TOKEN,
+    /** While a secret is being replaced, its spare is accepted too, but never used. */
+    accepted: {
+      sessionSecrets: withSpare(values.SESSION_SECRET, values.SPARE_SESSION_SECRET),
+      simKeys: withSpare(values.SIM_KEY, values.SPARE_SIM_KEY),
+      internalTokens: withSpare(values.INTERNAL_TOKEN, values.SPARE_INTERNAL_TOKEN),
+    },
     smtpUrl: values.SMTP_URL,
     mailFrom:
       values.MAIL_FROM ??
@@ -46,11 +55,15 @@ export function toSettings(values: z.output<typeof variables>, limits: Limits = 
     trustedProxies: values.TRUSTED_PROXIES,
     logLevel: values.LOG_LEVEL,
     usageMonths: values.USAGE_RETENTION_MONTHS,
-    limits,
+    limits: defaultLimits,
     /** For each endpoint, in each process. */
     maxRequestsInFlight: 500,
     timeouts: defaultTimeouts,
   };
+}
+
+function withSpare(current: string, spare: string | undefined): string[] {
+  return spare ? [current, spare] : [current];
 }
 
 /** Validates environment variables, naming all that are missing or wrong. An empty one is unset. */

@@ -13,6 +13,7 @@ import type { InvoiceTables } from './tables/invoices.ts';
 import type { NotificationTables } from './tables/notifications.ts';
 import type { OrderTables } from './tables/orders.ts';
 import type { SavingTables } from './tables/savings.ts';
+import type { SpendTables } from './tables/spend.ts';
 import type { TopUpTables } from './tables/top-ups.ts';
 import type { UsageTables } from './tables/usage.ts';
 
@@ -22,6 +23,7 @@ export interface Tables
     AccountTables,
     BillingMirrorTables,
     SavingTables,
+    SpendTables,
     ActivityTables,
     CustodyTables,
     BulkChangeTables,

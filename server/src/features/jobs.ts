@@ -6,6 +6,7 @@ import { syncBilling } from './feed/sync.ts';
 import { invoiceWork } from './invoices/jobs.ts';
 import { notificationWork } from './notifications/jobs.ts';
 import { orderWork } from './orders/jobs.ts';
+import { resealSimCodes } from './sims/keys.ts';
 import { topUpWork } from './top-ups/jobs.ts';
 
 const work: Work[] = [
@@ -13,6 +14,7 @@ const work: Work[] = [
   ...orderWork,
   ...topUpWork,
   ...invoiceWork,
+  resealSimCodes,
   rankPoolLines,
   ...notificationWork,
   ...chatWork,

@@ -1,4 +1,4 @@
-import type { Role } from '@telecom/contract/route';
+import type { Role, Route } from '@telecom/contract/route';
 import type { FastifyRequest } from 'fastify';
 
 import type { Context } from '../context.ts';
@@ -6,7 +6,8 @@ import { isSameSecret } from '../secrets.ts';
 import { Refusal } from './refusal.ts';
 
 export function requireInternalToken({ settings }: Context, request: FastifyRequest): void {
-  if (!isSameSecret(bearerToken(request), settings.internalToken)) {
+  const given = bearerToken(request);
+  if (!settings.accepted.internalTokens.some((token) => isSameSecret(given, token))) {
     throw new Refusal('unauthenticated');
   }
 }
@@ -17,9 +18,9 @@ export function requireSessionId({ tokens }: Context, request: FastifyRequest): 
   return sessionId;
 }
 
-export function requireRole(allowed: readonly Role[], role: Role | undefined): void {
+export function requireRole({ access }: Route, role: Role | undefined): void {
   if (!role) throw new Refusal('unauthenticated');
-  if (!allowed.includes(role)) throw new Refusal('forbidden');
+  if (typeof access === 'string' || !access.includes(role)) throw new Refusal('forbidden');
 }
 
 function bearerToken(request: FastifyRequest): string {

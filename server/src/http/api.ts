@@ -52,6 +52,8 @@ export function serveApi(app: FastifyInstance, context: Context, api: Api): void
       bodyLimit: schema.rawBody?.maxBytes,
       handler: async (request, reply) => write(reply.headers(apiHeaders), await handle(request)),
     };
+    // A stranger's upload is refused before it takes any memory.
+    if (schema.rawBody) route.onRequest = (request) => callerOf(context, api, name, request);
 
     if (schema.opens) app.register(liveServers[schema.opens], { url: route.url, handle });
     else if (schema.rawBody) app.register(async (scope) => void keepBodiesRaw(scope).route(route));
@@ -68,14 +70,12 @@ function keepBodiesRaw(scope: FastifyInstance): FastifyInstance {
 }
 
 /** The endpoint's handler, behind its access rule and its input schemas. */
-function guardedHandler(context: Context, { handlers, findCaller }: Api, name: EndpointName) {
-  const { access }: Route = routes[name];
-  const isGuardedChange = needsConfirmedSession(routes[name]);
-  const handler = handlers[name] as AnyHandler | { inOneTrip: AnyHandler };
+function guardedHandler(context: Context, api: Api, name: EndpointName) {
+  const handler = api.handlers[name] as AnyHandler | { inOneTrip: AnyHandler };
   const readInput = inputReader(schemas[name]);
-  const admit = (role?: Role) => requireRole(typeof access === 'string' ? [] : access, role);
 
   if ('inOneTrip' in handler) {
+    const admit = (role?: Role) => requireRole(routes[name], role);
     return (request: FastifyRequest) => {
       const sessionId = requireSessionId(context, request);
       return handler.inOneTrip(context, { sessionId, admit, ...readInput(request) });
@@ -83,14 +83,21 @@ function guardedHandler(context: Context, { handlers, findCaller }: Api, name: E
   }
 
   return async (request: FastifyRequest) => {
-    let caller: SessionCaller | undefined;
-    if (access === 'internal') {
-      requireInternalToken(context, request);
-    } else if (access !== 'public') {
-      caller = await findCaller(context, requireSessionId(context, request));
-      admit(caller?.role);
-      if (isGuardedChange && caller?.needsConfirmation) throw new Refusal('confirmationRequired');
-    }
+    const caller = await callerOf(context, api, name, request);
     return handler(context, { caller, client: clientOf(request), ...readInput(request) });
   };
+}
+
+/** Refuses whom the endpoint's access rule does not let in. Gives the signed-in caller, if it needs one. */
+async function callerOf(context: Context, api: Api, name: EndpointName, request: FastifyRequest) {
+  const route: Route = routes[name];
+  if (route.access === 'internal') requireInternalToken(context, request);
+  if (typeof route.access === 'string') return undefined;
+
+  const caller = await api.findCaller(context, requireSessionId(context, request));
+  requireRole(route, caller?.role);
+  if (needsConfirmedSession(route) && caller?.needsConfirmation) {
+    throw new Refusal('confirmationRequired');
+  }
+  return caller;
 }

@@ -2,10 +2,12 @@ import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 
 export type Tokens = ReturnType<typeof createTokens>;
 
-export function createTokens(key: string) {
+export function createTokens(key: string, acceptedKeys = [key]) {
   const sign = createSigner({ key, algorithm: 'HS256', noTimestamp: true });
   // The session's row decides when it ends, by the server's clock. `exp` only informs the client.
-  const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });
+  const verifiers = acceptedKeys.map((accepted) =>
+    createVerifier({ key: accepted, algorithms: ['HS256'], ignoreExpiration: true }),
+  );
 
   return {
     issue(session: { id: string; userId: string; expiresAt: Date }): string {
@@ -14,12 +16,14 @@ export function createTokens(key: string) {
     },
 
     sessionIdOf(token: string): string | undefined {
-      try {
-        return verify(token).sid;
-      } catch (error) {
-        if (error instanceof TokenError) return undefined;
-        throw error;
+      for (const verify of verifiers) {
+        try {
+          return verify(token).sid;
+        } catch (error) {
+          if (!(error instanceof TokenError)) throw error;
+        }
       }
+      return undefined;
     },
   };
 }

@@ -2,7 +2,7 @@ import { fromKysely } from 'pg-boss';
 
 import type { Context } from '../context.ts';
 import type { Tx } from '../db/database.ts';
-import { promptQueue, runLogged } from './queue.ts';
+import { declareQueue, runLogged } from './queue.ts';
 
 /** Work that must happen at least once. `run` must be safe to repeat, and `Data` holds ids alone. */
 export interface Job<Data extends object = object> {
@@ -26,8 +26,8 @@ export async function enqueue<Data extends object>(
 
 export async function startWorker(context: Context, job: Job): Promise<void> {
   const { queue, log } = context;
-  await queue.createQueue(job.name, {
-    ...promptQueue,
+  await declareQueue(queue, {
+    name: job.name,
     retryLimit: job.retries,
     retryDelay: 5,
     retryBackoff: true,

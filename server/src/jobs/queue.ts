@@ -1,12 +1,9 @@
-import { PgBoss } from 'pg-boss';
+import { PgBoss, type Queue } from 'pg-boss';
 import type { Logger } from 'pino';
 
 import { connectionOptions } from '../db/connection.ts';
 import { describeError } from '../log.ts';
 import type { Settings } from '../settings.ts';
-
-/** With pg-boss's defaults a job takes a second to start, and a dead worker's 15 minutes to recover. */
-export const promptQueue = { notify: true, heartbeatSeconds: 10 };
 
 export function createQueue({ databaseUrl, timeouts }: Settings, log: Logger): PgBoss {
   const queue = new PgBoss({
@@ -21,6 +18,14 @@ export function createQueue({ databaseUrl, timeouts }: Settings, log: Logger): P
   queue.on('error', (err) => log.error({ err }, 'job queue failed'));
   queue.on('warning', ({ message }) => log.warn({ warning: message }, 'job queue warns'));
   return queue;
+}
+
+export async function declareQueue(queue: PgBoss, { name, policy, ...own }: Queue): Promise<void> {
+  // With pg-boss's defaults a job takes a second to start, and a dead worker's 15 minutes to recover.
+  const options = { notify: true, heartbeatSeconds: 10, ...own };
+  await queue.createQueue(name, { ...options, policy });
+  // Creating leaves a queue that exists with the options of an earlier release.
+  await queue.updateQueue(name, options);
 }
 
 /** Logs a failure, and passes on only what is safe for pg-boss to store with the job. */

@@ -1,5 +1,5 @@
 import type { Context } from '../context.ts';
-import { promptQueue, runLogged } from './queue.ts';
+import { declareQueue, runLogged } from './queue.ts';
 
 const schedules = {
   '10 seconds': '*/10 * * * * *',
@@ -19,8 +19,8 @@ export interface Sweep {
 
 export async function scheduleSweep(context: Context, sweep: Sweep): Promise<void> {
   const { queue, log } = context;
-  await queue.createQueue(sweep.name, {
-    ...promptQueue,
+  await declareQueue(queue, {
+    name: sweep.name,
     policy: 'stately',
     retryLimit: 0,
     deleteAfterSeconds: 3600,

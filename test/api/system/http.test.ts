@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { request as startRequest } from 'node:http';
+
 import { routes } from '@telecom/contract/routes';
 import { expect, test, vi } from 'vitest';
 
@@ -51,6 +54,17 @@ test.each([
   const reply = await api.request(...request);
   expect(reply).toMatchObject(refusal(status, code));
   expect(reply.headers.get('content-type')).toContain('application/problem+json');
+});
+
+test("a stranger's upload is refused before its body has come", async () => {
+  const upload = startRequest(`${world.url}/api/holders/import`, {
+    method: 'POST',
+    headers: { 'content-type': 'text/csv', 'content-length': 1e6 },
+  });
+  upload.flushHeaders();
+  const [{ statusCode }] = await once(upload, 'response');
+  upload.destroy();
+  expect(statusCode).toBe(401);
 });
 
 test('a problem names each wrong field', async () => {

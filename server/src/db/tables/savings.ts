@@ -1,9 +1,7 @@
 import type { SavingKind } from '@telecom/contract/features/savings/rules';
 import type { Generated } from 'kysely';
 
-import type { SpendTables } from './spend.ts';
-
-export interface SavingTables extends SpendTables {
+export interface SavingTables {
   savingChoices: {
     companyId: string;
     lineId: string;

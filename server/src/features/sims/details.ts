@@ -28,7 +28,7 @@ export async function revealSimCodes(
     await recordActivity(db, caller, { action: 'revealPuk', lineId: line.id }, clock.now());
   }
 
-  const open = (sealed: string) => openSimCode(settings.simKey, card.iccid, sealed);
+  const open = (sealed: string) => openSimCode(settings.accepted.simKeys, card.iccid, sealed);
   // A PUK unblocks a colleague's SIM, and its use shows. With the PIN it could be used unnoticed.
   return { pin: caller.role === 'employee' ? open(card.pinEnc) : null, puk: open(card.pukEnc) };
 }

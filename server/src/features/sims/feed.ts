@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { liftBlocksOfNewSims } from '../custody/lift-blocks.ts';
 import { date, digits } from '../feed/fields.ts';
 import { defineKind, known } from '../feed/kind.ts';
-import { requireSimKey, sealSimCode } from './secrets.ts';
+import { requireSimKey } from './keys.ts';
+import { sealSimCode } from './secrets.ts';
 
 const sims = defineKind({
   table: 'sims',

@@ -1,10 +1,13 @@
 import { createCipheriv, createDecipheriv } from 'node:crypto';
 
-import type { Db } from '../../db/database.ts';
 import { sign } from '../../secrets.ts';
-import { SetupError } from '../../setup-error.ts';
 
 const NONCE_BYTES = 12;
+
+/** Tells keys apart without revealing them. Each sealed code starts with its key's, and a dot. */
+export function fingerprintOf(simKey: string): string {
+  return sign(simKey, 'fingerprint').slice(0, 12);
+}
 
 /**
  * Encrypts a PIN or PUK with AES-256-GCM, bound to its SIM. The nonce is a keyed hash of what is
@@ -17,39 +20,19 @@ export function sealSimCode(simKey: string, iccid: string, code: string): string
   );
   const cipher = createCipheriv('aes-256-gcm', cipherKey(simKey), nonce).setAAD(Buffer.from(iccid));
   const encrypted = Buffer.concat([cipher.update(code), cipher.final()]);
-  return [nonce, encrypted, cipher.getAuthTag()]
-    .map((part) => part.toString('base64url'))
-    .join('.');
+  const parts = [nonce, encrypted, cipher.getAuthTag()].map((part) => part.toString('base64url'));
+  return [fingerprintOf(simKey), ...parts].join('.');
 }
 
-export function openSimCode(simKey: string, iccid: string, sealed: string): string {
-  const [nonce, encrypted, tag] = sealed.split('.').map((part) => Buffer.from(part, 'base64url'));
-  if (!nonce || !encrypted || !tag) throw new Error('A stored SIM code is malformed.');
+export function openSimCode(simKeys: string[], iccid: string, sealed: string): string {
+  const [fingerprint, ...parts] = sealed.split('.');
+  const simKey = simKeys.find((key) => fingerprintOf(key) === fingerprint);
+  const [nonce, encrypted, tag] = parts.map((part) => Buffer.from(part, 'base64url'));
+  if (!simKey || !nonce || !encrypted || !tag) throw new Error('No key opens this SIM code.');
   const decipher = createDecipheriv('aes-256-gcm', cipherKey(simKey), nonce, { authTagLength: 16 })
     .setAAD(Buffer.from(iccid))
     .setAuthTag(tag);
   return Buffer.concat([decipher.update(encrypted), decipher.final()]).toString();
-}
-
-/** The first server to start on a database decides its key. */
-export async function adoptSimKey(db: Db, simKey: string): Promise<void> {
-  await db
-    .insertInto('simKey')
-    .values({ fingerprint: sign(simKey, 'fingerprint') })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  await requireSimKey(db, simKey);
-}
-
-/** PINs written under another key could never be read again. */
-export async function requireSimKey(db: Db, simKey: string): Promise<void> {
-  const adopted = await db.selectFrom('simKey').select('fingerprint').executeTakeFirst();
-  if (!adopted) {
-    throw new SetupError('Start the server once on this database, so that SIM_KEY can be checked.');
-  }
-  if (adopted.fingerprint !== sign(simKey, 'fingerprint')) {
-    throw new SetupError("Set SIM_KEY to the key that this database's PINs are encrypted with.");
-  }
 }
 
 function cipherKey(simKey: string): Buffer {
