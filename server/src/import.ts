@@ -15,30 +15,37 @@ const PROGRESS_EVERY_MS = 1000;
 
 await runCommand(async () => {
   const { kind, importer, path, size } = readArguments();
-  const env = readVariables(variables.pick({ DATABASE_URL: true, SIM_KEY: true }), process.env);
+  const needed = variables.pick({
+    DATABASE_URL: true,
+    SIM_KEY: true,
+    USAGE_RETENTION_MONTHS: true,
+  });
+  const env = readVariables(needed, process.env);
+  const settings = { simKey: env.SIM_KEY, usageMonths: env.USAGE_RETENTION_MONTHS };
   const { db, pool } = openDatabase(env.DATABASE_URL, (error) => console.error(error.message));
   await migrate(db).catch(explainDatabaseFailure(env.DATABASE_URL));
 
   const bytes = createReadStream(path);
-  const total = { loaded: 0, changed: 0, rejected: 0 };
+  const total = { loaded: 0, changed: 0, skipped: 0, rejected: 0 };
   const progress = setInterval(() => {
     const percent = Math.floor((100 * bytes.bytesRead) / Math.max(size, bytes.bytesRead, 1));
     // A planning file counts its records only at its end.
-    const records = total.loaded + total.rejected;
+    const records = total.loaded + total.skipped + total.rejected;
     console.error(
       `${percent}% read, ${records > 0 ? `${records} records so far` : 'still working'}`,
     );
   }, PROGRESS_EVERY_MS);
 
-  function report({ loaded, changed, rejections }: ImportStep) {
+  function report({ loaded, changed, skipped = 0, rejections }: ImportStep) {
     total.loaded += loaded;
     total.changed += changed;
+    total.skipped += skipped;
     total.rejected += rejections.length;
     const inOrder = rejections.toSorted((a, b) => Number(a.position) - Number(b.position));
     for (const { position, reason } of inOrder) console.error(`line ${position}: ${reason}`);
   }
 
-  const context = { pool, clock: systemClock, settings: { simKey: env.SIM_KEY } };
+  const context = { pool, clock: systemClock, settings };
   await importer(context, { path, bytes }, report).catch((error: unknown) => {
     if (error instanceof UnreadableCsv) throw new SetupError(error.message);
     if (errorCode(error) !== 'ERR_ENCODING_INVALID_ENCODED_DATA') throw error;
@@ -47,10 +54,10 @@ await runCommand(async () => {
   clearInterval(progress);
   await pool.end();
 
-  console.log(
-    `${kind}: ${total.loaded} loaded, ${total.rejected} rejected, ${total.changed} changed`,
-  );
-  process.exitCode = total.rejected > 0 ? 1 : 0;
+  const { loaded, rejected, changed, skipped } = total;
+  const tooOld = skipped > 0 ? `, ${skipped} skipped as past their retention` : '';
+  console.log(`${kind}: ${loaded} loaded, ${rejected} rejected, ${changed} changed${tooOld}`);
+  process.exitCode = rejected > 0 ? 1 : 0;
 });
 
 function readArguments() {

@@ -45,6 +45,8 @@ export async function runImport(world, kind, content, env) {
   const settings = {
     DATABASE_URL: world.databaseUrl,
     SIM_KEY: world.context.settings.simKey,
+    // The command goes by the system's clock, while the tests' dates stand still.
+    USAGE_RETENTION_MONTHS: '1200',
     ...env,
   };
   return startCommand(['server/src/import.ts', kind, await temporaryFile(kind, content)], settings)

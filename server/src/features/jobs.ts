@@ -1,11 +1,11 @@
 import type { Work } from '../jobs/work.ts';
-import { forgetExpired } from './accounts/forget-expired.ts';
 import { chatWork } from './chat/jobs.ts';
 import { rankPoolLines } from './company/heaviest-lines.ts';
 import { syncBilling } from './feed/sync.ts';
 import { invoiceWork } from './invoices/jobs.ts';
 import { notificationWork } from './notifications/jobs.ts';
 import { orderWork } from './orders/jobs.ts';
+import { retentionWork } from './retention/jobs.ts';
 import { resealSimCodes } from './sims/keys.ts';
 import { topUpWork } from './top-ups/jobs.ts';
 
@@ -18,7 +18,7 @@ const work: Work[] = [
   rankPoolLines,
   ...notificationWork,
   ...chatWork,
-  forgetExpired,
+  ...retentionWork,
 ];
 
 export const sweeps = work.filter((each) => 'every' in each);

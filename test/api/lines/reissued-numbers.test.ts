@@ -4,7 +4,7 @@ import { worldForFile } from '../../support/api-world.ts';
 import { PASSWORD } from '../../support/given.ts';
 import { aUsage } from '../../support/records.ts';
 
-const { api, internal, given } = await worldForFile();
+const { api, internal, given, clock } = await worldForFile();
 
 const dataUsed = async (client, line) => (await client.read(`/lines/${line.id}`)).usage.data.used;
 
@@ -81,6 +81,9 @@ test('a line that moves to another company leaves its itemised history behind', 
   const { id: companyId } = await given.company();
   await given.feed('lines', { ...line, companyId });
   await given.feed('charges', { ...charge, id: 'A-after', date: '2027-01-08' });
+  // A replay of both records moves nothing.
+  await clock.moveTo('2027-01-20T10:00Z');
+  await given.feed('lines', line, { ...line, companyId });
 
   const manager = await given.managerOf(companyId);
   expect((await manager.read(`/lines/${line.id}/charges`)).items).toMatchObject([

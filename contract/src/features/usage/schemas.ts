@@ -24,6 +24,7 @@ export type UsageAmounts = z.output<typeof usageAmounts>;
 const cycleReport = cycle.extend({
   cycles: z.array(cycle).describe('The recent cycles that can be asked for, latest first.'),
   hiddenBefore: day.nullable().describe('Set if this cycle has days that the caller may not see.'),
+  daysRemoved: z.boolean().describe('Only the totals are still kept, so `days` is empty.'),
   days: z.array(usageAmounts.extend({ date: day })).describe('Every day of the cycle, in order.'),
   totals: usageAmounts,
   chargedCents: cents.describe('The sum of the charges: zero or negative.'),

@@ -1,4 +1,4 @@
--- What billing owns. Only the feed writes these tables, and it deletes nothing from them.
+-- What billing owns. Only the feed writes these tables, and only retention removes anything.
 -- Ids and numbers compare byte by byte, which is faster and the same on every server.
 
 create table companies (
@@ -57,9 +57,11 @@ create table line_numbers (
   arrival bigint generated always as identity,
   since date not null,
   since_is_stated boolean not null,
-  period daterange not null default 'empty',
+  period daterange not null,
   primary key (number, line_id)
 );
+-- Each usage row looks its number up, in no order that would suit a B-tree.
+create index on line_numbers using hash (number);
 
 create table line_options (
   line_id text collate "C" not null references lines,
@@ -94,7 +96,8 @@ create table daily_usage (
   primary key (line_id, date, roaming)
 );
 
--- The spare room lets each day's update stay on its page, without touching the index.
+-- The sums of daily_usage. The spare room lets each day's update stay on its page, without touching
+-- an index.
 create table cycle_usage (
   line_id text collate "C" not null,
   starts_on date not null,
@@ -105,6 +108,14 @@ create table cycle_usage (
   sms bigint not null,
   primary key (line_id, starts_on)
 ) with (fillfactor = 50);
+
+-- The totals of cycles whose days are gone. Nothing can count them again, so they are kept apart.
+create table archived_cycles (
+  like cycle_usage,
+  ends_on date not null,
+  primary key (line_id, last_usage_on)
+);
+create index on archived_cycles (ends_on);
 
 create function months_between(anchor date, day date) returns integer
   language sql immutable parallel safe
@@ -117,12 +128,13 @@ create function months_after(anchor date, months integer) returns date
   return anchor + make_interval(months => months);
 
 -- The first day of the cycle that holds `day`, or of the cycle `shift` cycles after that one.
+-- A month's cycle starts on the anchor's day, or on the month's last day if that comes first.
 create function cycle_start_on(anchor date, day date, shift integer default 0) returns date
   language sql immutable parallel safe
   return months_after(
     anchor,
     months_between(anchor, day) + shift
-      - (months_after(anchor, months_between(anchor, day)) > day)::integer
+      - (date_part('day', day) < date_part('day', anchor) and date_part('day', day + 1) > 1)::integer
   );
 
 create table feed_state (

@@ -17,6 +17,12 @@ interface Usage {
   sms: number;
 }
 
+interface CycleTotal extends Usage {
+  startsOn: string;
+  lastUsageOn: string;
+  roamingDataMb: number;
+}
+
 export interface BillingMirrorTables {
   companies: {
     id: string;
@@ -52,7 +58,8 @@ export interface BillingMirrorTables {
   sims: { lineId: string; iccid: string; pinEnc: string; pukEnc: string; activatedAt: string };
   simKey: { fingerprint: string };
   dailyUsage: Usage & { date: string; roaming: boolean };
-  cycleUsage: Usage & { startsOn: string; lastUsageOn: string; roamingDataMb: number };
+  cycleUsage: CycleTotal;
+  archivedCycles: CycleTotal & { endsOn: string };
   feedState: { cursor: string | null; syncedAt: Date | null };
   rejectedRecords: {
     id: Generated<number>;

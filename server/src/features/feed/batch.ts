@@ -1,8 +1,13 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { toCopyText } from '../../db/copy.ts';
 import { describeIssues, plainWords } from '../../describe-issues.ts';
 import type { FeedKind, LoadContext } from './kind.ts';
 
 export const BATCH_SIZE = 50_000;
+
+/** A few milliseconds of work, after which requests and PostgreSQL's replies get their turn. */
+const ENTRIES_PER_TURN = 250;
 
 /** A record as it arrived, and where: billing's cursor, or the line in a file. */
 export interface Entry {
@@ -22,25 +27,31 @@ export interface Batch {
   rejections: Rejection[];
 }
 
-export function validateBatch(context: LoadContext, kind: FeedKind, entries: Entry[]): Batch {
+export async function validateBatch(context: LoadContext, kind: FeedKind, entries: Entry[]) {
   const batch: Batch = { entries, columns: [], copyText: '', rejections: [] };
   const respell = fieldRespeller(Object.keys(kind.record.shape));
 
-  entries.forEach(({ position, record: given }, ordinal) => {
+  function validate({ position, record: given }: Entry, ordinal: number): string {
     if (!isObject(given)) {
       batch.rejections.push({ position, record: given, reason: 'not a JSON object' });
-      return;
+      return '';
     }
     const record = respell(given);
     const { data, error } = kind.record.safeParse(record, plainWords);
     if (error) {
       batch.rejections.push({ position, record, reason: describeIssues(error) });
-      return;
+      return '';
     }
     const row: Record<string, unknown> = kind.toRow?.(data, context) ?? data;
     if (batch.columns.length === 0) batch.columns = Object.keys(row);
-    batch.copyText += `${ordinal}\t${toCopyText(batch.columns.map((column) => row[column]))}`;
-  });
+    return `${ordinal}\t${toCopyText(batch.columns.map((column) => row[column]))}`;
+  }
+
+  for (let first = 0; first < entries.length; first += ENTRIES_PER_TURN) {
+    const some = entries.slice(first, first + ENTRIES_PER_TURN);
+    batch.copyText += some.map((entry, index) => validate(entry, first + index)).join('');
+    await setImmediate();
+  }
   return batch;
 }
 

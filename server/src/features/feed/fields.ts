@@ -2,9 +2,12 @@
 import { text } from '@telecom/contract/schema';
 import { z } from 'zod';
 
+import { toIsoDay } from './iso-day.ts';
+
 export const name = text(200).trim().min(1);
 export const signedCents = z.preprocess(unquote, z.int32());
 export const quantity = z.preprocess(unquote, z.int32().min(0));
+export const largeQuantity = z.preprocess(unquote, z.int().min(0));
 
 /** Some exports put every value in quotes. Only plain digits are beyond doubt. */
 function unquote(value: unknown): unknown {
@@ -38,20 +41,7 @@ export function digits(least: number, most = least) {
 
 const DATE_RULE = 'must be a real date with the year first, such as 2027-01-31';
 
-/** A day with its year first, or with its year last where day and month cannot be confused. */
 export const date = z
   .string()
   .transform(toIsoDay)
   .refine((value) => z.regexes.date.test(value) && value >= '1900' && value < '3000', DATE_RULE);
-
-function toIsoDay(given: string): string {
-  if (z.regexes.date.test(given)) return given;
-  const [, first = '', second = '', third = ''] =
-    /^(\d+)[-/.](\d{1,2})[-/.](\d+)(?:[T ]00:00(?::00(?:\.0+)?)?Z?)?$/.exec(given.trim()) ?? [];
-  const iso = (...parts: string[]) => parts.map((part) => part.padStart(2, '0')).join('-');
-
-  if (first.length === 4) return iso(first, second, third);
-  if (Number(first) > 12 || Number(first) === Number(second)) return iso(third, second, first);
-  if (Number(second) > 12) return iso(third, first, second);
-  return given;
-}

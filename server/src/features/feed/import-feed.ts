@@ -9,12 +9,13 @@ import { setAside } from './set-aside.ts';
 export function feedImporter(kindName: string, kind: FeedKind): Importer {
   return async (context, { path, bytes }, report) => {
     async function store(batch: Batch) {
-      const { changed, rejections } = await inLoad(context, async (load) => {
+      const { changed, skipped, rejections } = await inLoad(context, async (load) => {
         const stored = await storeBatch(load, kind, batch);
-        await setAside(load, { source: path, kind: kindName }, stored.rejections);
+        await setAside(load, { source: path, kindName, kind }, stored.rejections);
         return stored;
       });
-      report({ loaded: batch.entries.length - rejections.length, changed, rejections });
+      const loaded = batch.entries.length - skipped - rejections.length;
+      report({ loaded, changed, skipped, rejections });
     }
 
     const batches = readJsonLines(bytes);

@@ -5,6 +5,8 @@ export interface ImportStep {
   loaded: number;
   /** How many of the loaded records were new or different. */
   changed: number;
+  /** Valid records that were not loaded because they are too old to keep. */
+  skipped?: number;
   rejections: { position: string | number; reason: string }[];
 }
 

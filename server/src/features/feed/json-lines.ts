@@ -34,8 +34,12 @@ export async function* readJsonLines(
 async function* readLines(bytes: AsyncIterable<Uint8Array> | Iterable<Uint8Array>) {
   const decoder = new TextDecoder('utf-8', { fatal: true });
   let unfinished = '';
+  let text = '';
   for await (const chunk of bytes) {
-    const lines = decoder.decode(chunk, { stream: true }).split('\n');
+    // A chunk can end between CR and LF.
+    const followsCr = text.endsWith('\r');
+    text = decoder.decode(chunk, { stream: true });
+    const lines = (followsCr ? text.replace(/^\n/, '') : text).split(/\r\n?|\n/);
     lines[0] = unfinished + lines[0];
     unfinished = lines.pop() ?? '';
     if (unfinished.length > LONGEST_LINE) {

@@ -10,7 +10,7 @@ import type { Tables } from '../../db/tables.ts';
 export interface LoadContext {
   pool: pg.Pool;
   clock: Clock;
-  settings: { simKey: string };
+  settings: { simKey: string; usageMonths: number };
 }
 
 /** A rule that only the database can check. Rows of `staged` that match are rejected. */
@@ -26,6 +26,8 @@ export interface Storing extends LoadContext {
   replaceByKey: () => Promise<number>;
   /** Takes the rows that fail the check out of `staged`, and reports them. */
   reject: (check: Check) => Promise<void>;
+  /** Counts valid records that were left out because they are too old to keep. */
+  skip: (count: number) => void;
 }
 
 interface KindDefinition<Table extends keyof Tables, Schema extends z.ZodObject> {

@@ -15,14 +15,19 @@ export interface Load extends LoadContext {
 export function inLoad<Result>(context: LoadContext, work: (load: Load) => Promise<Result>) {
   return transactionWithCopy(context.pool, async (tx, copy) => {
     await lock(tx, 'feed');
-    // Compiling these statements takes longer than running them, and a batch sorts best in memory.
-    await sql`set local jit = off; set local work_mem = '64MB'`.execute(tx);
+    await sql`
+      -- Compiling these statements takes longer than running them.
+      set local jit = off;
+      -- A batch sorts best in memory, and a small sample tells the planner enough about it.
+      set local work_mem = '64MB';
+      set local default_statistics_target = 1;
+    `.execute(tx);
     return work({ ...context, tx, copy });
   });
 }
 
 export async function storeBatch(load: Load, kind: FeedKind, batch: Batch) {
-  if (batch.copyText === '') return { changed: 0, rejections: batch.rejections };
+  if (batch.copyText === '') return { changed: 0, skipped: 0, rejections: batch.rejections };
 
   await stage(load, kind, batch);
   let { rejections } = batch;
@@ -31,9 +36,11 @@ export async function storeBatch(load: Load, kind: FeedKind, batch: Batch) {
   }
   for (const check of kind.checks ?? []) await reject(check);
 
+  let skipped = 0;
+  const skip = (count: number) => (skipped += count);
   const replaceByKey = () => replace(load.tx, kind, batch.columns);
-  const changed = await (kind.store?.({ ...load, replaceByKey, reject }) ?? replaceByKey());
-  return { changed, rejections };
+  const changed = await (kind.store?.({ ...load, replaceByKey, reject, skip }) ?? replaceByKey());
+  return { changed, skipped, rejections };
 }
 
 async function stage({ tx, copy }: Load, kind: FeedKind, { columns, copyText }: Batch) {
@@ -45,6 +52,8 @@ async function stage({ tx, copy }: Load, kind: FeedKind, { columns, copyText }: 
     select 0 as ordinal, ${sql.join(typed)} from ${sql.table(kind.table)} with no data
   `.execute(tx);
   await copy('staged', ['ordinal', ...columns], copyText);
+  // Otherwise a batch of one is planned like one of a thousand, which reads whole tables.
+  await sql`analyze staged`.execute(tx);
 }
 
 async function rejectFailing(tx: Tx, check: Check, { entries }: Batch): Promise<Rejection[]> {

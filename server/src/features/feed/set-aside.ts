@@ -1,5 +1,5 @@
-import { feedKinds } from '../feed-kinds.ts';
 import { isObject, type Rejection } from './batch.ts';
+import type { FeedKind } from './kind.ts';
 import type { Load } from './load.ts';
 
 const LONGEST_RECORD = 2000;
@@ -8,13 +8,12 @@ const ROWS_PER_INSERT = 1000;
 /** Keeps rejected records where the operator can see them. A replay adds none twice. */
 export async function setAside(
   { tx, clock }: Load,
-  origin: { source: string; kind: string },
+  { source, kindName, kind }: { source: string; kindName: string; kind: FeedKind | undefined },
   rejections: Rejection[],
 ): Promise<void> {
   if (rejections.length === 0) return;
 
   // Only the kind's own fields are kept, so a PIN stays out even if its file went to another kind.
-  const kind = feedKinds.get(origin.kind);
   const fields = Object.keys(kind?.record.shape ?? {}).filter(
     (field) => !kind?.secrets?.includes(field),
   );
@@ -26,7 +25,8 @@ export async function setAside(
     );
 
   const rows = rejections.map(({ position, reason, record }) => ({
-    ...origin,
+    source,
+    kind: kindName,
     position: String(position),
     reason,
     record: describe(record).slice(0, LONGEST_RECORD),

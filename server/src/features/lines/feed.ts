@@ -64,8 +64,8 @@ async function linesWithNewCycleDay(tx: Tx): Promise<string[]> {
 async function noteNewCompanies(tx: Tx, today: string): Promise<void> {
   await sql`
     update lines set company_since = ${today}
-    from staged
-    where lines.id = staged.id and lines.company_id <> staged.company_id
+    from (select distinct on (id) id, company_id from staged order by id, ordinal desc) as latest
+    where lines.id = latest.id and lines.company_id <> latest.company_id
   `.execute(tx);
 }
 

@@ -28,21 +28,26 @@ export async function trackStagedNumbers(tx: Tx): Promise<string[]> {
  */
 async function recordFirstDays(tx: Tx) {
   await sql`
-    insert into line_numbers as known (number, line_id, since, since_is_stated)
+    insert into line_numbers as known (number, line_id, since, since_is_stated, period)
     select
       number,
       id,
       coalesce(number_since, last_use.date + 1, cycle_start),
-      number_since is not null
+      number_since is not null,
+      -- Already right for a number's only line, which spares most rows a second write.
+      daterange(number_since, null)
     from (select distinct on (number, id) * from staged order by number, id, ordinal desc) as line
     left join lateral (
-      select max(daily_usage.date) as date
-      from line_numbers as earlier
-      join daily_usage using (line_id)
+      select max(used.date) as date
+      from line_numbers as earlier, lateral (
+        select date from daily_usage where line_id = earlier.line_id
+        union all
+        select last_usage_on from archived_cycles where line_id = earlier.line_id
+      ) as used
       where earlier.number = line.number
         and earlier.line_id <> line.id
-        and earlier.period @> daily_usage.date
-        and daily_usage.date > line.cycle_start
+        and earlier.period @> used.date
+        and used.date > line.cycle_start
         and line.status <> 'ceased'
     ) as last_use on true
     order by ordinal

@@ -4,12 +4,24 @@ import type { NotificationType } from '@telecom/contract/features/notifications/
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Tx } from '../../db/database.ts';
-import { isOverdueOn } from '../invoices/status.ts';
+import { isOverdueOn, isOwed } from '../invoices/status.ts';
 import { joinManagersOf, raise, rearm } from './raise.ts';
 
 type Sql = RawBuilder<unknown>;
 
 const POOL_LOW_PERCENT = 80;
+
+/** For a query on `notifications`: whether it would be raised again if it were removed. */
+export const stillHoldsOn = (today: string) => sql<boolean>`
+  case
+    when type in ('invalidPayment', 'poolLow', 'poolExhausted') then occasion is not null
+    when type = 'overdueInvoice' then exists (select from invoices where id = ref_id and ${isOwed})
+    when type = 'promotion' then exists (
+      select from promotions where id = ref_id and valid_until >= ${today}
+    )
+    else false
+  end
+`;
 
 export function raiseOverdueInvoices(tx: Tx, now: Date, companyIds: Sql) {
   return raise(tx, now, {

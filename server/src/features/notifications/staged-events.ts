@@ -4,6 +4,8 @@ import { sql } from 'kysely';
 
 import { fromNow } from '../../clock.ts';
 import type { Step } from '../feed/reaction.ts';
+import { orderTargetName } from '../orders/read-orders.ts';
+import { keptSince } from '../retention/periods.ts';
 import { joinManagersOf, raise } from './raise.ts';
 
 /** For how long a request that is already activated when first seen is still news. */
@@ -24,6 +26,8 @@ export const raiseActivations: Step = ({ tx, clock }) =>
       ${joinManagersOf('latest')}
       where latest.step = 'activated'
         and coalesce(stored.step <> 'activated', latest.updated_at > ${fromNow(clock, -NEWS_FOR_MS)})
+        -- A replay takes a request through its steps again, after its alert may have been removed.
+        and latest.updated_at > ${keptSince('notifications', clock)}
     `,
   });
 
@@ -45,11 +49,9 @@ export const raiseDecisions: Step = async ({ tx, clock }) => {
         jsonb_build_object(
           'lineId', lines.id, 'number', lines.number,
           'orderType', orders.type, 'status', orders.status, 'reason', orders.reason,
-          'targetName', coalesce(offers.name, options.name)
+          'targetName', ${orderTargetName}
         ) as facts
       from ${decidedOrders}
-      left join offers on offers.id = orders.target_id and orders.type = 'changeOffer'
-      left join options on options.id = orders.target_id
       where orders.type <> 'credit' and orders.bulk_change_id is null
     `,
   });

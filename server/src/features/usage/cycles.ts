@@ -2,6 +2,7 @@ import type { Cycle } from '@telecom/contract/features/usage/schemas';
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Db } from '../../db/database.ts';
+import type { Tables } from '../../db/tables.ts';
 import type { ScopedLine } from '../lines/require-line.ts';
 
 const RECENT_CYCLES = 12;
@@ -15,15 +16,19 @@ export async function cycleOf(db: Db, line: ScopedLine, today: string, month?: s
 
 /** From today's cycle back to the first in which the caller has something to see. */
 export async function recentCycles(db: Db, line: ScopedLine, today: string): Promise<Cycle[]> {
-  const visible = sql`line_id = ${line.id} and date >= ${line.historyFrom ?? '-infinity'}`;
+  const firstVisible = (table: keyof Tables, day: string) => sql`(
+    select min(${sql.ref(day)}) from ${sql.table(table)}
+    where line_id = ${line.id} and ${sql.ref(day)} >= ${line.historyFrom ?? '-infinity'}
+  )`;
   const { rows } = await sql<Cycle>`
     select cycle.*
     from generate_series(0, ${sql.lit(RECENT_CYCLES - 1)}) as back,
       lateral (${cycleAround(line, sql`${today}`, sql`-back`)}) as cycle
     where ends_on >= least(
       ${today}::date,
-      (select min(date) from daily_usage where ${visible}),
-      (select min(date) from charges where ${visible})
+      ${firstVisible('dailyUsage', 'date')},
+      ${firstVisible('archivedCycles', 'startsOn')},
+      ${firstVisible('charges', 'date')}
     )
     order by back
   `.execute(db);

@@ -1,0 +1,94 @@
+import { sql } from 'kysely';
+
+import type { Tx } from '../../db/database.ts';
+import type { Check, Storing } from '../feed/kind.ts';
+import { isPastRetention } from './archive.ts';
+import { addToCycleTotals } from './totals.ts';
+
+const heldThatDay = sql`line_numbers.number = staged.line and line_numbers.period @> staged.date`;
+
+const unknownNumber: Check = {
+  field: 'line',
+  reason: 'is not the number of any known line on that date',
+  rejects: sql`not exists (select from line_numbers where ${heldThatDay})`,
+};
+
+/**
+ * Stores the days that are new or different, and moves each cycle's totals by the difference.
+ * It leaves those differences in `changed_usage`, for what reacts to the load.
+ */
+export async function storeDays(storing: Storing): Promise<number> {
+  const { tx, reject, skip } = storing;
+  await sql`
+    create temporary table changed_usage
+      (like daily_usage, starts_on date, company_id text collate "C")
+    on commit drop
+  `.execute(tx);
+  await allowWholeTableJoins(tx, false);
+  const { changed, skipped, unmatched } = await replaceDays(storing);
+  await sql`analyze changed_usage`.execute(tx);
+  await addToCycleTotals(tx, sql`table changed_usage`);
+  await allowWholeTableJoins(tx, true);
+
+  skip(skipped);
+  // Checking beforehand would look every number up twice.
+  if (unmatched > 0) await reject(unknownNumber);
+  return changed;
+}
+
+/** PostgreSQL overrates the cost of look-ups, and would read every line and total for each batch. */
+function allowWholeTableJoins(tx: Tx, isAllowed: boolean) {
+  return sql`
+    set local enable_hashjoin = ${sql.lit(isAllowed)};
+    set local enable_mergejoin = ${sql.lit(isAllowed)};
+  `.execute(tx);
+}
+
+async function replaceDays(storing: Storing) {
+  const isTooOld = isPastRetention(storing, 'matched');
+  const { rows } = await sql<Record<'changed' | 'skipped' | 'unmatched', number>>`
+    with matched as (
+      select staged.*, line_id, company_id, cycle_start_on(cycle_start, date) as starts_on
+      from staged
+      join line_numbers on ${heldThatDay}
+      join lines on lines.id = line_id
+    ), incoming as (
+      select distinct on (line_id, date, roaming)
+        line_id, date, roaming, data_mb, minutes, sms, starts_on, company_id
+      from matched
+      where not ${isTooOld}
+      order by line_id, date, roaming, ordinal desc
+    ), changed as (
+      select
+        incoming.*,
+        stored.line_id is null as is_new,
+        incoming.data_mb - coalesce(stored.data_mb, 0) as more_data_mb,
+        incoming.minutes - coalesce(stored.minutes, 0) as more_minutes,
+        incoming.sms - coalesce(stored.sms, 0) as more_sms
+      from incoming
+      left join daily_usage as stored using (line_id, date, roaming)
+      where (stored.data_mb, stored.minutes, stored.sms)
+        is distinct from (incoming.data_mb, incoming.minutes, incoming.sms)
+    ), inserted as (
+      insert into daily_usage
+      select line_id, date, roaming, data_mb, minutes, sms from changed where is_new
+    ), corrected as (
+      update daily_usage as stored
+      set data_mb = changed.data_mb, minutes = changed.minutes, sms = changed.sms
+      from changed
+      where not is_new
+        and (stored.line_id, stored.date, stored.roaming)
+          = (changed.line_id, changed.date, changed.roaming)
+    ), noted as (
+      insert into changed_usage
+      select line_id, date, roaming, more_data_mb, more_minutes, more_sms, starts_on, company_id
+      from changed
+    )
+    select
+      (select count(*) from changed) as changed,
+      count(*) filter (where ${isTooOld}) as skipped,
+      (select count(*) from staged) - count(*) as unmatched
+    from matched
+  `.execute(storing.tx);
+  return rows[0]!;
+}
