@@ -6,7 +6,9 @@ import { invoiceWork } from './invoices/jobs.ts';
 import { notificationWork } from './notifications/jobs.ts';
 import { orderWork } from './orders/jobs.ts';
 import { retentionWork } from './retention/jobs.ts';
+import { judgeLargeFleets } from './savings/large-fleets.ts';
 import { resealSimCodes } from './sims/keys.ts';
+import { analyseLargeInvoices } from './spend/large-invoices.ts';
 import { topUpWork } from './top-ups/jobs.ts';
 
 const work: Work[] = [
@@ -16,6 +18,8 @@ const work: Work[] = [
   ...invoiceWork,
   resealSimCodes,
   rankPoolLines,
+  judgeLargeFleets,
+  analyseLargeInvoices,
   ...notificationWork,
   ...chatWork,
   ...retentionWork,

@@ -1,4 +1,4 @@
-import { forwardAlerts } from '@telecom/server/features/notifications/forward';
+import { forwardByMail, forwardBySms } from '@telecom/server/features/notifications/forward';
 import { expect, test, vi } from 'vitest';
 
 import { worldForFile } from '../../support/api-world.ts';
@@ -20,7 +20,9 @@ const smsTo = ({ line }) =>
 /** Two processes sweep at once, some minutes later. */
 async function wait(minutes) {
   await world.clock.moveTo(new Date(world.clock.now().getTime() + minutes * 60_000).toISOString());
-  await Promise.all([forwardAlerts.run(context), forwardAlerts.run(context)]);
+  for (const sweep of [forwardBySms, forwardByMail]) {
+    await Promise.all([sweep.run(context), sweep.run(context)]);
+  }
 }
 
 test('the inbox pages, and only its owner can mark it as read', async () => {

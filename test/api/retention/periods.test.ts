@@ -80,16 +80,17 @@ const withoutPeriod = {
   'goes with its login or its send': `users simLinks notificationSettings mutedThresholds
     chatThreads invoiceRecipients`,
   'is a queue that a sweep empties': 'linesToRank loginsToAlert',
-  'is cleared by the rate limiter': 'rateLimits',
+  'is cleared by what writes it': 'rateLimits invoiceComparisons invoiceChanges',
   'is one row, or is replaced by each import': `feedState simKey importedFaqs coverageGrid
     coverageTiles roamingZones roamingCountries`,
   'grows with the lines and companies': `companies offers options lines lineOptions sims devices
     promotions sharedPools paymentMethods fixedLineRequests fixedLineSteps poolRankings creditHolds
-    lineHolders lineDirectory lineCounts savingChoices`,
+    lineHolders lineDirectory lineCounts costCentreCounts savingChoices judgedFleets storedFindings`,
   'says whose the past is, or tells a replay from news': `lineNumbers lineCostCentres handOvers
     simBlocks lineIccids`,
   'is the record of what was used, ordered, billed and paid': `archivedCycles charges topUps
-    invoices invoiceRows invoiceTotals orders bulkChanges bulkChangeLines`,
+    invoices invoiceRows invoiceTotals orders bulkChanges bulkOutcomes bulkCounts
+    costCentreTotals`,
 };
 
 test('every table has a period, or a reason to need none', async () => {

@@ -23,12 +23,6 @@ type Due = InboxRow & { userId: string; createdAt: Date };
 export const forwardBySms = forwardTo('employee');
 export const forwardByMail = forwardTo('manager');
 
-export const forwardAlerts: Sweep = {
-  name: 'forward-alerts',
-  every: '10 seconds',
-  run: (context) => forwardBySms.run(context).then(() => forwardByMail.run(context)),
-};
-
 function forwardTo(role: CustomerRole): Sweep {
   return {
     name: `forward-${role}-alerts`,

@@ -1,10 +1,11 @@
 import type { Work } from '../../jobs/work.ts';
-import { forwardAlerts } from './forward.ts';
+import { forwardByMail, forwardBySms } from './forward.ts';
 import { alertAllLogins, alertNewLogins, alertOverdueInvoices } from './sweeps.ts';
 
 export const notificationWork: Work[] = [
   alertOverdueInvoices,
   alertNewLogins,
   alertAllLogins,
-  forwardAlerts,
+  forwardBySms,
+  forwardByMail,
 ];

@@ -83,13 +83,7 @@ export const raiseFinishedBulkChanges: Step = ({ tx, clock }) =>
         jsonb_build_object('optionName', options.name, 'done', done, 'rejected', rejected) as facts
       from bulk_changes as bulk
       join options on options.id = bulk.option_id
-      cross join lateral (
-        select
-          count(*) filter (where status = 'done') as done,
-          count(*) filter (where status = 'rejected') as rejected
-        from orders where bulk_change_id = bulk.id
-      ) as tally
+      join bulk_counts on bulk_counts.bulk_change_id = bulk.id and pending = 0
       where bulk.id in (select bulk_change_id from staged join orders using (id))
-        and not exists (select from orders where bulk_change_id = bulk.id and status = 'pending')
     `,
   });
