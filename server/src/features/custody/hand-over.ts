@@ -5,6 +5,7 @@ import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
 import type { Request } from '../../http/handler.ts';
 import { Refusal } from '../../http/refusal.ts';
+import { eraseLogin } from '../accounts/erase-login.ts';
 import { recordActivity } from '../activity/record.ts';
 import { holderNameOf } from '../holders/holder-of.ts';
 import { setHolders } from '../holders/set-holders.ts';
@@ -40,7 +41,7 @@ export function endLineAccess(context: Context, request: Request<'endLineAccess'
 
     await tx.insertInto('handOvers').values({ lineId, endedAt: now }).execute();
     const holder = await holderLoginOf(tx, lineId);
-    if (holder) await tx.deleteFrom('users').where('id', '=', holder.id).execute();
+    if (holder) await eraseLogin(tx, holder.id);
     await endLinksTo(tx, lineId);
     // In this order, the entry keeps the leaver's name.
     await recordActivity(tx, caller, { action: 'endAccess', lineId }, now);

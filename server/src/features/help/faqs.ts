@@ -3,11 +3,12 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { onIndexThread } from '../../index-thread.ts';
 import type * as Thread from './faqs.thread.ts';
+import type { ImportedFaqs } from './faqs.thread.ts';
 import type { Reader } from './matcher.ts';
 
 const run = onIndexThread<typeof Thread>(new URL('faqs.thread.ts', import.meta.url));
 
-let latest: Thread.ImportedFaqs | undefined;
+let latest: ImportedFaqs | undefined;
 
 export async function listFaqs(db: Db, reader: Reader) {
   return run('list', { imported: await importedFaqs(db), reader });
