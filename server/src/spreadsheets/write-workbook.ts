@@ -13,10 +13,13 @@ export function writeWorkbook(sheets: Sheet[]): Promise<Uint8Array> {
   );
 }
 
-/** The reply of an endpoint that produces XLSX. `fileName` must be safe in a header. */
-export async function workbookReply(fileName: string, sheets: Sheet[]): Promise<FileReply> {
-  return {
-    content: await writeWorkbook(sheets),
-    headers: { 'content-disposition': `attachment; filename="${fileName}"` },
-  };
+/** The reply of an endpoint that produces XLSX. `filename` must be safe in a header. */
+export function asDownload({
+  filename,
+  content,
+}: {
+  filename: string;
+  content: Uint8Array;
+}): FileReply {
+  return { content, headers: { 'content-disposition': `attachment; filename="${filename}"` } };
 }

@@ -67,7 +67,7 @@ test('the counters follow the feed, and a replay counts nothing twice', async ()
 
 test("the pool's heaviest lines are right after any usage and any correction", async () => {
   const { companyId, lines, home } = await companyWith(...Array(9).fill({}));
-  await given.feed('sharedPools', { companyId, totalMb: 5_000_000_000, usedMb: 700 });
+  await given.feed('sharedPools', { companyId, totalMb: '5000000000', usedMb: 700 });
   expect((await home()).sharedPool).toEqual({
     totalMb: 5_000_000_000,
     usedMb: 700,

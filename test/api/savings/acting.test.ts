@@ -1,7 +1,12 @@
+import { Readable } from 'node:stream';
+
+import { MOST_SIMS_JUDGED_AT_A_READ } from '@telecom/server/features/savings/large-fleets';
 import { expect, test } from 'vitest';
 
+import { importWhole } from '../../../dev/import-file.ts';
 import { worldForFile } from '../../support/api-world.ts';
 import { bodyOf, refusal } from '../../support/client.ts';
+import { aUsage } from '../../support/records.ts';
 import { GB, givenFleet, offers, options, thrice } from '../../support/savings.ts';
 
 const world = await worldForFile();
@@ -75,4 +80,37 @@ test("a standard SIM's cheaper offer goes to an agent, once, with its evidence",
   expect(lastText).toMatch(/\(Media\) to Piccola\.\nSaving: €60,00 a year\./);
   expect(lastText).toMatch(/1 Dec–31 Dec: 700\sMB, 0 min, 0 SMS$/);
   expect(await savingsOf(manager)).toMatchObject([{ askedAt: expect.any(String) }]);
+});
+
+test("a large fleet's findings are stored, follow its usage, and end at once with their plan", async () => {
+  const manager = await givenFleet(world, [
+    { offer: offers.large, cycles: thrice({ dataMb: 6 * GB }) },
+    { cycles: thrice({}) },
+    { held: [options.data], cycles: thrice({ dataMb: 6 * GB }) },
+    ...Array(MOST_SIMS_JUDGED_AT_A_READ).fill({ offer: offers.free }),
+  ]);
+  const [oversized, idle, withOption] = manager.lines;
+  expect(await savingsOf(manager)).toMatchObject([
+    { lineId: oversized.id, yearlyCents: 18_000, cheaperOffer: { id: offers.medium.id } },
+    { lineId: idle.id, yearlyCents: 12_000 },
+    { lineId: withOption.id, yearlyCents: 3600 },
+  ]);
+  expect(await world.db.selectFrom('judgedFleets').selectAll().execute()).toEqual([
+    { companyId: idle.companyId },
+  ]);
+
+  // Unlike the feed of `given`, an import runs no sweep.
+  const load = (kind, record) =>
+    importWhole(world.context, kind, Readable.from(Buffer.from(JSON.stringify(record))));
+  await load('lines', { ...oversized, offerId: offers.medium.id });
+  await load('lineOptions', {
+    lineId: withOption.id,
+    optionId: options.data.id,
+    activeFrom: '2024-05-01',
+    activeUntil: '2027-01-31',
+  });
+  expect(await manager.read('/savings/total')).toMatchObject({ count: 1, yearlyCents: 12_000 });
+
+  await world.given.feed('usage', aUsage(idle, { date: '2027-01-02', minutes: 1 }));
+  expect(await savingsOf(manager)).toEqual([]);
 });

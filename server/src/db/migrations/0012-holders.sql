@@ -78,11 +78,11 @@ begin
   if line_ids = '{}' then return; end if;
   -- The feed and a manager may change the same line at once, so they take turns in its company.
   perform from companies
-  where id in (
+  where id = any(array(
     select company_id from lines where id = any(line_ids)
     union
     select company_id from line_directory where line_id = any(line_ids)
-  )
+  ))
   order by id for no key update;
 
   delete from line_directory where line_id = any(line_ids);

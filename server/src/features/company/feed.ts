@@ -3,7 +3,7 @@ import { paymentMethodKinds } from '@telecom/contract/features/company/rules';
 import { billingId, text } from '@telecom/contract/schema';
 import { z } from 'zod';
 
-import { date, digits, name, oneOf, optional } from '../feed/fields.ts';
+import { date, digits, largeQuantity, name, oneOf, optional } from '../feed/fields.ts';
 import { defineKind, known } from '../feed/kind.ts';
 
 const companies = defineKind({
@@ -34,8 +34,7 @@ const promotions = defineKind({
 const sharedPools = defineKind({
   table: 'sharedPools',
   key: ['companyId'],
-  // A large company's megabytes do not fit in the 32 bits of `quantity`.
-  record: z.object({ companyId: billingId, totalMb: z.int().min(0), usedMb: z.int().min(0) }),
+  record: z.object({ companyId: billingId, totalMb: largeQuantity, usedMb: largeQuantity }),
   checks: [known('companyId', 'companies')],
 });
 

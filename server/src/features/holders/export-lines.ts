@@ -6,7 +6,7 @@ import { todayInRome } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Request } from '../../http/handler.ts';
 import { requireSignedLink, signLink } from '../../http/signed-link.ts';
-import { workbookReply } from '../../spreadsheets/write-workbook.ts';
+import { asDownload, writeWorkbook } from '../../spreadsheets/write-workbook.ts';
 import { matchesFilter } from '../lines/filter.ts';
 import { visibleLines } from '../lines/scope.ts';
 import { headings } from './headings.ts';
@@ -76,7 +76,7 @@ export async function openLinesExport(context: Context, { query }: Request<'open
     .executeTakeFirstOrThrow();
 
   const name = words[language].lines;
-  return workbookReply(`${name.toLowerCase()}-${todayInRome(context.clock)}.xlsx`, [
+  const content = await writeWorkbook([
     {
       name,
       columns: columns.map(({ heading, width }) => ({
@@ -87,4 +87,8 @@ export async function openLinesExport(context: Context, { query }: Request<'open
       rows: rows ?? [],
     },
   ]);
+  return asDownload({
+    filename: `${name.toLowerCase()}-${todayInRome(context.clock)}.xlsx`,
+    content,
+  });
 }

@@ -60,7 +60,7 @@ function summary(db: Db, lineId: Expression<string>, today: Expression<string>) 
         'offerName', offers.name,
         'holderName', line_holders.holder_name,
         'costCentre', line_holders.cost_centre,
-        'creditCents', case when lines.sim_type = 'prepaidBusiness' then ${creditShown} end,
+        'creditCents', ${creditShown},
         'monthlyFeeCents', plan.monthly_fee_cents,
         'today', ${today},
         'cycleStartsOn', ${cycleStartsOn},

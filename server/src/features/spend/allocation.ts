@@ -1,17 +1,13 @@
 // Divides invoices among cost centres and lines, to the cent.
 import type { InvoiceCategory } from '@telecom/contract/features/invoices/rules';
 import { shareOut, sumOf } from '@telecom/contract/money';
-import { sql, type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 
-import type { Tx } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
-import { holderNameOf } from '../holders/holder-of.ts';
-import { rowsWithCostCentre } from './cost-centres.ts';
 
 type Invoice = Selectable<Tables['invoices']>;
 
-export interface Share {
-  invoice: Invoice;
+interface LineNet {
   /** `rest` is what the invoice's rows do not account for. */
   of: 'line' | 'company' | 'rest';
   costCentre: string | null;
@@ -20,14 +16,14 @@ export interface Share {
   holderName: string | null;
   categories: Partial<Record<InvoiceCategory, number>>;
   netCents: number;
-  vatCents: number;
 }
 
+export type Share = LineNet & { invoice: Invoice; vatCents: number };
+
 /** VAT goes first to cost centres and then to their lines, since the centres are what is booked. */
-export async function sharesOf(tx: Tx, invoice: Invoice): Promise<Share[]> {
+export function sharesOf(invoice: Invoice, itemised: LineNet[]): Share[] {
   const vatCents = invoice.vatCents ?? 0;
   const netCents = invoice.amountCents - vatCents;
-  const itemised = await netByLine(tx, invoice);
   const rest = {
     of: 'rest' as const,
     costCentre: null,
@@ -56,28 +52,4 @@ function withVat<Item extends { netCents: number }>(items: Item[], vatCents: num
   const nets = items.map(({ netCents }) => netCents);
   const shares = sumOf(items, 'netCents') === 0 ? [] : shareOut(vatCents, nets);
   return items.map((item, index) => ({ ...item, vatCents: shares[index] ?? 0 }));
-}
-
-async function netByLine(tx: Tx, { id, companyId }: Invoice) {
-  const sums = tx
-    .selectFrom(await rowsWithCostCentre(tx, companyId, [id]))
-    .select(['lineId', 'costCentre', 'category', sql`sum(net_cents)`.as('netCents')])
-    .groupBy(['lineId', 'costCentre', 'category']);
-  const lineId = sql.ref<string>('sums.lineId');
-
-  return tx
-    .selectFrom(sums.as('sums'))
-    .select([
-      sql<Share['of']>`case when line_id is null then 'company' else 'line' end`.as('of'),
-      'costCentre',
-      sql<string | null>`(
-        select number from lines where id = ${lineId} and company_id = ${companyId}
-      )`.as('number'),
-      holderNameOf(lineId, companyId).as('holderName'),
-      sql<Share['categories']>`json_object_agg(category, net_cents)`.as('categories'),
-      sql<number>`sum(net_cents)::bigint`.as('netCents'),
-    ])
-    .groupBy(['costCentre', 'lineId'])
-    .orderBy(sql`cost_centre, number, line_id`)
-    .execute();
 }

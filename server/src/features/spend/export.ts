@@ -1,6 +1,7 @@
 import type { Context } from '../../context.ts';
 import type { Caller, Client, Request } from '../../http/handler.ts';
 import { requireSignedLink, signLink } from '../../http/signed-link.ts';
+import { asDownload } from '../../spreadsheets/write-workbook.ts';
 import { requireInvoice } from '../invoices/require-invoice.ts';
 import { requireExported, spendWorkbook, type Exported } from './workbook.ts';
 
@@ -17,8 +18,7 @@ export async function exportMonth(context: Context, request: Request<'exportMont
 
 export async function openSpendExport(context: Context, { query }: Request<'openSpendExport'>) {
   requireSignedLink(context, 'openSpendExport', query);
-  const { filename, content } = await spendWorkbook(context.db, query, query.language);
-  return { content, headers: { 'content-disposition': `attachment; filename="${filename}"` } };
+  return asDownload(await spendWorkbook(context.db, query, query.language));
 }
 
 async function linkTo(

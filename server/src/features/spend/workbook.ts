@@ -1,15 +1,13 @@
-import { invoiceCategories } from '@telecom/contract/features/invoices/rules';
 import type { Language } from '@telecom/contract/language';
-import { sumOf } from '@telecom/contract/money';
-import { formatPhone } from '@telecom/contract/phone';
 import { sql } from 'kysely';
 
-import type { Db } from '../../db/database.ts';
+import type { Db, Tx } from '../../db/database.ts';
 import { Refusal } from '../../http/refusal.ts';
-import { writeWorkbook, type Sheet } from '../../spreadsheets/write-workbook.ts';
-import { sharesOf, type Share } from './allocation.ts';
+import { runOnThread } from '../../spreadsheets/threads.ts';
+import { holderNameOf } from '../holders/holder-of.ts';
 import { inAnalysis } from './analysis.ts';
-import { wording, type Words } from './wording.ts';
+import { rowsWithCostCentre } from './cost-centres.ts';
+import type writeSpend from './workbook.thread.ts';
 
 /** One invoice, or all those issued in a month. */
 export interface Exported {
@@ -32,69 +30,46 @@ export async function requireExported(db: Db, { companyId, invoiceId, month }: E
 }
 
 export async function spendWorkbook(db: Db, exported: Exported, language: Language) {
-  const { invoices, shares } = await inAnalysis(db, async (tx) => {
-    const all = await requireExported(tx, exported);
-    return { invoices: all, shares: await Array.fromAsync(all, (each) => sharesOf(tx, each)) };
-  });
-  const sheets = [byCostCentre, byLine].map((sheet) => sheet(shares.flat(), wording[language]));
-  const subject = exported.month ?? invoices[0]!.number;
-  return {
-    filename: `spesa-${subject.replace(/\W+/g, '-')}.xlsx`,
-    content: Buffer.from(await writeWorkbook(sheets)),
-  };
+  const bills = await inAnalysis(db, async (tx) =>
+    Array.fromAsync(await requireExported(tx, exported), async (invoice) => ({
+      invoice,
+      linesJson: await netByLine(tx, invoice),
+    })),
+  );
+  const content = await runOnThread<typeof writeSpend>(
+    new URL('workbook.thread.ts', import.meta.url).href,
+    { bills, language },
+  );
+  const subject = exported.month ?? bills[0]!.invoice.number;
+  return { filename: `spesa-${subject.replace(/\W+/g, '-')}.xlsx`, content: Buffer.from(content) };
 }
 
-function byCostCentre(shares: Share[], words: Words): Sheet {
-  const centres = Map.groupBy(shares, (share) => centreOf(share, words));
-  return {
-    name: words.byCostCentre,
-    columns: [text(words.costCentre, 36), ...words.amounts.map(euros)],
-    rows: [...centres].map(([name, own]) => [name, ...amountsOf(own)]),
-    total: [words.total, ...amountsOf(shares)],
-  };
+/** A `LineNet` for each line, as text, which the event loop hands on without parsing it. */
+async function netByLine(tx: Tx, { id, companyId }: { id: string; companyId: string }) {
+  const { rows } = await sql<{ json: string | null }>`
+    with by_category as (
+      select line_id, cost_centre, category, sum(net_cents) as net_cents
+      from ${await rowsWithCostCentre(tx, companyId, [id])}
+      group by line_id, cost_centre, category
+    ), by_line as materialized (
+      select
+        line_id,
+        cost_centre,
+        (select number from lines where id = line_id and company_id = ${companyId}) as number,
+        json_object_agg(category, net_cents) as categories,
+        sum(net_cents) as net_cents
+      from by_category
+      group by line_id, cost_centre
+    )
+    select json_agg(json_build_object(
+      'of', case when line_id is null then 'company' else 'line' end,
+      'costCentre', cost_centre,
+      'number', number,
+      'holderName', ${holderNameOf(sql.ref('byLine.lineId'), companyId)},
+      'categories', categories,
+      'netCents', net_cents
+    ) order by cost_centre, number, line_id)::text as json
+    from by_line
+  `.execute(tx);
+  return rows[0]?.json ?? '[]';
 }
-
-function byLine(shares: Share[], words: Words): Sheet {
-  return {
-    name: words.byLine,
-    columns: [
-      text(words.document, 16),
-      text(words.costCentre, 26),
-      text(words.line, 16),
-      text(words.holder, 26),
-      ...invoiceCategories.map((category) => euros(words.categories[category])),
-      ...words.amounts.map(euros),
-    ],
-    rows: shares.map((share) => [
-      share.invoice.number,
-      centreOf(share, words),
-      share.of === 'company' ? words.company : share.number && formatPhone(share.number),
-      share.holderName,
-      ...invoiceCategories.map((category) => share.categories[category] ?? null),
-      ...amountsOf([share]),
-    ]),
-    total: [
-      words.total,
-      null,
-      null,
-      null,
-      ...invoiceCategories.map((category) =>
-        shares.reduce((sum, { categories }) => sum + (categories[category] ?? 0), 0),
-      ),
-      ...amountsOf(shares),
-    ],
-  };
-}
-
-function centreOf({ of, costCentre, invoice }: Share, words: Words): string {
-  if (of !== 'rest') return costCentre ?? words.noCostCentre;
-  return invoice.vatCents === null ? words.restWithVat : words.rest;
-}
-
-function amountsOf(shares: Share[]) {
-  const [netCents, vatCents] = [sumOf(shares, 'netCents'), sumOf(shares, 'vatCents')];
-  return [netCents, vatCents, netCents + vatCents];
-}
-
-const text = (heading: string, width: number) => ({ heading, width, kind: 'text' as const });
-const euros = (heading: string) => ({ heading, kind: 'euros' as const });
