@@ -9,13 +9,20 @@ import getPort from 'get-port';
 
 const expo = fileURLToPath(import.meta.resolve('expo/bin/cli'));
 
-/** Starts Expo's development server, and waits until it answers. */
-export async function startBundler() {
+/** Starts Expo's development server, and waits until it answers. Phones reach it at `origin`. */
+export async function startBundler(origin: string) {
   const port = await getPort({ port: 8081 });
   const child = spawn(process.execPath, [expo, 'start', '--localhost', '--port', String(port)], {
     cwd: join(import.meta.dirname, '../app'),
-    // CI would turn hot reload off.
-    env: { ...process.env, CI: undefined, EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+    env: {
+      EXPO_PUBLIC_API_URL: origin,
+      EXPO_PACKAGER_PROXY_URL: origin,
+      EXPO_OFFLINE: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      ...process.env,
+      // It would turn hot reload off.
+      CI: undefined,
+    },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
   const exited = once(child, 'exit');

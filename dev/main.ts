@@ -40,7 +40,7 @@ await runCommand(async () => {
   const panel = await startPanel(world, { host, port: variables.PANEL_PORT });
   running.defer(panel.close);
 
-  const bundler = withApp ? await startBundler() : undefined;
+  const bundler = withApp ? await startBundler(`http://${host}:${port}`) : undefined;
   running.defer(() => bundler?.close());
 
   const { url, close } = await startProxy({
