@@ -19,10 +19,10 @@ export default {
     return {
       preset: `jest-expo/${platform}`,
       roots: ['<rootDir>/test/phone'],
-      testMatch: ['**/*.test.tsx'],
+      testMatch: ['**/*.test.ts'],
       setupFiles: globSync('test/phone/mocks/*.ts').map((file) => `<rootDir>/${file}`),
-      globalSetup: '<rootDir>/test/phone/start-server.mjs',
-      globalTeardown: '<rootDir>/test/phone/stop-server.mjs',
+      setupFilesAfterEnv: ['<rootDir>/test/phone/start-server.cjs'],
+      clearMocks: true,
       transform: { '\\.m?[jt]sx?$': [babel[0], { ...babel[1], caller }] },
       // These are published only as ES modules, which Jest must transform.
       transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>

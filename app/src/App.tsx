@@ -20,34 +20,42 @@ import { ToastHost } from './ui/Toast';
 void SplashScreen.preventAutoHideAsync();
 
 export function App() {
-  const [isReady, setReady] = useState(false);
-  const audience = useAudience();
-  const token = useSession((state) => state.session?.token);
+  const [isRestored, setRestored] = useState(false);
 
   useEffect(() => {
     // The app is usable without any of these, so a failure of one does not stop it.
-    void Promise.allSettled([restoreSession(), loadFonts(), rememberOpeningLink()]).then(() => {
-      setReady(true);
-      SplashScreen.hide();
-    });
+    const steps = [restoreSession(), loadFonts(), rememberOpeningLink()];
+    void Promise.allSettled(steps).then(() => setRestored(true));
   }, []);
 
-  if (!isReady) return null;
   return (
     <SafeAreaProvider>
       <StatusBar />
-      <LanguageProvider>
-        <ErrorBoundary>
-          {/* A cache for each session, so a late reply to one user can never reach the next. */}
-          <QueryProvider key={token}>
-            <InterruptedBy sheet={<ConfirmationPrompt />}>
-              <Navigator key={audience} audience={audience} screens={screens} />
-            </InterruptedBy>
-            <Live audience={audience} />
-            <ToastHost />
-          </QueryProvider>
-        </ErrorBoundary>
-      </LanguageProvider>
+      {isRestored && (
+        <LanguageProvider>
+          <Screens />
+        </LanguageProvider>
+      )}
     </SafeAreaProvider>
+  );
+}
+
+function Screens() {
+  const audience = useAudience();
+  const token = useSession((state) => state.session?.token);
+  // Not before the words have loaded, or a blank screen would show in between.
+  useEffect(() => SplashScreen.hide(), []);
+
+  return (
+    <ErrorBoundary>
+      {/* A cache for each session, so a late reply to one user can never reach the next. */}
+      <QueryProvider key={token}>
+        <InterruptedBy sheet={<ConfirmationPrompt />}>
+          <Navigator key={audience} audience={audience} screens={screens} />
+        </InterruptedBy>
+        <Live audience={audience} />
+        <ToastHost />
+      </QueryProvider>
+    </ErrorBoundary>
   );
 }

@@ -17,30 +17,34 @@ Notifications.setNotificationHandler({
 });
 
 /** Android shows alerts, and asks for the permission, only once there is a channel. */
-async function channel() {
+async function openChannel() {
   if (Platform.OS !== 'android') return null;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+  return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: APP_NAME,
     importance: Notifications.AndroidImportance.HIGH,
   });
-  return { channelId: CHANNEL_ID };
 }
 
 export const systemAlerts: SystemAlerts = {
   async permission() {
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (granted) return 'granted';
-    return canAskAgain ? 'unasked' : 'denied';
+    const { granted, status, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (!granted) return canAskAgain ? 'unasked' : 'denied';
+    // With the app or its channel muted, Android still says `granted`, and drops each alert.
+    const isMuted =
+      status === Notifications.PermissionStatus.DENIED ||
+      (await openChannel())?.importance === Notifications.AndroidImportance.NONE;
+    return isMuted ? 'denied' : 'granted';
   },
 
   async askPermission() {
-    await channel();
+    await openChannel();
     return Notifications.requestPermissionsAsync();
   },
 
   async show(content) {
     if ((await systemAlerts.permission()) !== 'granted') return false;
-    await Notifications.scheduleNotificationAsync({ content, trigger: await channel() });
+    const trigger = Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null;
+    await Notifications.scheduleNotificationAsync({ content, trigger });
     return true;
   },
 

@@ -13,5 +13,9 @@ export interface FileKinds {
 
 /** Opens the system's picker, and gives null if the user leaves it. Call it straight from a tap. */
 export async function pickFile({ mimeTypes }: FileKinds): Promise<PickedFile | null> {
-  return (await File.pickFileAsync({ mimeTypes })).result;
+  const { result: file } = await File.pickFileAsync({ mimeTypes });
+  if (!file) return null;
+  // On Android `name` is the end of a document's id: `primary:sim.csv`, or only `msf:1042`.
+  const name = /[^:]+\.\w+$/.exec(file.name)?.[0] ?? '';
+  return { name, size: file.size, arrayBuffer: () => file.arrayBuffer() };
 }

@@ -26,6 +26,8 @@ import { Text } from './Text';
 import { space, TOUCH_TARGET, useColors, useIsWide } from './theme';
 
 const widths = { form: 520, reading: 760, full: 1160 };
+/** The header does not scroll away, so at twice the size it would take a fifth of a phone. */
+const TITLE_GROWTH = 1.5;
 
 interface Props {
   title: string;
@@ -64,11 +66,20 @@ export function Screen({
       <Stack row gap="xs" style={[column, styles.header, isWide && styles.wideHeader]}>
         <BackButton />
         <Stack grow justify="center" style={styles.titles}>
-          <Text variant={isWide ? 'title' : 'heading'} level={1}>
+          <Text
+            variant={isWide ? 'title' : 'heading'}
+            level={1}
+            maxFontSizeMultiplier={TITLE_GROWTH}
+          >
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="caption" tone="muted" numberOfLines={1}>
+            <Text
+              variant="caption"
+              tone="muted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={TITLE_GROWTH}
+            >
               {subtitle}
             </Text>
           )}

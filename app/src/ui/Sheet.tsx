@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { use, useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Button';
@@ -18,13 +19,25 @@ interface Props {
 
 /** A bottom sheet on a phone and a dialog in a wide window. It is open for as long as it is mounted. */
 export function Sheet(props: Props) {
+  const { title, onClose } = props;
+  // A link, an alert or a browser's Back can change the screen beneath it.
+  const navigation = use(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
+
+  // A sheet makes room only for a keyboard that opens after it, so an open one would cover it.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={props.title}
-      onRequestClose={props.onClose}
+      // Otherwise an iPhone held sideways turns upright for the sheet.
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
     >
       <OnDeepPanel value={false}>
         <Panel {...props} />

@@ -26,5 +26,13 @@ jest.mock('expo-localization', () => {
 
 jest.mock('@expo/dom-webview', () => ({ WebView: () => null }));
 
-// The phone's XMLHttpRequest is native too, so requests go out through Node's HTTP.
-jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+
+jest.mock('expo-file-system', () => ({ File: { pickFileAsync: jest.fn() } }));
+
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+
+jest.mock('expo-location', () => ({
+  requestForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+}));

@@ -1,10 +1,10 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 
-import { press, signIn, type } from './app';
+import { asEmployee, expectText, press, type } from '../phone';
 
 test('an employee checks the coverage of a town', async () => {
-  await signIn('348 100 0001');
+  await asEmployee();
   await press('Copertura');
   await type('Comune o indirizzo', 'bozen');
   await press('Bolzano (BZ)');
@@ -13,9 +13,9 @@ test('an employee checks the coverage of a town', async () => {
 });
 
 test('an employee looks up a country', async () => {
-  await signIn('348 100 0001');
+  await asEmployee();
   await press('Estero');
   await type('Paese', 'svizz');
   await press(/^Svizzera/);
-  expect(await screen.findByText(/^Paese non incluso/)).toBeOnTheScreen();
+  await expectText(/^Paese non incluso/);
 });

@@ -1,10 +1,10 @@
 import { expect, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { press, signIn } from './app';
+import { asEmployee, press } from '../phone';
 
 test("the usage chart draws, and follows a screen reader's swipe", async () => {
-  await signIn('348 100 0001');
+  await asEmployee();
   await press('Consumi e addebiti');
   const chart = await screen.findByRole('slider', { name: 'Dati per giorno' });
   await fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 296 } } });

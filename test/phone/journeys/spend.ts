@@ -1,16 +1,14 @@
-import { expect, jest, test } from '@jest/globals';
-import { screen, waitFor } from '@testing-library/react-native';
+import { expect, test } from '@jest/globals';
+import { waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
-import { press, signIn } from './app';
-
-jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+import { asManager, expectText, press } from '../phone';
 
 test("a manager reads the year's spend, exports a month and opens a cause", async () => {
-  await signIn('giulia@bellandi.example');
+  await asManager();
   await press('Spesa nel tempo');
   await press('Centri di costo', 'radio');
-  expect(await screen.findByText('Cantieri')).toBeOnTheScreen();
+  await expectText('Cantieri');
 
   await press('Esporta per la contabilità');
   await waitFor(() =>
@@ -19,14 +17,14 @@ test("a manager reads the year's spend, exports a month and opens a cause", asyn
 
   await press(/2027\/011040/);
   await press(/^Traffico extra.*Hai speso/);
-  expect(await screen.findByText('Niccolò Ferri')).toBeOnTheScreen();
+  await expectText('Niccolò Ferri');
 });
 
 test("a manager reads a saving's evidence, and sees the price before ordering", async () => {
-  await signIn('giulia@bellandi.example');
+  await asManager();
   await press(/^Puoi risparmiare/);
   await press(/^Basta Ricarica Pro 20/);
-  expect(await screen.findByText('Inclusi')).toBeOnTheScreen();
+  await expectText('Inclusi');
   await press('Cambia offerta');
-  expect(await screen.findByText('€10,99')).toBeOnTheScreen();
+  await expectText('€10,99');
 });

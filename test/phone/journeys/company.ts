@@ -1,12 +1,10 @@
-import { expect, test } from '@jest/globals';
+import { test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 
-import { press, signIn } from './app';
-
-const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+import { asManager, expectText, press } from '../phone';
 
 test("a manager opens each of the company's screens", async () => {
-  await signIn('giulia@bellandi.example');
+  await asManager();
   await expectText('99000110480');
 
   await press(/Fibra per la seconda sede/);

@@ -1,13 +1,11 @@
-import { expect, jest, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
-import { press, signIn, type } from './app';
-
-jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+import { asManager, expectText, press, type } from '../phone';
 
 test('a manager opens an overdue invoice, views its PDF, sends it and reads its rows', async () => {
-  await signIn('giulia@bellandi.example');
+  await asManager();
   await press('Fatture', 'link');
   await press('Scadute', 'radio');
   await press(/Scaduta/);
@@ -22,8 +20,8 @@ test('a manager opens an overdue invoice, views its PDF, sends it and reads its 
   await press('Invia');
   await type('Destinatari', 'conti@bellandi.example,');
   await fireEvent(screen.getByLabelText('Destinatari'), 'submitEditing');
-  expect(await screen.findByText('Fattura inviata')).toBeOnTheScreen();
+  await expectText('Fattura inviata');
 
   await press(/Rate dei dispositivi/);
-  expect(await screen.findByText(/^Vela 12 Pro 256 GB, rata/)).toBeOnTheScreen();
+  await expectText(/^Vela 12 Pro 256 GB, rata/);
 });

@@ -2,16 +2,16 @@ import { expect, test } from '@jest/globals';
 import { act, screen, within } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { askForConfirmation } from '../../app/src/api/confirmation';
-import { press, signIn, type } from './app';
+import { askForConfirmation } from '../../../app/src/api/confirmation';
+import { asEmployee, expectText, press, type } from '../phone';
 
 test('the PUK shows after the password, until the app leaves the foreground', async () => {
-  await signIn('348 100 0001');
+  await asEmployee();
   await press('Dettagli della SIM');
   await press('Mostra PIN e PUK');
   await type('Password', 'maestrale27');
   await press('Mostra');
-  expect(await screen.findByText(/^\d{8}$/)).toBeOnTheScreen();
+  await expectText(/^\d{8}$/);
 
   await act(() => {
     for (const [, listener] of AppState.addEventListener.mock.calls) listener('inactive');
@@ -20,7 +20,7 @@ test('the PUK shows after the password, until the app leaves the foreground', as
 });
 
 test('the confirmation opens inside the sheet that is open, as iOS requires', async () => {
-  await signIn('348 100 0001');
+  await asEmployee();
   await press('SIM collegate');
   await press('Aggiungi SIM');
   await act(() => void askForConfirmation());

@@ -1,31 +1,31 @@
-import { expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { test } from '@jest/globals';
 import { File } from 'expo-file-system';
-import { Platform } from 'react-native';
 
-import { press, signIn, type } from './app';
-
-const expectText = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+import { asManager, expectText, press, type } from '../phone';
 
 test('a manager previews a spreadsheet, names a line and changes it in bulk', async () => {
-  await signIn('giulia@bellandi.example');
+  await asManager();
   await press(/Linee mobili/);
 
   const { buffer } = Uint8Array.from(Buffer.from('Numero;Nome\n3481000004;Ugo Blu\n3,48E+09;Eva'));
-  const result = { name: 'sim.csv', size: buffer.byteLength, arrayBuffer: async () => buffer };
+  const result = {
+    name: 'primary:sim.csv',
+    size: buffer.byteLength,
+    arrayBuffer: async () => buffer,
+  };
   File.pickFileAsync.mockResolvedValue({ result });
   await press('Importa o esporta');
   await press(/Importa assegnatari/);
   await press('Scegli un file');
   await expectText(/^Ugo Blu/);
+  await expectText('sim.csv');
   await expectText(/ha perso delle cifre/);
   await press('Indietro');
 
-  // Both platforms share one server, so each orders an option of its own.
   await press('Modifica più linee');
   await press(/348 100 0005/, 'checkbox');
   await press('Continua');
-  await press(Platform.OS === 'ios' ? /Extra 10 GB/ : /Viaggi Europa/);
+  await press(/Extra 10 GB/);
   await press('7 giorni', 'radio');
   await press('Conferma e ordina');
   await expectText('0 su 1');

@@ -2,11 +2,11 @@ import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { getItemAsync } from 'expo-secure-store';
 
-import { forgetInstall, launch, press, signIn } from './app';
+import { expectText, forgetInstall, launch, press, signIn } from '../phone';
 
 test('an employee signs in and sees Home', async () => {
   await signIn('348 100 0001');
-  expect(await screen.findByText('€18,40')).toBeOnTheScreen();
+  await expectText('€18,40');
   expect(screen.getByText('Dati rimasti')).toBeOnTheScreen();
 });
 
@@ -18,7 +18,7 @@ test('a token left in the keychain by an earlier install is discarded', async ()
 
   forgetInstall();
   await launch();
-  expect(await screen.findByText('Scegli la tua offerta')).toBeOnTheScreen();
+  await expectText('Scegli la tua offerta');
   expect(await getItemAsync('session')).not.toContain('token');
 });
 
@@ -26,14 +26,14 @@ test('Sign-in leads to the SMS fallback and to both resets', async () => {
   await launch();
   await press('Famiglia di offerte A');
   await press('Accesso automatico');
-  expect(await screen.findByText(/Non abbiamo riconosciuto la tua SIM/)).toBeOnTheScreen();
+  await expectText(/Non abbiamo riconosciuto la tua SIM/);
   await press('Indietro');
   await press('Password dimenticata?');
-  expect(await screen.findByText('Reimposta la password')).toBeOnTheScreen();
+  await expectText('Reimposta la password');
   await press('Indietro');
   await press('Referente', 'radio');
   await press('Password dimenticata?');
-  expect(await screen.findByText(/Conferma il tuo indirizzo e-mail/)).toBeOnTheScreen();
+  await expectText(/Conferma il tuo indirizzo e-mail/);
 });
 
 test('switching the offer family in Settings signs out', async () => {
@@ -41,6 +41,6 @@ test('switching the offer family in Settings signs out', async () => {
   await press('Impostazioni', 'link');
   await press(/Cambia famiglia di offerte/);
   await press('Esci e passa alla famiglia B');
-  expect(await screen.findByText('Famiglia di offerte B')).toBeOnTheScreen();
+  await expectText('Famiglia di offerte B');
   expect(await getItemAsync('session')).not.toContain('token');
 });
