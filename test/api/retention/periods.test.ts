@@ -82,7 +82,7 @@ const withoutPeriod = {
   'is a queue that a sweep empties': 'linesToRank loginsToAlert',
   'is cleared by what writes it': 'rateLimits invoiceComparisons invoiceChanges',
   'is one row, or is replaced by each import': `feedState simKey importedFaqs coverageGrid
-    coverageTiles roamingZones roamingCountries`,
+    coverageTiles roamingZones roamingCountries alertedDueDate`,
   'grows with the lines and companies': `companies offers options lines lineOptions sims devices
     promotions sharedPools paymentMethods fixedLineRequests fixedLineSteps poolRankings creditHolds
     lineHolders lineDirectory lineCounts costCentreCounts savingChoices judgedFleets storedFindings`,

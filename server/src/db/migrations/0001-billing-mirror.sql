@@ -60,8 +60,6 @@ create table line_numbers (
   period daterange not null,
   primary key (number, line_id)
 );
--- Each usage row looks its number up, in no order that would suit a B-tree.
-create index on line_numbers using hash (number);
 
 create table line_options (
   line_id text collate "C" not null references lines,

@@ -36,6 +36,13 @@ create table muted_thresholds (
   foreign key (user_id, line_id) references sim_links on delete cascade
 );
 
+-- One row: the last due date whose unpaid invoices were alerted.
+create table alerted_due_date (
+  only_row boolean primary key default true check (only_row),
+  day date
+);
+insert into alerted_due_date default values;
+
 -- New logins, and those with a new SIM, which have yet to hear of the conditions that already hold.
 create table logins_to_alert (user_id uuid not null);
 

@@ -31,5 +31,6 @@ export interface NotificationTables {
     metric: ThresholdMetric;
     percent: ThresholdPercent;
   };
+  alertedDueDate: { day: string | null };
   loginsToAlert: { userId: string };
 }

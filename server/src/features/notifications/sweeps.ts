@@ -1,9 +1,10 @@
 // The alerts that no load brings about. Each run takes its turn among the loads, so that it never
 // raises a condition that a load is clearing at that moment.
 import { addDays } from '@telecom/contract/calendar';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import { todayInRome } from '../../clock.ts';
+import type { Context } from '../../context.ts';
 import type { Sweep } from '../../jobs/sweep.ts';
 import { inLoad, type Load } from '../feed/load.ts';
 import { isOwed } from '../invoices/status.ts';
@@ -15,17 +16,26 @@ import {
 } from './company-conditions.ts';
 import { raiseRoaming, raiseThresholds } from './line-conditions.ts';
 
-const LOGINS_AT_ONCE = 2000;
+type Ids = RawBuilder<unknown>;
 
+/** How many logins, lines or companies one turn takes. */
+const AT_ONCE = 2000;
+
+/** Once a day is enough: an invoice that arrives already overdue is alerted by its load. */
 export const alertOverdueInvoices: Sweep = {
   name: 'alert-overdue-invoices',
   every: 'minute',
-  run: (context) =>
-    inLoad(context, ({ tx, clock }) => {
-      const yesterday = addDays(todayInRome(clock), -1);
-      const late = sql`select company_id from invoices where ${isOwed} and due_at = ${yesterday}`;
-      return raiseOverdueInvoices(tx, clock.now(), late);
-    }),
+  async run(context) {
+    const dueAt = addDays(todayInRome(context.clock), -1);
+    const isDone = context.db.selectFrom('alertedDueDate').select('day').where('day', '=', dueAt);
+    if (await isDone.executeTakeFirst()) return;
+
+    await inLoad(context, async ({ tx, clock }) => {
+      const late = sql`select company_id from invoices where ${isOwed} and due_at = ${dueAt}`;
+      await raiseOverdueInvoices(tx, clock.now(), late);
+      await tx.updateTable('alertedDueDate').set({ day: dueAt }).execute();
+    });
+  },
 };
 
 export const alertNewLogins: Sweep = {
@@ -37,10 +47,16 @@ export const alertNewLogins: Sweep = {
       await inLoad(context, async (load) => {
         const logins = await load.tx
           .deleteFrom('loginsToAlert')
-          .where('userId', 'in', waiting.limit(LOGINS_AT_ONCE))
-          .returning('userId as id')
+          .where('userId', 'in', waiting.limit(AT_ONCE))
+          .returning('userId')
           .execute();
-        await raiseWhatHolds(load, logins);
+        const ids = logins.map(({ userId }) => userId);
+        const managed = sql`select company_id from users where role = 'manager' and id = any(${ids})`;
+        const fleets = sql`select id from lines where company_id = any(array(${managed}))`;
+
+        await checkLines(load, sql`select line_id from sim_links where user_id = any(${ids})`);
+        await raiseRoaming(load.tx, load.clock.now(), fleets);
+        await checkCompanies(load, managed);
       });
     }
   },
@@ -51,29 +67,27 @@ export const alertAllLogins: Sweep = {
   name: 'alert-all-logins',
   every: 'hour',
   async run(context) {
-    const page = context.db.selectFrom('users').select('id').orderBy('id').limit(LOGINS_AT_ONCE);
-    let logins = await page.execute();
-    while (logins.length > 0) {
-      await inLoad(context, (load) => raiseWhatHolds(load, logins));
-      logins = await page.where('id', '>', logins.at(-1)!.id).execute();
-    }
+    await checkAll(context, 'companies', checkCompanies);
+    await checkAll(context, 'lines', checkLines);
   },
 };
 
-async function raiseWhatHolds({ tx, clock }: Load, logins: { id: string }[]) {
-  const now = clock.now();
-  const userIds = logins.map(({ id }) => id);
-  const held = sql`select line_id from sim_links where user_id = any(${userIds})`;
-  const managed = sql`select company_id from users where role = 'manager' and id = any(${userIds})`;
+async function checkAll(context: Context, table: 'companies' | 'lines', check: typeof checkLines) {
+  const page = context.db.selectFrom(table).select('id').orderBy('id').limit(AT_ONCE);
+  let rows = await page.execute();
+  while (rows.length > 0) {
+    const ids = rows.map(({ id }) => id);
+    await inLoad(context, (load) => check(load, sql`select unnest(${ids}::text[])`));
+    rows = await page.where('id', '>', ids.at(-1)!).execute();
+  }
+}
 
-  await raisePromotions(tx, now, managed);
-  await raiseThresholds(tx, now, held);
-  await raiseRoaming(
-    tx,
-    now,
-    sql`${held} union all select id from lines where company_id in (${managed})`,
-  );
-  await raisePoolAlerts(tx, now, managed);
-  await raiseInvalidPayments(tx, now, managed);
-  await raiseOverdueInvoices(tx, now, managed);
+async function checkLines({ tx, clock }: Load, lineIds: Ids) {
+  for (const raise of [raiseThresholds, raiseRoaming]) await raise(tx, clock.now(), lineIds);
+}
+
+/** The most urgent comes last, which puts it at the top of the inbox. */
+async function checkCompanies({ tx, clock }: Load, companyIds: Ids) {
+  const conditions = [raisePromotions, raisePoolAlerts, raiseInvalidPayments, raiseOverdueInvoices];
+  for (const raise of conditions) await raise(tx, clock.now(), companyIds);
 }

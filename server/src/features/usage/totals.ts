@@ -3,13 +3,12 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Tx } from '../../db/database.ts';
 
 /**
- * Adds rows shaped like `daily_usage`, with their cycle's `starts_on`, to the totals. Loads take
- * turns, so a merge is safe here, and it takes a third less time than `on conflict`.
+ * Adds rows shaped like `daily_usage`, with their cycle's `starts_on`, to the totals. `on conflict`
+ * would lock each row before updating it, and `merge` can rescan a small table as it fills it.
  */
 export async function addToCycleTotals(tx: Tx, days: RawBuilder<unknown>): Promise<void> {
   await sql`
-    merge into cycle_usage as total
-    using (
+    with more as (
       select
         line_id,
         starts_on,
@@ -21,14 +20,18 @@ export async function addToCycleTotals(tx: Tx, days: RawBuilder<unknown>): Promi
       from (${days}) as days
       group by line_id, starts_on
       order by line_id, starts_on
-    ) as more on (total.line_id, total.starts_on) = (more.line_id, more.starts_on)
-    when not matched then insert values (more.*)
-    when matched then update set
-      last_usage_on = greatest(total.last_usage_on, more.last_usage_on),
-      data_mb = total.data_mb + more.data_mb,
-      roaming_data_mb = total.roaming_data_mb + more.roaming_data_mb,
-      minutes = total.minutes + more.minutes,
-      sms = total.sms + more.sms
+    ), updated as (
+      update cycle_usage as total set
+        last_usage_on = greatest(total.last_usage_on, more.last_usage_on),
+        data_mb = total.data_mb + more.data_mb,
+        roaming_data_mb = total.roaming_data_mb + more.roaming_data_mb,
+        minutes = total.minutes + more.minutes,
+        sms = total.sms + more.sms
+      from more
+      where (total.line_id, total.starts_on) = (more.line_id, more.starts_on)
+      returning total.line_id, total.starts_on
+    )
+    insert into cycle_usage select * from more where (line_id, starts_on) not in (table updated)
   `.execute(tx);
 }
 
