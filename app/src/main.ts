@@ -1,9 +1,7 @@
-// In this order: Expo installs the chunk loader, with which the catalogue starts to download.
-import 'expo';
-import './i18n/catalogues';
-// oxlint-disable-next-line import/no-duplicates -- A named import runs its module only when used.
 import { registerRootComponent } from 'expo';
 
+// After Expo, whose chunk loader it needs, and before the app, which starts up while it downloads.
+import './i18n/catalogues';
 import { App } from './App';
 
 registerRootComponent(App);
