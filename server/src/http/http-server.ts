@@ -25,6 +25,8 @@ export async function createHttpServer(context: Context, api: Api): Promise<Fast
     trustProxy: trustedProxies ?? false,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 60_000,
+    // A request that is already on its way when the server stops is still answered.
+    return503OnClosing: false,
     frameworkErrors: sendProblem,
   });
   app.setErrorHandler(sendProblem);
