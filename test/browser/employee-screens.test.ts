@@ -1,5 +1,5 @@
 import { demoAbroad } from '../../dev/demo/abroad.ts';
-import { signIn, test } from '../support/browser.ts';
+import { expect, text, signIn, test } from '../support/browser.ts';
 import { topUp } from '../support/payments.ts';
 import { anOffer, aSim } from '../support/records.ts';
 import { expectRequestsSideBySide } from '../support/requests.ts';
@@ -41,4 +41,22 @@ test("each of an employee's screens asks side by side, and is drawn at once on a
     ...ofLine.map((end) => `/lines/${employee.line.id}/${end}`),
     ...others.map((path) => `/${path}`),
   ]);
+});
+
+test("text follows the browser's size, and the longest number stays on the screen", async ({
+  page,
+  context,
+  given,
+}) => {
+  const employee = await given.employee();
+  const sim = await given.feed('sims', aSim(employee.line));
+  await signIn(page, employee, `/lines/${employee.line.id}/sim`);
+  const iccid = text(page, sim.iccid);
+  await expect(iccid).toHaveCSS('font-size', '16px');
+
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await expect(iccid).toHaveCSS('font-size', '32px');
+  const { x, width } = await iccid.boundingBox();
+  expect(x + width).toBeLessThan(page.viewportSize().width);
 });

@@ -24,7 +24,9 @@ export function Brand() {
           />
         </Svg>
       </View>
-      <Text variant="heading">{APP_NAME}</Text>
+      <Text variant="heading" maxFontSizeMultiplier={1}>
+        {APP_NAME}
+      </Text>
     </Stack>
   );
 }

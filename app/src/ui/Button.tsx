@@ -6,7 +6,7 @@ import { useIsOnline } from '../device/network';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
-import { radius, space, useColors } from './theme';
+import { useTextScale, radius, space, useColors } from './theme';
 import { Touchable } from './Touchable';
 
 const variants = {
@@ -31,7 +31,8 @@ interface Props {
 export function Button(props: Props) {
   const { label, variant = 'primary', busy } = props;
   const { isCutOff, pressable } = usePressable(props);
-  const icon = isCutOff ? WifiOff : props.icon;
+  const hasRoomForIcon = useTextScale() <= 1.5;
+  const icon = hasRoomForIcon && (isCutOff ? WifiOff : props.icon);
   const colors = useColors();
   const { fill, tone } = variants[variant];
   return (

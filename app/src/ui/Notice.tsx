@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
   message: {
     flexDirection: 'row',
     flexGrow: 1,
+    flexShrink: 1,
     flexBasis: 200,
     gap: space.md,
     paddingVertical: space.md,

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, IconDisc } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { radius, space, type Mood } from './theme';
+import { useTextScale, radius, space, type Mood } from './theme';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -22,11 +22,13 @@ interface Props {
 
 /** A row of a section or a list. */
 export function Row({ title, subtitle, icon, mood, trailing, onPress }: Props) {
+  // With less room than this for the words, what trails them moves beneath.
+  const flexBasis = 100 * useTextScale();
   const content = (
     <>
       {icon && <IconDisc icon={icon} mood={mood} />}
       <Stack row wrap grow gap="sm">
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis }]}>
           <Text variant="strong">{title}</Text>
           {subtitle !== undefined && (
             <Text variant="caption" tone="muted">
@@ -58,5 +60,5 @@ const styles = StyleSheet.create({
     padding: space.sm,
     borderRadius: radius.section,
   },
-  words: { flexGrow: 1, flexBasis: 110 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });

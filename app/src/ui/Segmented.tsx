@@ -45,11 +45,11 @@ export function Segmented<Value>({ label, choices, value, onChange }: ChoiceProp
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radius.pill },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.pill },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: 'transparent',

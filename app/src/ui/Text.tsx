@@ -19,7 +19,7 @@ export function Text({ variant = 'body', tone = 'ink', align, level, ...props }:
       maxFontSizeMultiplier={largestScale}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
-      style={[font, { color: colors[tone], textAlign: align, flexShrink: 1 }]}
+      style={[font, { color: colors[tone], textAlign: align, flexShrink: 1, maxWidth: '100%' }]}
     />
   );
 }

@@ -80,6 +80,10 @@ const onDeep: Colors = {
   line: '#275B6D',
   accent: '#8BDFF2',
   accentSoft: '#1B5468',
+  // A tinted ground turns muddy on petrol.
+  positiveSoft: '#052C3A',
+  warningSoft: '#052C3A',
+  dangerSoft: '#052C3A',
 };
 
 /** The colours that carry a meaning. Each has a soft twin for backgrounds. */

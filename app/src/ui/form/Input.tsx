@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderWidth: 1,
     borderRadius: radius.section,
+    outlineOffset: -1,
   },
   trailing: {
     position: 'absolute',
