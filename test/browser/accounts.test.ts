@@ -76,10 +76,22 @@ test('a wrong password says so, and an unreachable server offers a retry', async
   await expect(text(page, 'Data left')).toBeVisible();
 });
 
-test('a first sign-in by code asks for consent', async ({ page, world, given }) => {
+test('a first sign-in by code survives Back and a reload, and asks for consent', async ({
+  page,
+  world,
+  given,
+}) => {
   const { number } = await given.line();
   await openSignIn(page);
   await button(page, 'Use an SMS code').click();
+  await field(page, 'Mobile number').fill(number);
+  await button(page, 'Send the code').click();
+  await expect(field(page, 'Code')).toBeFocused();
+  await page.goBack();
+  await expect(field(page, 'Mobile number')).toHaveValue(number);
+  await page.goForward();
+  await page.reload();
+  await button(page, 'Change number').click();
   await field(page, 'Mobile number').fill(number);
   await button(page, 'Send the code').click();
   await button(page, 'Send it again').click();
@@ -88,7 +100,7 @@ test('a first sign-in by code asks for consent', async ({ page, world, given }) 
   await field(page, 'Code').fill(world.sms.lastCodeFor(number));
   await button(page, 'Sign in').click();
   await page.getByRole('checkbox').click();
-  await button(page, 'Sign in').click();
+  await button(page, 'Create my login').click();
   await expect(text(page, 'Data left')).toBeVisible();
 });
 

@@ -6,13 +6,10 @@ import { useState } from 'react';
 
 import { call } from '../../api/call';
 import { beginSession } from '../../api/session';
-import { useAction, type Attempt } from '../../api/use-action';
+import { useAction } from '../../api/use-action';
 import { Button } from '../../ui/Button';
-import { FailureNotice, SubmitButton } from '../../ui/form/SubmitButton';
-import { useForm } from '../../ui/form/use-form';
-import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
-import { ConsentField } from './fields';
+import { FailureNotice } from '../../ui/form/SubmitButton';
+import { ConsentSheet } from './ConsentSheet';
 
 /** It waits for a tap: if it ran by itself, nobody on the mobile network could sign out. */
 export function AutomaticLogin() {
@@ -43,25 +40,12 @@ export function AutomaticLogin() {
         onPress={() => void run()}
       />
       {needsConsent && (
-        <Sheet title={t`We recognised your SIM`} onClose={() => setNeedsConsent(false)}>
-          <ConsentForm signIn={signIn} />
-        </Sheet>
+        <ConsentSheet
+          title={t`We recognised your SIM`}
+          signIn={signIn}
+          onClose={() => setNeedsConsent(false)}
+        />
       )}
-    </>
-  );
-}
-
-function ConsentForm({ signIn }: { signIn: (consent: boolean) => Attempt }) {
-  const { t } = useLingui();
-  const form = useForm({
-    defaultValues: { consent: false },
-    send: ({ consent }) => signIn(consent),
-  });
-  return (
-    <>
-      <Text tone="muted">{t`This is your first visit. All we need is your consent.`}</Text>
-      <ConsentField form={form} name="consent" />
-      <SubmitButton form={form} label={t`Create my login`} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { BackButton, ScreenFrame } from '../../ui/Screen';
 import { DeepPanel } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { space, useIsWide } from '../../ui/theme';
+import { space, TOUCH_TARGET, useIsWide } from '../../ui/theme';
 
 interface Props {
   title: string;
@@ -28,14 +28,18 @@ export function EntryScreen({ title, intro, welcomes, children }: Props) {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, isWide && styles.centred]}
         >
-          {!isWide && (welcomes ? <Welcome /> : <Brand />)}
-          <Stack gap="xs">
-            <Stack row gap="xs">
+          {welcomes && !isWide ? (
+            <Welcome />
+          ) : (
+            <Stack row gap="xs" style={styles.top}>
               <BackButton />
-              <Text variant="title" level={1}>
-                {title}
-              </Text>
+              {!isWide && <Brand />}
             </Stack>
+          )}
+          <Stack gap="xs">
+            <Text variant="title" level={1}>
+              {title}
+            </Text>
             {intro !== undefined && <Text tone="muted">{intro}</Text>}
           </Stack>
           <Stack gap="lg">{children}</Stack>
@@ -71,6 +75,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.xl,
   },
+  top: { minHeight: TOUCH_TARGET },
   centred: { justifyContent: 'center' },
   banner: { gap: space.xxl },
   side: { width: '40%', margin: space.lg, padding: space.huge, justifyContent: 'space-between' },

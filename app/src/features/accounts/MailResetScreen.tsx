@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
+import { isEmail } from '@telecom/contract/email';
 import { CODE_LIFETIME_MINUTES } from '@telecom/contract/features/accounts/rules';
-import { useState } from 'react';
 
 import { call } from '../../api/call';
 import { beginSession } from '../../api/session';
@@ -10,21 +10,23 @@ import { AwaitedCode } from './AwaitedCode';
 import { CodeAndPasswordForm } from './CodeAndPasswordForm';
 import { EntryScreen } from './EntryScreen';
 import { EmailField } from './fields';
+import { useCodeStep } from './use-code-step';
 
 export default function MailResetScreen() {
   const { t } = useLingui();
-  const [email, setEmail] = useState<string>();
-  const sendCode = (to: string) =>
-    call('sendResetMail', { body: { email: to } }).map(() => setEmail(to));
+  const [email, setEmail] = useCodeStep(isEmail);
+  const sendCode = (to: string) => call('sendResetMail', { body: { email: to } });
   const form = useForm({
     defaultValues: { email: '' },
-    send: (values) => sendCode(values.email.trim()),
+    send: ({ email: typed }) => sendCode(typed.trim()).map(() => setEmail(typed.trim())),
   });
 
   return (
     <EntryScreen
       title={t`Reset your password`}
-      intro={t`Confirm your e-mail address with a code, then choose a password.`}
+      intro={
+        email ? undefined : t`Confirm your e-mail address with a code, then choose a password.`
+      }
     >
       {email ? (
         <AwaitedCode

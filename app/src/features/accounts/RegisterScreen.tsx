@@ -4,23 +4,19 @@ import { call } from '../../api/call';
 import { beginSession } from '../../api/session';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { useForm } from '../../ui/form/use-form';
-import { EntryScreen } from './EntryScreen';
 import { CodeField, ConsentField, NewPasswordField } from './fields';
-import { SmsCodeSteps } from './SmsCodeSteps';
+import { SmsEntryScreen } from './SmsEntryScreen';
 
 export default function RegisterScreen() {
   const { t } = useLingui();
   return (
-    <EntryScreen
+    <SmsEntryScreen
+      purpose="register"
       title={t`Register`}
       intro={t`Confirm your company number by SMS, then choose a password.`}
     >
-      <SmsCodeSteps
-        sendCode={(phone) => call('sendCode', { body: { phone, purpose: 'register' } })}
-      >
-        {(phone) => <RegisterForm phone={phone} />}
-      </SmsCodeSteps>
-    </EntryScreen>
+      {(phone) => <RegisterForm phone={phone} />}
+    </SmsEntryScreen>
   );
 }
 

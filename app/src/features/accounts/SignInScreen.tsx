@@ -2,10 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import { useState } from 'react';
 
 import { useAction } from '../../api/use-action';
 import { chooseOfferFamily, usePreferences } from '../../device/preferences';
+import type { ScreenProps } from '../../navigation/screen';
 import { Button } from '../../ui/Button';
 import { FailureNotice, SubmitButton } from '../../ui/form/SubmitButton';
 import { useForm } from '../../ui/form/use-form';
@@ -20,9 +20,9 @@ import { openPortal } from './open-portal';
 import { SessionEndNotice } from './SessionEndNotice';
 import { signIn } from './sign-in';
 
-export default function SignInScreen() {
+export default function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>) {
   const { t } = useLingui();
-  const [role, setRole] = useState('employee');
+  const role = route.params?.role === 'manager' ? 'manager' : 'employee';
   const family = usePreferences((state) => state.offerFamily ?? '');
 
   return (
@@ -35,7 +35,7 @@ export default function SignInScreen() {
           { value: 'manager', label: t`Manager` },
         ]}
         value={role}
-        onChange={setRole}
+        onChange={(chosen) => navigation.setParams({ role: chosen })}
       />
       {role === 'employee' ? <EmployeeSignIn /> : <ManagerSignIn />}
       <Prompt
@@ -60,17 +60,17 @@ function EmployeeSignIn() {
       <PasswordField form={form} name="password" />
       <ForgotPassword screen="SmsReset" />
       <SubmitButton form={form} label={t`Sign in`} />
+      <Prompt
+        text={t`First time here?`}
+        label={t`Register`}
+        onPress={() => navigation.navigate('Register')}
+      />
       <AutomaticLogin />
       <Button
         variant="secondary"
         icon={MessageSquareText}
         label={t`Use an SMS code`}
         onPress={() => navigation.navigate('CodeSignIn')}
-      />
-      <Prompt
-        text={t`First time here?`}
-        label={t`Register`}
-        onPress={() => navigation.navigate('Register')}
       />
     </>
   );
@@ -119,7 +119,7 @@ function ForgotPassword({ screen }: { screen: 'SmsReset' | 'MailReset' }) {
 
 function Prompt({ text, label, onPress }: { text: string; label: string; onPress: () => void }) {
   return (
-    <Stack row wrap justify="center">
+    <Stack row wrap justify="center" style={{ marginVertical: -space.xs }}>
       <Text tone="muted">{text}</Text>
       <Button variant="quiet" label={label} onPress={onPress} />
     </Stack>

@@ -1,15 +1,17 @@
 import { useLingui } from '@lingui/react/macro';
 import { CODE_LIFETIME_MINUTES } from '@telecom/contract/features/accounts/rules';
 import { formatPhone, toE164 } from '@telecom/contract/phone';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import type { Attempt } from '../../api/use-action';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { useForm } from '../../ui/form/use-form';
 import { AwaitedCode } from './AwaitedCode';
 import { PhoneField } from './fields';
+import type { CodeStep } from './use-code-step';
 
 interface Props {
+  step: CodeStep;
   sendCode: (phone: string) => Attempt;
   /** Says which numbers get a code, where not every customer's does. */
   news?: (number: string) => string;
@@ -18,9 +20,8 @@ interface Props {
 }
 
 /** Asks for a number and sends it a code; then offers to send another or to correct the number. */
-export function SmsCodeSteps({ sendCode, news, children }: Props) {
+export function SmsCodeSteps({ step: [sentTo, setSentTo], sendCode, news, children }: Props) {
   const { t } = useLingui();
-  const [sentTo, setSentTo] = useState<string>();
   const form = useForm({
     defaultValues: { phone: '' },
     send: ({ phone }) => sendCode(phone).map(() => setSentTo(toE164(phone) ?? phone)),

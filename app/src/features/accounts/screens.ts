@@ -5,15 +5,16 @@ import { lazy } from 'react';
 
 import type { ScreenDefinition } from '../../navigation/screen';
 import FamilyPickerScreen from './FamilyPickerScreen';
+import type { CodeStepParams } from './use-code-step';
 
 declare module '../../navigation/screen' {
   interface StackParams {
     FamilyPicker: undefined;
-    SignIn: undefined;
-    CodeSignIn: { after: 'automatic' } | undefined;
-    SmsReset: undefined;
-    MailReset: undefined;
-    Register: undefined;
+    SignIn: { role?: string } | undefined;
+    CodeSignIn: (CodeStepParams & { after?: 'automatic' }) | undefined;
+    SmsReset: CodeStepParams | undefined;
+    MailReset: CodeStepParams | undefined;
+    Register: CodeStepParams | undefined;
     AgentSignIn: { threadId?: string } | undefined;
     OtherFamily: undefined;
   }

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { CODE_LIFETIME_MINUTES } from '@telecom/contract/features/accounts/rules';
+import { useState } from 'react';
 
 import { call } from '../../api/call';
 import { SubmitButton } from '../../ui/form/SubmitButton';
@@ -11,10 +12,12 @@ import { SmsCodeSteps } from '../accounts/SmsCodeSteps';
 
 export function AddSimSheet({ onClose }: { onClose: () => void }) {
   const { t } = useLingui();
+  const step = useState<string>();
   return (
     <Sheet title={t`Add SIM`} onClose={onClose}>
       <Text tone="muted">{t`We text a code to the SIM that you add, so keep it at hand.`}</Text>
       <SmsCodeSteps
+        step={step}
         sendCode={(phone) => call('sendLinkCode', { body: { phone } })}
         news={(number) =>
           t`If ${number} is an active line of your company, a code is on its way to it. It lasts ${CODE_LIFETIME_MINUTES} minutes.`

@@ -17,7 +17,6 @@ import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useIsWide } from '../../ui/theme';
-import { describeLine } from '../holders/describe';
 import { LineStatusBadge } from '../lines/LineStatus';
 import { AddSimSheet } from './AddSimSheet';
 import { EndLinkButton } from './EndLinkButton';
@@ -63,8 +62,8 @@ function SimRow({ lineId, offerName, status, isPrimary, ...link }: SimLink) {
   return (
     <Row
       icon={CardSim}
-      title={describeLine(link.number, link.holderName)}
-      subtitle={offerName}
+      title={number}
+      subtitle={[link.holderName, offerName].filter(Boolean).join('\n')}
       trailing={
         <Stack row gap="sm">
           {status !== 'active' && <LineStatusBadge status={status} />}

@@ -22,7 +22,7 @@ export default function SimScreen({ route }: ScreenProps<'Sim'>) {
   const describeFailure = useDescribeFailure();
   const formatDate = useFormatDate();
   const isFocused = useIsFocused();
-  const holderName = useLine(lineId).data?.holderName;
+  const line = useLine(lineId).data;
   const simTypes = { standard: t`Standard`, prepaidBusiness: t`Prepaid business` };
 
   return (
@@ -40,7 +40,8 @@ export default function SimScreen({ route }: ScreenProps<'Sim'>) {
               <Facts
                 facts={[
                   [t`Number`, formatPhone(number)],
-                  [t`Holder`, holderName],
+                  [t`Holder`, line?.holderName],
+                  [t`Cost centre`, line?.costCentre],
                   ['ICCID', iccid],
                   [t`SIM type`, simType && simTypes[simType]],
                   [t`Activation date`, activatedAt && formatDate(activatedAt, 'date')],
