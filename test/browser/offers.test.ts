@@ -55,7 +55,7 @@ test('acceptance 9: option activation', async ({ page, given, world }) => {
 
   await row(page, 'Offer and options').click();
   await row(page, 'Giga Extra').click();
-  await expect(sheet).toContainText(/Monthly fee€2,00StartsAs soon as.*total€11,99/);
+  await expect(sheet).toContainText(/Monthly fee€2,00StartsToday, 8 Jan.*total€11,99/);
   await expectAccessible(page);
 
   await given.feed('options', { ...option, feeCents: 250 });
@@ -95,7 +95,7 @@ test('an employee compares offers, is rejected once, and moves', async ({ page, 
   await expect(card('Grande')).toContainText(/Covers the usage.*€6,00 more than now/);
   await expectAccessible(page);
   await button(page, 'Choose Grande').click();
-  await expect(page.getByRole('dialog')).toContainText('Monthly fee€15,99Starts');
+  await expect(page.getByRole('dialog')).toContainText('Monthly fee€15,99StartsToday, 8 Jan');
   await button(page, 'Confirm the change').click();
   await expect(text(page, 'The change to Grande is pending.')).toBeVisible();
   await expect(button(page, 'Change offer')).toHaveCount(0);

@@ -30,6 +30,7 @@ test('acceptance 4: successful top-up', async ({ page, given }) => {
   await enterCard(page, cards.approved);
   await button(page, 'Pay €10,00').click();
   await expect(heading(page, 'Top-up succeeded')).toBeVisible();
+  await page.reload();
   await expect(text(page, 'The credit is now €13,00.')).toBeVisible();
   await button(page, 'Close').click();
   await expect(credit(page, '€13,00')).toBeVisible();
@@ -44,13 +45,13 @@ test('acceptance 5: declined top-up', async ({ page, given }) => {
   await button(page, 'Top-ups').click();
   await expect(heading(page, 'No top-ups yet')).toBeVisible();
 
-  await payWith(page, cards.declined);
+  await payWith(page, cards.declined, '€25,00');
   await expect(heading(page, 'Top-up failed')).toBeVisible();
   await expect(text(page, 'Your bank declined the payment.')).toBeVisible();
   await button(page, 'Try again').click();
-  await expect(button(page, 'Go to payment')).toBeVisible();
+  await expect(page.getByRole('radio', { name: '€25,00' })).toBeChecked();
   await button(page, 'Back').click();
-  await expect(rows(page, /€10,00 Failed/)).toBeVisible();
+  await expect(rows(page, /€25,00 Failed/)).toBeVisible();
   await expect(credit(page, '€3,00')).toBeVisible();
 });
 

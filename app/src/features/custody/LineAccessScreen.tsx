@@ -5,10 +5,10 @@ import { apiQuery } from '../../api/queries';
 import type { ScreenProps } from '../../navigation/screen';
 import { QueryView } from '../../ui/QueryView';
 import { Skeleton } from '../../ui/Skeleton';
+import { LineFrame } from '../lines/LineFrame';
 import { LineStatusNotice } from '../lines/LineStatus';
 import { useLine } from '../lines/queries';
 import { HandOver } from './HandOver';
-import { LineFrame } from './LineFrame';
 import { WhoHasAccess } from './WhoHasAccess';
 
 export default function LineAccessScreen({ route }: ScreenProps<'LineAccess'>) {
@@ -18,7 +18,7 @@ export default function LineAccessScreen({ route }: ScreenProps<'LineAccess'>) {
   const query = useQuery(apiQuery('getLineAccess', { params: { lineId } }));
 
   return (
-    <LineFrame title={t`Access and hand-over`} lineId={lineId}>
+    <LineFrame refreshable title={t`Access and hand-over`} lineId={lineId} width="reading">
       <QueryView query={query} loading={<Skeleton heights={[200, 160]} />}>
         {(access) =>
           hasCeased ? (

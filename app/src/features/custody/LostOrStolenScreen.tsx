@@ -10,11 +10,11 @@ import { QueryView } from '../../ui/QueryView';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Skeleton } from '../../ui/Skeleton';
+import { LineFrame } from '../lines/LineFrame';
 import { actionWords, stateWords } from './block-words';
 import { BlockEffects } from './BlockEffects';
 import { BlockNotices } from './BlockNotices';
 import { BlockSheet } from './BlockSheet';
-import { LineFrame } from './LineFrame';
 import { StatePanel } from './StatePanel';
 
 export default function LostOrStolenScreen({ route }: ScreenProps<'LostOrStolen'>) {
@@ -30,7 +30,7 @@ export default function LostOrStolenScreen({ route }: ScreenProps<'LostOrStolen'
   }
 
   return (
-    <LineFrame title={t`Lost or stolen`} lineId={lineId}>
+    <LineFrame refreshable title={t`Lost or stolen`} lineId={lineId} width="reading">
       <QueryView query={query} loading={<Skeleton heights={[200, 240]} />}>
         {({ block, actions }) => {
           const state = block && !block.lifted ? block.status : 'none';

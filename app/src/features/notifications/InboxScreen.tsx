@@ -6,14 +6,13 @@ import { StyleSheet } from 'react-native';
 
 import { call } from '../../api/call';
 import { useAction } from '../../api/use-action';
-import { useIsOnline } from '../../device/network';
-import { useDescribeFailure } from '../../i18n/use-describe-failure';
 import { useFormatDate } from '../../i18n/use-format-date';
+import type { ScreenProps } from '../../navigation/screen';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
+import { FailureNotice } from '../../ui/form/SubmitButton';
 import { IconDisc } from '../../ui/Icon';
 import { Message } from '../../ui/Message';
-import { Notice } from '../../ui/Notice';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
@@ -25,20 +24,29 @@ import { PermissionBanner } from './PermissionBanner';
 import { useInbox, useUnreadCount } from './queries';
 import { useOpen } from './use-open';
 
-export default function InboxScreen() {
+export default function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
   const { t } = useLingui();
   const formatDate = useFormatDate();
-  const empty = {
-    title: t`No notifications yet`,
-    text: t`When something needs your attention, you will find it here.`,
-  };
+  const empty = (
+    <Message
+      icon={Bell}
+      title={t`No notifications yet`}
+      text={t`When something needs your attention, you will find it here.`}
+    >
+      <Button
+        variant="secondary"
+        label={t`Choose your alerts`}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Settings' }, { pop: true })}
+      />
+    </Message>
+  );
   return (
     <Screen fixed refreshable title={t`Notifications`} width="reading">
       <PermissionBanner />
       <Unread />
       <PagedList
         query={useInbox()}
-        empty={<Message icon={Bell} {...empty} />}
+        empty={empty}
         groupOf={({ createdAt }) => formatDate(createdAt, 'month')}
       >
         {(notification) => <InboxRow notification={notification} />}
@@ -49,8 +57,6 @@ export default function InboxScreen() {
 
 function Unread() {
   const { t } = useLingui();
-  const describeFailure = useDescribeFailure();
-  const isOnline = useIsOnline();
   const count = useUnreadCount();
   const { run, isBusy, failure } = useAction(() => call('markAllRead'));
   if (count === 0) return null;
@@ -62,11 +68,11 @@ function Unread() {
           variant="quiet"
           label={t`Mark all as read`}
           busy={isBusy}
-          disabled={!isOnline}
+          needsNetwork
           onPress={run}
         />
       </Stack>
-      {failure && <Notice mood="danger" text={describeFailure(failure)} />}
+      <FailureNotice failure={failure} />
     </Stack>
   );
 }

@@ -13,12 +13,11 @@ import { apiQuery } from '../../api/queries';
 import type { ScreenProps } from '../../navigation/screen';
 import { Notice } from '../../ui/Notice';
 import { QueryView } from '../../ui/QueryView';
-import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Skeleton } from '../../ui/Skeleton';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { describeLine } from '../holders/describe';
+import { LineFrame } from '../lines/LineFrame';
 import { useLine } from '../lines/queries';
 import { PermissionBanner } from './PermissionBanner';
 import { SavedSwitch } from './SavedSwitch';
@@ -31,11 +30,7 @@ export default function ThresholdsScreen({ route }: ScreenProps<'Thresholds'>) {
   const settings = useQuery(apiQuery('getNotificationSettings')).data;
 
   return (
-    <Screen
-      title={t`Thresholds`}
-      subtitle={line && describeLine(line.number, line.holderName)}
-      width="reading"
-    >
+    <LineFrame title={t`Thresholds`} lineId={lineId} width="reading">
       <PermissionBanner />
       <QueryView query={query} loading={<Skeleton heights={[180, 180, 180]} />}>
         {({ items }) => (
@@ -57,7 +52,7 @@ export default function ThresholdsScreen({ route }: ScreenProps<'Thresholds'>) {
           </>
         )}
       </QueryView>
-    </Screen>
+    </LineFrame>
   );
 }
 

@@ -12,6 +12,7 @@ import { DeepPanel } from '../../ui/Section';
 import { Skeleton } from '../../ui/Skeleton';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useLine } from '../lines/queries';
 import { UsageFigures } from '../usage/UsageFigures';
 import { OfferCard } from './OfferCard';
 import { useComparison } from './queries';
@@ -20,6 +21,8 @@ export default function ChangeOfferScreen({ route }: ScreenProps<'ChangeOffer'>)
   const { lineId } = route.params;
   const { t } = useLingui();
   const query = useComparison(lineId);
+  // The cards would ask for the line only once they are drawn.
+  useLine(lineId);
   const name = query.data?.current.name;
   const fee = formatEuros(query.data?.current.monthlyFeeCents ?? 0);
 

@@ -13,6 +13,7 @@ import { describeLine } from '../holders/describe';
 import { useLine } from '../lines/queries';
 import { Allowances } from './Allowances';
 import { OrderSheet } from './OrderSheet';
+import { useOrderStart } from './use-order-start';
 
 interface Props {
   lineId: string;
@@ -25,6 +26,7 @@ export function OfferCard({ lineId, offer, comparison: { current, hasClosedCycle
   const { t } = useLingui();
   const navigation = useNavigation();
   const line = useLine(lineId).data;
+  const start = useOrderStart(line?.today);
   const [isChosen, setChosen] = useState(false);
   const isTooSmall = tooSmallFor.length > 0;
   const fee = formatEuros(monthlyFeeCents);
@@ -64,7 +66,7 @@ export function OfferCard({ lineId, offer, comparison: { current, hasClosedCycle
             [t`In place of`, current.name],
             [t`Monthly fee`, fee],
             [t`With the options`, totalFeeCents !== monthlyFeeCents && formatEuros(totalFeeCents)],
-            [t`Starts`, t`As soon as we confirm it`],
+            [t`Starts`, start],
           ]}
           warning={
             isTooSmall ? t`This line has recently used more than this offer includes.` : undefined

@@ -3,20 +3,22 @@ import { useLingui } from '@lingui/react/macro';
 import type { ScreenProps } from '../../navigation/screen';
 import { Columns } from '../../ui/Columns';
 import { QueryView } from '../../ui/QueryView';
-import { Screen } from '../../ui/Screen';
 import { Skeleton } from '../../ui/Skeleton';
-import { describeLine } from '../holders/describe';
+import { LineFrame } from '../lines/LineFrame';
 import { LineStatusNotice } from '../lines/LineStatus';
 import { useLine } from '../lines/queries';
 import { CurrentOffer } from './CurrentOffer';
 import { LineOrders } from './LineOrders';
 import { Options } from './Options';
-import { usePlan } from './queries';
+import { useLatestOrders, usePlan } from './queries';
 
 export default function OfferScreen({ route }: ScreenProps<'Offer'>) {
   const { t } = useLingui();
-  const lineQuery = useLine(route.params.lineId);
-  const planQuery = usePlan(route.params.lineId);
+  const { lineId } = route.params;
+  const lineQuery = useLine(lineId);
+  const planQuery = usePlan(lineId);
+  // The parts below would ask for the orders only once they are drawn.
+  useLatestOrders(lineId);
   const both = {
     ...(lineQuery.error ? lineQuery : planQuery),
     data: lineQuery.data && planQuery.data && { line: lineQuery.data, plan: planQuery.data },
@@ -24,11 +26,7 @@ export default function OfferScreen({ route }: ScreenProps<'Offer'>) {
   };
 
   return (
-    <Screen
-      refreshable
-      title={t`Offer and options`}
-      subtitle={lineQuery.data && describeLine(lineQuery.data.number, lineQuery.data.holderName)}
-    >
+    <LineFrame refreshable title={t`Offer and options`} lineId={lineId}>
       <QueryView query={both} loading={<Skeleton heights={[340, 160]} />}>
         {({ line, plan }) => (
           <>
@@ -43,6 +41,6 @@ export default function OfferScreen({ route }: ScreenProps<'Offer'>) {
           </>
         )}
       </QueryView>
-    </Screen>
+    </LineFrame>
   );
 }

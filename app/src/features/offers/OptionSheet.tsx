@@ -7,6 +7,7 @@ import { formatEuros } from '@telecom/contract/money';
 import { call } from '../../api/call';
 import { describeLine } from '../holders/describe';
 import { OrderSheet } from './OrderSheet';
+import { useOrderStart } from './use-order-start';
 
 interface Props {
   line: LineSummary;
@@ -18,6 +19,7 @@ interface Props {
 
 export function OptionSheet({ line, plan, option, type, onClose }: Props) {
   const { t } = useLingui();
+  const start = useOrderStart(line.today);
   const isAdding = type === 'addOption';
   const others = plan.options.filter(({ id }) => id !== option.id);
   const totalCents = (isAdding ? [...others, option] : others).reduce(
@@ -33,7 +35,7 @@ export function OptionSheet({ line, plan, option, type, onClose }: Props) {
       facts={[
         [t`Line`, describeLine(line.number, line.holderName)],
         [t`Monthly fee`, formatEuros(option.feeCents)],
-        [isAdding ? t`Starts` : t`Ends`, t`As soon as we confirm it`],
+        [isAdding ? t`Starts` : t`Ends`, start],
         [t`New monthly total`, formatEuros(totalCents)],
       ]}
       warning={

@@ -4,9 +4,9 @@ import type { ComponentProps } from 'react';
 
 import { isPassing } from '../../api/api-error';
 import { useAction, type Attempt } from '../../api/use-action';
-import { useDescribeFailure } from '../../i18n/use-describe-failure';
 import { Button } from '../../ui/Button';
 import { Facts } from '../../ui/Facts';
+import { FailureNotice } from '../../ui/form/SubmitButton';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
@@ -25,7 +25,6 @@ interface Props extends ComponentProps<typeof Facts> {
 export function OrderSheet(props: Props) {
   const { title, description, facts, warning, confirmLabel, order, onClose } = props;
   const { t } = useLingui();
-  const describeFailure = useDescribeFailure();
   const queryClient = useQueryClient();
   const { run, isBusy, failure } = useAction(() =>
     order()
@@ -42,7 +41,7 @@ export function OrderSheet(props: Props) {
       {description ? <Text tone="muted">{description}</Text> : null}
       <Facts facts={facts} />
       {warning !== undefined && <Notice mood="warning" text={warning} />}
-      {failure && <Notice mood="danger" text={describeFailure(failure)} />}
+      <FailureNotice failure={failure} />
       <Button needsNetwork label={confirmLabel} busy={isBusy} onPress={run} />
     </Sheet>
   );

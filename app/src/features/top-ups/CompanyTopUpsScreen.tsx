@@ -1,17 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { pagedQuery } from '../../api/queries';
 import { useUser } from '../../api/session';
-import type { ScreenProps, StackParams } from '../../navigation/screen';
+import type { ScreenProps } from '../../navigation/screen';
 import { Screen } from '../../ui/Screen';
 import { LineFilter } from './LineFilter';
 import { TopUpList } from './TopUpList';
 
-export default function CompanyTopUpsScreen({ route }: ScreenProps<'CompanyTopUps'>) {
+export default function CompanyTopUpsScreen({ route, navigation }: ScreenProps<'CompanyTopUps'>) {
   const { t } = useLingui();
-  const navigation = useNavigation<NavigationProp<Pick<StackParams, 'CompanyTopUps'>>>();
   const { companyName } = useUser();
   const lineId = route.params?.lineId;
   const query = useInfiniteQuery(pagedQuery('listCompanyTopUps', { query: { lineId } }));

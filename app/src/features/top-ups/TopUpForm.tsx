@@ -1,34 +1,33 @@
 import { useLingui } from '@lingui/react/macro';
 import type { LineSummary } from '@telecom/contract/features/lines/schemas';
-import { topUpAmountsCents, type TopUpAmountCents } from '@telecom/contract/features/top-ups/rules';
+import type { TopUpAmountCents } from '@telecom/contract/features/top-ups/rules';
 import type { TopUp } from '@telecom/contract/features/top-ups/schemas';
 import { formatEuros } from '@telecom/contract/money';
 import { useState } from 'react';
 
 import { useDescribeFailure } from '../../i18n/use-describe-failure';
 import { Button } from '../../ui/Button';
-import { Chips } from '../../ui/Chips';
 import { Figure } from '../../ui/Figure';
 import { Notice } from '../../ui/Notice';
 import { DeepPanel, Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { AmountPicker } from './AmountPicker';
 import { topUpRefusal } from './eligibility';
 import { PaymentSheet } from './PaymentSheet';
 import { PendingTopUps } from './PendingTopUps';
 import { usePayment } from './use-payment';
 
-const amounts = topUpAmountsCents.map((value) => ({ value, label: formatEuros(value) }));
-
 interface Props {
   line: LineSummary;
+  amountCents: TopUpAmountCents;
+  onChangeAmount: (amountCents: TopUpAmountCents) => void;
   onAnswer: (topUp: TopUp) => void;
 }
 
-export function TopUpForm({ line, onAnswer }: Props) {
+export function TopUpForm({ line, amountCents, onChangeAmount, onAnswer }: Props) {
   const { t } = useLingui();
   const describeFailure = useDescribeFailure();
-  const [amountCents, setAmountCents] = useState<TopUpAmountCents>(1000);
   const [isPaying, setPaying] = useState(false);
   // It outlives the sheet, so closing that loses neither the typed card nor the attempt's key.
   const form = usePayment(line.id, amountCents, onAnswer);
@@ -47,7 +46,7 @@ export function TopUpForm({ line, onAnswer }: Props) {
         <PendingTopUps lineId={line.id} />
       </DeepPanel>
       <Section title={t`How much?`}>
-        <Chips label={t`Amount`} choices={amounts} value={amountCents} onChange={setAmountCents} />
+        <AmountPicker value={amountCents} onChange={onChangeAmount} />
         <Text variant="caption" tone="muted">
           {t`You pay once, by card. The whole amount becomes credit as soon as the bank agrees.`}
         </Text>

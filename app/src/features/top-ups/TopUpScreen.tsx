@@ -1,15 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { LineSummary } from '@telecom/contract/features/lines/schemas';
+import type { TopUpAmountCents } from '@telecom/contract/features/top-ups/rules';
 import { formatEuros } from '@telecom/contract/money';
+import { useState } from 'react';
 
 import { useUser } from '../../api/session';
-import type { ScreenProps, StackParams } from '../../navigation/screen';
+import type { ScreenProps } from '../../navigation/screen';
 import { Button } from '../../ui/Button';
 import { QueryView } from '../../ui/QueryView';
-import { Screen } from '../../ui/Screen';
 import { Skeleton } from '../../ui/Skeleton';
-import { describeLine } from '../holders/describe';
+import { LineFrame } from '../lines/LineFrame';
 import { useLine } from '../lines/queries';
 import { useTopUp } from './queries';
 import { Receipt } from './Receipt';
@@ -17,27 +18,31 @@ import { TopUpForm } from './TopUpForm';
 
 const loading = <Skeleton heights={[140, 220]} />;
 
-export default function TopUpScreen({ route }: ScreenProps<'TopUp'>) {
+export default function TopUpScreen({ route, navigation }: ScreenProps<'TopUp'>) {
   const { t } = useLingui();
-  const navigation = useNavigation<NavigationProp<Pick<StackParams, 'TopUp'>>>();
   const { lineId, topUpId } = route.params;
   const query = useLine(lineId);
+  // It outlives the form, so that another try after a failure is for the same amount.
+  const [amountCents, setAmountCents] = useState<TopUpAmountCents>(1000);
   const show = (shown?: string) => navigation.setParams({ topUpId: shown });
 
   return (
-    <Screen
-      title={t`Top-up`}
-      subtitle={query.data && describeLine(query.data.number, query.data.holderName)}
-      width="form"
-    >
+    <LineFrame title={t`Top-up`} lineId={lineId} width="form">
       {topUpId ? (
         <Outcome line={query.data} topUpId={topUpId} onRetry={show} />
       ) : (
         <QueryView query={query} loading={loading}>
-          {(line) => <TopUpForm line={line} onAnswer={({ id }) => show(id)} />}
+          {(line) => (
+            <TopUpForm
+              line={line}
+              amountCents={amountCents}
+              onChangeAmount={setAmountCents}
+              onAnswer={({ id }) => show(id)}
+            />
+          )}
         </QueryView>
       )}{' '}
-    </Screen>
+    </LineFrame>
   );
 }
 

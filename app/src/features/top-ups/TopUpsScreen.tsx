@@ -5,10 +5,9 @@ import { formatEuros } from '@telecom/contract/money';
 import { pagedQuery } from '../../api/queries';
 import type { ScreenProps } from '../../navigation/screen';
 import { Figure } from '../../ui/Figure';
-import { Screen } from '../../ui/Screen';
 import { DeepPanel } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
-import { describeLine } from '../holders/describe';
+import { LineFrame } from '../lines/LineFrame';
 import { useLine } from '../lines/queries';
 import { TopUpButton } from './TopUpAction';
 import { TopUpList } from './TopUpList';
@@ -29,14 +28,8 @@ export default function TopUpsScreen({ route }: ScreenProps<'TopUps'>) {
   );
 
   return (
-    <Screen
-      fixed
-      refreshable
-      title={t`Top-ups`}
-      subtitle={line && describeLine(line.number, line.holderName)}
-      width="reading"
-    >
+    <LineFrame fixed refreshable title={t`Top-ups`} lineId={lineId} width="reading">
       <TopUpList query={query} header={header} />
-    </Screen>
+    </LineFrame>
   );
 }

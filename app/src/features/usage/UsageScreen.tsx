@@ -1,14 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import type { ScreenProps, StackParams } from '../../navigation/screen';
+import type { ScreenProps } from '../../navigation/screen';
 import { QueryView } from '../../ui/QueryView';
-import { Screen } from '../../ui/Screen';
 import { Skeleton } from '../../ui/Skeleton';
 import { Stack } from '../../ui/Stack';
 import { space, useIsWide } from '../../ui/theme';
-import { describeLine } from '../holders/describe';
+import { LineFrame } from '../lines/LineFrame';
 import { useLine } from '../lines/queries';
 import { ChargeList } from './ChargeList';
 import { CycleFilter } from './CycleFilter';
@@ -17,22 +15,16 @@ import { DailyData } from './DailyData';
 import { ForecastNotices } from './ForecastNotices';
 import { useCharges, useCycleReport } from './queries';
 
-export default function UsageScreen({ route }: ScreenProps<'Usage'>) {
+export default function UsageScreen({ route, navigation }: ScreenProps<'Usage'>) {
   const { lineId, month } = route.params;
   const { t } = useLingui();
-  const navigation = useNavigation<NavigationProp<StackParams, 'Usage'>>();
   const isWide = useIsWide();
   const line = useLine(lineId).data;
   const usage = useCycleReport(lineId, month);
   const charges = useCharges(lineId, month);
 
   return (
-    <Screen
-      fixed
-      refreshable
-      title={t`Usage and charges`}
-      subtitle={line && describeLine(line.number, line.holderName)}
-    >
+    <LineFrame fixed refreshable title={t`Usage and charges`} lineId={lineId}>
       <QueryView query={usage} loading={<Skeleton heights={[44, 140, 320]} />}>
         {(report) => {
           const overview = (
@@ -64,7 +56,7 @@ export default function UsageScreen({ route }: ScreenProps<'Usage'>) {
           );
         }}
       </QueryView>
-    </Screen>
+    </LineFrame>
   );
 }
 
