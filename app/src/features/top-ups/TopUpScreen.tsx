@@ -41,7 +41,7 @@ export default function TopUpScreen({ route, navigation }: ScreenProps<'TopUp'>)
             />
           )}
         </QueryView>
-      )}{' '}
+      )}
     </LineFrame>
   );
 }
