@@ -1,17 +1,13 @@
 import { chooseLanguage, type Language } from '@telecom/contract/language';
-import { getLocales, useLocales, type Locale } from 'expo-localization';
 
+import { deviceLanguages, useDeviceLanguages } from '../device/languages';
 import { usePreferences } from '../device/preferences';
 
 export function currentLanguage(): Language {
-  return usePreferences.getState().language ?? languageOf(getLocales());
+  return usePreferences.getState().language ?? chooseLanguage(deviceLanguages());
 }
 
 export function useLanguage(): Language {
-  const locales = useLocales();
-  return usePreferences((state) => state.language) ?? languageOf(locales);
-}
-
-function languageOf(locales: Locale[]): Language {
-  return chooseLanguage(locales.map((locale) => locale.languageTag));
+  const tags = useDeviceLanguages();
+  return usePreferences((state) => state.language) ?? chooseLanguage(tags);
 }
