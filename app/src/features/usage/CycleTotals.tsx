@@ -6,14 +6,16 @@ import { DeepPanel } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { UsageFigures } from './UsageFigures';
 
-export function CycleTotals({ report: { totals, hiddenBefore } }: { report: CycleReport }) {
+export function CycleTotals({ report }: { report: CycleReport }) {
+  const { totals, hiddenBefore, daysRemoved } = report;
   const { t } = useLingui();
   const formatDate = useFormatDate();
   const day = hiddenBefore && formatDate(hiddenBefore, 'date');
 
   return (
     <DeepPanel>
-      <UsageFigures {...totals} />
+      {/* Without its days, a total cannot be split between two holders. */}
+      {!(daysRemoved && hiddenBefore) && <UsageFigures {...totals} />}
       {day && (
         <Text variant="caption" tone="muted">
           {t`Your history of this line starts on ${day}.`}

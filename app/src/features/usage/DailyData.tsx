@@ -31,7 +31,13 @@ export function DailyData({ report }: { report: CycleReport }) {
       gap="sm"
       aside={latest && <IconButton {...toggle} onPress={() => setList(!isList)} />}
     >
-      {!latest && <Text tone="muted">{t`No usage in this cycle.`}</Text>}
+      {!latest && (
+        <Text tone="muted">
+          {report.daysRemoved
+            ? t`The day-by-day detail of this cycle is no longer kept.`
+            : t`No usage in this cycle.`}
+        </Text>
+      )}
       {latest && !isList && <DayChart key={report.month} days={report.days} first={latest} />}
       {latest && isList && (
         <Stack>
