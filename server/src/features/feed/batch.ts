@@ -6,6 +6,8 @@ import type { FeedKind, LoadContext } from './kind.ts';
 
 export const BATCH_SIZE = 50_000;
 
+export const ONE_PER_LINE = 'write each record on one line, with no array around them';
+
 /** A few milliseconds of work, after which requests and PostgreSQL's replies get their turn. */
 const ENTRIES_PER_TURN = 250;
 
@@ -13,6 +15,8 @@ const ENTRIES_PER_TURN = 250;
 export interface Entry {
   position: string | number;
   record: unknown;
+  /** Why the line could not be parsed, if `record` is only its text. */
+  fault?: string;
 }
 
 export interface Rejection extends Entry {
@@ -31,9 +35,11 @@ export async function validateBatch(context: LoadContext, kind: FeedKind, entrie
   const batch: Batch = { entries, columns: [], copyText: '', rejections: [] };
   const respell = fieldRespeller(Object.keys(kind.record.shape));
 
-  function validate({ position, record: given }: Entry, ordinal: number): string {
+  function validate({ position, record: given, fault }: Entry, ordinal: number): string {
     if (!isObject(given)) {
-      batch.rejections.push({ position, record: given, reason: 'not a JSON object' });
+      const cause = Array.isArray(given) ? ONE_PER_LINE : fault;
+      const reason = cause ? `not a JSON object: ${cause}` : 'not a JSON object';
+      batch.rejections.push({ position, record: given, reason });
       return '';
     }
     const record = respell(given);

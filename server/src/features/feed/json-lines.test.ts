@@ -12,3 +12,12 @@ test('lines keep their numbers whatever ends them, and wherever a chunk ends', a
     ]);
   }
 });
+
+test.each([
+  ['[', 'write each record on one line, with no array around them'],
+  ['{"pin":"7391","sms":NaN,"puk":"50617283"}', "Unexpected token 'N'"],
+  ['pin 7391', "Unexpected token 'p'"],
+  ['{"pin":"7391",}', 'Expected double-quoted property name in JSON at position 14'],
+])('%s is explained without being quoted', async (line, fault) => {
+  expect(await Array.fromAsync(readJsonLines([Buffer.from(line)]))).toMatchObject([[{ fault }]]);
+});

@@ -1,5 +1,5 @@
 import { SetupError } from '../../setup-error.ts';
-import { BATCH_SIZE, type Entry } from './batch.ts';
+import { BATCH_SIZE, ONE_PER_LINE, type Entry } from './batch.ts';
 
 const LONGEST_LINE = 32 * 1024 * 1024;
 const BATCH_CHARACTERS = 8 * 1024 * 1024;
@@ -18,8 +18,9 @@ export async function* readJsonLines(
   for await (const lines of readLines(bytes)) {
     for (const line of lines) {
       position += 1;
-      if (line.trim() === '') continue;
-      entries.push({ position, record: parseOrKeep(line) });
+      const text = line.trim();
+      if (text === '') continue;
+      entries.push(toEntry(position, text));
       characters += line.length;
       if (entries.length < BATCH_SIZE && characters < BATCH_CHARACTERS) continue;
       yield entries;
@@ -50,10 +51,16 @@ async function* readLines(bytes: AsyncIterable<Uint8Array> | Iterable<Uint8Array
   yield [unfinished + decoder.decode()];
 }
 
-function parseOrKeep(line: string): unknown {
+function toEntry(position: number, line: string): Entry {
   try {
-    return JSON.parse(line.trimEnd().replace(/,$/, ''));
-  } catch {
-    return line;
+    return { position, record: JSON.parse(line.endsWith(',') ? line.slice(0, -1) : line) };
+  } catch (error) {
+    return { position, record: line, fault: explain(line, error as SyntaxError) };
   }
+}
+
+function explain(line: string, { message }: SyntaxError): string {
+  if (line === '[' || line === '{') return ONE_PER_LINE;
+  // The rest of the message quotes the line, which may hold a PIN.
+  return message.replace(/,? ?(\.\.\.)?".*| \(line .*/s, '');
 }

@@ -24,11 +24,11 @@ export async function storeDays(storing: Storing): Promise<number> {
       (like daily_usage, starts_on date, company_id text collate "C")
     on commit drop
   `.execute(tx);
-  await allowWholeTableJoins(tx, false);
+  await turnOtherJoins(tx, 'off');
   const { changed, skipped, unmatched } = await replaceDays(storing);
   await sql`analyze changed_usage`.execute(tx);
   await addToCycleTotals(tx, sql`table changed_usage`);
-  await allowWholeTableJoins(tx, true);
+  await turnOtherJoins(tx, 'on');
 
   skip(skipped);
   // Checking beforehand would look every number up twice.
@@ -36,11 +36,14 @@ export async function storeDays(storing: Storing): Promise<number> {
   return changed;
 }
 
-/** PostgreSQL overrates the cost of look-ups, and would read every line and total for each batch. */
-function allowWholeTableJoins(tx: Tx, isAllowed: boolean) {
+/**
+ * Without these, each row is looked up by index. PostgreSQL overrates the cost of that: for each
+ * batch it would read every line and total, or cache look-ups that never repeat.
+ */
+function turnOtherJoins(tx: Tx, state: 'on' | 'off') {
   return sql`
-    set local enable_hashjoin = ${sql.lit(isAllowed)};
-    set local enable_mergejoin = ${sql.lit(isAllowed)};
+    select set_config(method, ${state}, true)
+    from unnest(array['enable_hashjoin', 'enable_mergejoin', 'enable_memoize']) as method
   `.execute(tx);
 }
 
