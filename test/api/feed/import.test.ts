@@ -22,14 +22,14 @@ test('files load a line that its holder can register, and loading them again cha
     usage: aUsage(line, { dataMb: 880 }),
   };
 
-  for (const changed of [1, 0]) {
-    for (const [kind, record] of Object.entries(files)) {
-      expect(await runImport(world, kind, jsonLines(record))).toMatchObject({
-        exitCode: 0,
-        output: expect.stringContaining(`${kind}: 1 loaded, 0 rejected, ${changed} changed`),
-      });
-    }
-  }
+  const expectImport = async (kind, changed) =>
+    expect(await runImport(world, kind, jsonLines(files[kind]))).toMatchObject({
+      exitCode: 0,
+      output: expect.stringContaining(`${kind}: 1 loaded, 0 rejected, ${changed} changed`),
+    });
+
+  for (const kind of Object.keys(files)) await expectImport(kind, 1);
+  await Promise.all(Object.keys(files).map((kind) => expectImport(kind, 0)));
   expect(await dataUsed(await given.holderOf(line))).toBe(880);
 });
 

@@ -4,7 +4,7 @@ import { expect, test, vi } from 'vitest';
 
 import { worldForFile } from '../../support/api-world.ts';
 import { dumpDatabase } from '../../support/dump.ts';
-import { aCompany, aLine, aSim, aUsage } from '../../support/records.ts';
+import { aCompany, aLine, anOption, aSim, aUsage } from '../../support/records.ts';
 
 const world = await worldForFile();
 const { given, billing, internal, db } = world;
@@ -64,6 +64,21 @@ test("totals follow a correction of the line's cycle day", async () => {
   );
   await given.feed('lines', { ...line, cycleStart: '2024-05-15' });
   expect((await usageOf(employee)).data.used).toBe(107);
+});
+
+test('kinds that alternate load in one transaction, each option before the usage that it allows', async () => {
+  const employee = await given.employee({ offer: { dataMb: 100 } });
+  const { line } = employee;
+  const { id: optionId } = await given.feed('options', anOption({ dataMb: 1000 }));
+  await billing.publish('usage', [aUsage(line, { date: '2027-01-02', dataMb: 10 })]);
+  await billing.publish('lineOptions', [{ lineId: line.id, optionId, activeFrom: '2027-01-03' }]);
+  await given.feed('usage', aUsage(line, { dataMb: 200 }));
+
+  expect((await usageOf(employee)).data).toEqual({ used: 210, total: 1100 });
+  expect((await employee.read('/notifications')).items).toEqual([]);
+  const days = db.selectFrom('dailyUsage').where('lineId', '=', line.id);
+  const [first, second] = await days.select('xmin as transaction').execute();
+  expect(first).toEqual(second);
 });
 
 test('a bad record is set aside with its position and reason, and the rest load', async () => {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { date } from './fields.ts';
+import { date, name } from './fields.ts';
 
 test.each([
   ['2024-05-31', ['31/05/2024', '2024/5/31', '05-31-2024', '2024-05-31T00:00:00']],
@@ -14,3 +14,7 @@ test.each(['05/01/2027', '05-Jan-27', '30 Feb 2027', '5 Janvier 2027', '5 ma 202
   '"%s" is never guessed',
   (given) => expect(date.safeParse(given).success).toBe(false),
 );
+
+test('an accent that arrives apart from its letter gives the same name', () => {
+  expect(name.parse('Caffe\u0300')).toBe('Caffè');
+});

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { toIsoDay } from './iso-day.ts';
 
-export const name = text(200).trim().min(1);
+export const name = text(200).trim().normalize().min(1);
 export const signedCents = z.preprocess(unquote, z.int32());
 export const quantity = z.preprocess(unquote, z.int32().min(0));
 export const largeQuantity = z.preprocess(unquote, z.int().min(0));

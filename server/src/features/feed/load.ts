@@ -40,6 +40,7 @@ export async function storeBatch(load: Load, kind: FeedKind, batch: Batch) {
   const skip = (count: number) => (skipped += count);
   const replaceByKey = () => replace(load.tx, kind, batch.columns);
   const changed = await (kind.store?.({ ...load, replaceByKey, reject, skip }) ?? replaceByKey());
+  await sql`drop table staged`.execute(load.tx);
   return { changed, skipped, rejections };
 }
 
@@ -48,7 +49,7 @@ async function stage({ tx, copy }: Load, kind: FeedKind, { columns, copyText }: 
     kind.stagedOnly?.includes(column) ? sql`'' collate "C" as ${sql.ref(column)}` : sql.ref(column),
   );
   await sql`
-    create temporary table staged on commit drop as
+    create temporary table staged as
     select 0 as ordinal, ${sql.join(typed)} from ${sql.table(kind.table)} with no data
   `.execute(tx);
   await copy('staged', ['ordinal', ...columns], copyText);

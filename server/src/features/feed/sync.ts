@@ -3,17 +3,10 @@ import type { Db } from '../../db/database.ts';
 import type { Sweep } from '../../jobs/sweep.ts';
 import type { BillingChange } from '../../operator/billing-feed.ts';
 import { feedKinds } from '../feed-kinds.ts';
-import { BATCH_SIZE, validateBatch, type Entry } from './batch.ts';
-import { inLoad, storeBatch } from './load.ts';
+import { BATCH_SIZE, validateBatch } from './batch.ts';
+import { inLoad, storeBatch, type Load } from './load.ts';
+import { toRuns, type Run } from './runs.ts';
 import { setAside } from './set-aside.ts';
-
-/** Consecutive changes of one kind, and the cursors on either side of them. */
-interface Run {
-  kind: string;
-  entries: Entry[];
-  after: string | null;
-  through: string;
-}
 
 export const syncBilling: Sweep = {
   name: 'sync-billing',
@@ -28,7 +21,9 @@ export const syncBilling: Sweep = {
         await db.updateTable('feedState').set({ syncedAt }).execute();
         return;
       }
-      for (const run of toRuns(cursor, changes)) await loadRun(context, run);
+      for (const run of toRuns(cursor, changes)) {
+        if (!(await loadRun(context, run))) break;
+      }
     }
   },
 };
@@ -42,48 +37,40 @@ async function askBilling({ operator }: Context, cursor: string | null) {
   return changes.slice(0, BATCH_SIZE);
 }
 
-/** The records and the cursor commit together, so a crash neither skips nor repeats a change. */
-async function loadRun(context: Context, { kind: kindName, entries, after, through }: Run) {
-  const kind = feedKinds.get(kindName);
-  const batch = kind && (await validateBatch(context, kind, entries));
+/**
+ * The records and the cursor commit together, so a crash neither skips nor repeats a change. Gives
+ * false if another process got here first: it may have loaded later changes that these would undo.
+ */
+function loadRun(context: Context, { changes, after, through }: Run): Promise<boolean> {
+  const byKind = Map.groupBy(changes, ({ kind }) => kind);
+  // An option goes before the usage that it allows, or that usage would raise a false alert.
+  const kinds = new Set([...feedKinds.keys().filter((kind) => byKind.has(kind)), ...byKind.keys()]);
 
-  await inLoad(context, async (load) => {
-    // Another process got here first, and may have loaded later changes that these would undo.
-    if ((await storedCursor(load.tx)) !== after) return;
-
-    const { skipped, rejections } = batch
-      ? await storeBatch(load, kind, batch)
-      : {
-          skipped: 0,
-          rejections: entries.map((entry) => ({ ...entry, reason: 'not a known kind' })),
-        };
-    await setAside(load, { source: 'billing', kindName, kind }, rejections);
+  return inLoad(context, async (load) => {
+    if ((await storedCursor(load.tx)) !== after) return false;
+    for (const kind of kinds) await loadKind(context, load, kind, byKind.get(kind)!);
     await load.tx.updateTable('feedState').set({ cursor: through }).execute();
-
-    if (rejections.length > 0) {
-      context.log.warn({ kind: kindName, count: rejections.length }, 'billing records rejected');
-    }
-    if (skipped > 0) {
-      context.log.info({ kind: kindName, count: skipped }, 'billing records skipped');
-    }
+    return true;
   });
+}
+
+async function loadKind({ log }: Context, load: Load, kindName: string, changes: BillingChange[]) {
+  const kind = feedKinds.get(kindName);
+  const entries = changes.map(({ cursor, record }) => ({ position: cursor, record }));
+  const { skipped, rejections } = kind
+    ? await storeBatch(load, kind, await validateBatch(load, kind, entries))
+    : {
+        skipped: 0,
+        rejections: entries.map((entry) => ({ ...entry, reason: 'not a known kind' })),
+      };
+  await setAside(load, { source: 'billing', kindName, kind }, rejections);
+
+  const rejected = rejections.length;
+  if (rejected > 0) log.warn({ kind: kindName, count: rejected }, 'billing records rejected');
+  if (skipped > 0) log.info({ kind: kindName, count: skipped }, 'billing records skipped');
 }
 
 async function storedCursor(db: Db): Promise<string | null> {
   const { cursor } = await db.selectFrom('feedState').select('cursor').executeTakeFirstOrThrow();
   return cursor;
-}
-
-function toRuns(start: string | null, changes: BillingChange[]): Run[] {
-  const runs: Run[] = [];
-  for (const { kind, cursor, record } of changes) {
-    let run = runs.at(-1);
-    if (run?.kind !== kind) {
-      run = { kind, entries: [], after: run?.through ?? start, through: cursor };
-      runs.push(run);
-    }
-    run.entries.push({ position: cursor, record });
-    run.through = cursor;
-  }
-  return runs;
 }
