@@ -13,6 +13,7 @@ import {
 } from '../support/browser.ts';
 import { claimedRoom, ownRoom } from '../support/chat.ts';
 import { PASSWORD } from '../support/given.ts';
+import { storage, untilStored } from '../support/offline.ts';
 
 const said = (page, content) => text(page.getByRole('log'), content);
 
@@ -72,7 +73,7 @@ test('two windows: a real figure, the hand-off, the agent’s reply and the clos
   await expect(said(page, 'Hello, this is <b>Sara</b>.')).toBeVisible();
 });
 
-test('an unsent message is kept, and one whose acknowledgement is lost is shown once, as sent', async ({
+test('an unsent message outlasts a restart but not the session, and one whose acknowledgement is lost is shown once, as sent', async ({
   page,
   given,
 }) => {
@@ -95,6 +96,14 @@ test('an unsent message is kept, and one whose acknowledgement is lost is shown 
   await expect(said(page, 'Not sent')).toBeVisible();
   await expectAccessible(page);
 
+  network = 'up';
+  await page.reload();
+  await write(page, 'When does the offer renew?');
+  await expect(said(page, /renews on/)).toBeVisible();
+  await expect(said(page, 'my balance')).toBeVisible();
+  await expect(said(page, 'Not sent')).toBeVisible();
+  await expect(text(page, /is €3,00|Assistant unavailable/)).toHaveCount(0);
+
   network = 'loses the acknowledgement';
   await button(page, 'Send again').click();
   await expect.poll(() => network).toBe('down');
@@ -104,6 +113,15 @@ test('an unsent message is kept, and one whose acknowledgement is lost is shown 
   await expect(said(page, 'my balance')).toHaveCount(1);
   await expect(said(page, 'is €3,00')).toHaveCount(1);
   await expect(text(page, /Not sent|Assistant unavailable/)).toHaveCount(0);
+
+  network = 'down';
+  await page.reload();
+  await write(page, 'a private matter');
+  await untilStored(page, 'a private matter');
+  await page.goto('/settings');
+  await button(page, 'Sign out').click();
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  expect(await storage(page)).not.toContain('a private matter');
 });
 
 test('acceptance 11: Send is disabled offline, and what the agent did meanwhile arrives after', async ({

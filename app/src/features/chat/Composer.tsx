@@ -23,7 +23,8 @@ interface KeyPress {
 export function Composer({ chat, threadId }: { chat: Chat; threadId?: string }) {
   const { t } = useLingui();
   const [draft, setDraft] = useDraft(threadId);
-  const fitsOneLine = oneLine[useIsWide() ? 'wide' : 'phone'].test(draft);
+  const isWide = useIsWide();
+  const fitsOneLine = oneLine[isWide ? 'wide' : 'phone'].test(draft);
   const text = draft.trim();
   const isTooLong = text.length > MAX_MESSAGE_LENGTH;
   const canSend = chat.isOnline && text !== '' && !isTooLong;
@@ -47,6 +48,7 @@ export function Composer({ chat, threadId }: { chat: Chat; threadId?: string }) 
       <Input
         multiline
         autoCorrect
+        autoFocus={isWide}
         autoCapitalize="sentences"
         label={t`Your message`}
         value={draft}

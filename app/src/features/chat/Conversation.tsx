@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
+import { MESSAGES_PER_PAGE } from '@telecom/contract/features/chat/rules';
 import type { Transcript } from '@telecom/contract/features/chat/schemas';
-import { useRef, type ComponentRef, type ReactNode } from 'react';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { call } from '../../api/call';
@@ -36,10 +37,17 @@ export function Conversation({ chat, side, opening, children }: Props) {
   const follow = () =>
     wentBackAt.current !== newestId && list.current?.scrollToEnd({ animated: false });
 
+  // Old messages are removed, so a thread may begin after its first. Only a short page tells.
+  const [hasReachedStart, setReachedStart] = useState(false);
+  const hasEarlier = firstSeq > 1 && messages.length >= MESSAGES_PER_PAGE && !hasReachedStart;
+
   const earlier = useAction(({ threadId }: Transcript) => {
     wentBackAt.current = newestId ?? null;
     const input = { params: { threadId }, query: { before: firstSeq } };
-    return call('getTranscript', input).map(chat.addPage);
+    return call('getTranscript', input).map((page) => {
+      setReachedStart(page.messages.length < MESSAGES_PER_PAGE);
+      chat.addPage(page);
+    });
   });
 
   return (
@@ -55,18 +63,14 @@ export function Conversation({ chat, side, opening, children }: Props) {
       style={styles.list}
       contentContainerStyle={styles.content}
     >
-      {transcript && firstSeq > 1 && (
+      {transcript && hasEarlier && (
         <SubmitButton
           variant="quiet"
           label={t`Show earlier messages`}
           form={{ ...earlier, submit: () => earlier.run(transcript) }}
         />
       )}
-      {isLoading && !chat.isUnavailable ? (
-        <Skeleton heights={[96, 48]} />
-      ) : (
-        firstSeq === 1 && opening
-      )}
+      {isLoading && !chat.isUnavailable ? <Skeleton heights={[96, 48]} /> : !hasEarlier && opening}
       {messages.map((message) => (
         <SentMessage key={message.id} message={message} side={side} />
       ))}

@@ -10,7 +10,6 @@ import { Text } from '../../ui/Text';
 import { ScreenButton } from '../help/ScreenButton';
 import { Bubble } from './Bubble';
 import type { Chat } from './use-chat';
-import type { Unsent } from './use-outbox';
 
 /** Who is looking at the chat. */
 export type Side = 'user' | 'agent';
@@ -37,16 +36,18 @@ export function SentMessage({ message, side }: { message: ChatMessage; side: Sid
   );
 }
 
-export function UnsentMessage({ message, chat }: { message: Unsent; chat: Chat }) {
+export function UnsentMessage({ message, chat }: { message: Chat['unsent'][number]; chat: Chat }) {
   const { t } = useLingui();
   const describeFailure = useDescribeFailure();
-  const { text, failure } = message;
-  if (!failure) return <Bubble isOwn caption={t`Sending…`} text={text} />;
+  const { text, attempt } = message;
+  if (attempt === 'sending') return <Bubble isOwn caption={t`Sending…`} text={text} />;
 
   return (
     <Stack gap="xs">
       <Bubble isOwn hasFailed caption={t({ message: 'Not sent', context: 'chat' })} text={text} />
-      {failure !== 'unreachable' && <Notice mood="danger" text={describeFailure(failure)} />}
+      {attempt && attempt !== 'unreachable' && (
+        <Notice mood="danger" text={describeFailure(attempt)} />
+      )}
       <Stack row wrap justify="flex-end">
         <Button variant="quiet" label={t`Discard`} onPress={() => chat.discard(message)} />
         <Button

@@ -4,6 +4,8 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { lazy } from 'react';
 
 import type { ScreenDefinition } from '../../navigation/screen';
+// Loaded with the app, so that a session which never opens the chat still wipes it.
+import './unsent-store';
 
 declare module '../../navigation/screen' {
   interface StackParams {
@@ -19,6 +21,7 @@ export const chatScreens: ScreenDefinition[] = [
   {
     name: 'Chat',
     path: 'chat',
+    above: 'Help',
     audiences: customers,
     component: lazy(() => import('./ChatScreen')),
   },

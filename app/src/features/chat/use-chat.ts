@@ -55,7 +55,7 @@ export function useChat({ threadId, lineId }: { threadId?: string; lineId?: stri
     query,
     isOnline,
     isUnavailable:
-      isOnline && (!isReachable || outbox.unsent.some(({ failure }) => failure === 'unreachable')),
+      isOnline && (!isReachable || outbox.unsent.some(({ attempt }) => attempt === 'unreachable')),
     addPage: (page: Transcript) => client.setQueryData(options.queryKey, page),
   };
 }

@@ -1,50 +1,41 @@
-import { queryOptions, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ChatMessage, MessageFrame } from '@telecom/contract/features/chat/schemas';
+import { useEffect } from 'react';
 
 import type { FailureCode } from '../../api/api-error';
 import { randomId } from '../../device/random-id';
+import { useLogin } from '../../navigation/audience';
+import { discard, keep, noteAttempt, useUnsentStore, type Unsent } from './unsent-store';
 
-export interface Unsent {
-  id: string;
-  text: string;
-  /** Left out while it is on its way. */
-  failure?: FailureCode;
-}
-
-/**
- * The messages that the server has not acknowledged. They sit in the query cache, so they outlast
- * the screen and end with the session. None is sent again unless the user asks.
- */
+/** Sends a thread's messages. One that fails waits here, and goes again only if the user asks. */
 export function useOutbox(
   threadId: string | undefined,
-  stored: ChatMessage[],
+  transcript: ChatMessage[],
   deliver: (frame: MessageFrame) => Promise<FailureCode | undefined>,
 ) {
-  const client = useQueryClient();
-  const outbox = queryOptions<Unsent[]>({
-    queryKey: ['chatOutbox', threadId],
-    queryFn: skipToken,
-    gcTime: Infinity,
-  });
-  const { data = [] } = useQuery(outbox);
-  const change = (changed: (all: Unsent[]) => Unsent[]) =>
-    client.setQueryData(outbox.queryKey, (all = []) => changed(all));
-  const isUnsent = ({ id }: Unsent) => !stored.some((message) => message.id === id);
+  const authorId = useLogin()?.id;
+  const { messages, attempts } = useUnsentStore();
+  const own = messages.filter((each) => each.authorId === authorId && each.threadId === threadId);
 
-  async function attempt({ id, text }: Unsent) {
-    const mark = (failure?: FailureCode) =>
-      change((all) => all.map((other) => (other.id === id ? { id, text, failure } : other)));
-    mark();
-    mark(await deliver({ type: 'message', id, text }));
+  // Its acknowledgement may have been lost, so it is the transcript that tells.
+  const hasArrived = ({ id }: Unsent) => transcript.some((message) => message.id === id);
+  useEffect(() => own.filter(hasArrived).forEach(discard));
+
+  async function attempt(message: Unsent) {
+    noteAttempt(message, 'sending');
+    const failure = await deliver({ type: 'message', id: message.id, text: message.text });
+    if (failure) noteAttempt(message, failure);
+    else discard(message);
   }
 
   return {
-    unsent: data.filter(isUnsent),
+    unsent: own
+      .filter((message) => !hasArrived(message))
+      .map((message) => ({ ...message, attempt: attempts[message.id] })),
     retry: attempt,
-    discard: ({ id }: Unsent) => change((all) => all.filter((other) => other.id !== id)),
+    discard,
     send: (text: string) => {
-      const message = { id: randomId(), text };
-      change((all) => [...all.filter(isUnsent), message]);
+      const message = { id: randomId(), text, authorId, threadId };
+      keep(message);
       void attempt(message);
     },
   };

@@ -6,13 +6,11 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 
 import { failureCode } from '../../../api/api-error';
-import { call } from '../../../api/call';
 import { apiQuery } from '../../../api/queries';
-import { useAction } from '../../../api/use-action';
 import type { ScreenProps } from '../../../navigation/screen';
 import { Button, IconButton } from '../../../ui/Button';
 import { DetailPane } from '../../../ui/DetailPane';
-import { FailureNotice, SubmitButton } from '../../../ui/form/SubmitButton';
+import { FailureNotice } from '../../../ui/form/SubmitButton';
 import { Message } from '../../../ui/Message';
 import { useHasPane } from '../../../ui/pane';
 import { QueryView } from '../../../ui/QueryView';
@@ -22,7 +20,8 @@ import { Stack } from '../../../ui/Stack';
 import { space } from '../../../ui/theme';
 import { Composer } from '../Composer';
 import { Conversation } from '../Conversation';
-import { useChat, type Chat } from '../use-chat';
+import { useChat } from '../use-chat';
+import { Claim, Release } from './actions';
 import { customerName } from './customer-name';
 import { CustomerSummary } from './CustomerSummary';
 
@@ -43,6 +42,7 @@ export default function AgentChatScreen({ route }: ScreenProps<'AgentChat'>) {
     <Screen
       fixed
       title={customer.data ? customerName(customer.data) : t`Chat`}
+      subtitle={customer.data?.companyName}
       actions={
         !hasPane && (
           <IconButton label={t`Customer`} icon={UserRound} onPress={() => setSheetOpen(true)} />
@@ -69,47 +69,6 @@ export default function AgentChatScreen({ route }: ScreenProps<'AgentChat'>) {
         </Sheet>
       )}
     </Screen>
-  );
-}
-
-function Claim({ chat, threadId }: { chat: Chat; threadId: string }) {
-  const { t } = useLingui();
-  const claim = useAction(() =>
-    call('claimChat', { params: { threadId } }).orTee(() => void chat.query.refetch()),
-  );
-  return (
-    <Stack gap="md" style={{ paddingBottom: space.lg }}>
-      <SubmitButton label={t`Take this chat`} form={{ ...claim, submit: claim.run }} />
-    </Stack>
-  );
-}
-
-function Release({ threadId }: { threadId: string }) {
-  const { t } = useLingui();
-  const navigation = useNavigation();
-  const { run, isBusy, failure } = useAction((state: 'bot' | 'closed') =>
-    call('releaseChat', { params: { threadId }, body: { state } }).map(() => navigation.goBack()),
-  );
-  return (
-    <Stack gap="md" style={{ paddingBottom: space.lg }}>
-      <FailureNotice failure={failure} />
-      <Stack row wrap justify="space-between">
-        <Button
-          variant="quiet"
-          needsNetwork
-          label={t`Hand back`}
-          disabled={isBusy}
-          onPress={() => run('bot')}
-        />
-        <Button
-          variant="secondary"
-          needsNetwork
-          label={t`Close chat`}
-          disabled={isBusy}
-          onPress={() => run('closed')}
-        />
-      </Stack>
-    </Stack>
   );
 }
 

@@ -2,14 +2,18 @@ import { useLingui } from '@lingui/react/macro';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { QueuedChat } from '@telecom/contract/features/chat/schemas';
+import { formatCount } from '@telecom/contract/quantity';
 
 import { apiQuery } from '../../../api/queries';
 import { Badge } from '../../../ui/Badge';
+import { Button } from '../../../ui/Button';
 import { Columns } from '../../../ui/Columns';
+import { Figure } from '../../../ui/Figure';
 import { QueryView } from '../../../ui/QueryView';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
-import { Section } from '../../../ui/Section';
+import { DeepPanel, Section } from '../../../ui/Section';
+import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { customerName } from './customer-name';
 
@@ -28,21 +32,42 @@ export default function QueueScreen() {
     <Screen title={t`Chats`}>
       <QueryView query={query}>
         {({ mine, waiting, waitingCount }) => (
-          <Columns>
-            <Chats
-              title={t`Waiting (${waitingCount})`}
-              chats={waiting}
-              empty={t`Nobody is waiting. New requests appear here by themselves.`}
-            />
-            <Chats
-              title={t`Your chats`}
-              chats={mine}
-              empty={t`The chats that you take appear here.`}
-            />
-          </Columns>
+          <>
+            <Headline count={waitingCount} first={waiting[0]} />
+            <Columns>
+              <Chats
+                title={t`Queue`}
+                chats={waiting}
+                empty={t`Nobody is waiting. New requests appear here by themselves.`}
+              />
+              <Chats
+                title={t`Your chats`}
+                chats={mine}
+                empty={t`The chats that you take appear here.`}
+              />
+            </Columns>
+          </>
         )}
       </QueryView>
     </Screen>
+  );
+}
+
+function Headline({ count, first }: { count: number; first?: QueuedChat }) {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  return (
+    <DeepPanel>
+      <Stack row wrap gap="lg">
+        <Figure large label={t`Customers waiting`} value={formatCount(count)} />
+        {first && (
+          <Button
+            label={t`Open the next`}
+            onPress={() => navigation.navigate('AgentChat', { threadId: first.threadId })}
+          />
+        )}
+      </Stack>
+    </DeepPanel>
   );
 }
 
@@ -54,8 +79,8 @@ function Chats({ title, chats, empty }: { title: string; chats: QueuedChat[]; em
       {chats.map(({ threadId, lastText, waitingSeconds, ...customer }) => (
         <Row
           key={threadId}
-          title={customerName(customer)}
-          subtitle={`${customer.companyName}\n${previewOf(lastText ?? '')}`}
+          title={customer.companyName}
+          subtitle={`${customerName(customer)}\n${previewOf(lastText ?? '')}`}
           trailing={<Wait seconds={waitingSeconds} />}
           onPress={() => navigation.navigate('AgentChat', { threadId })}
         />
