@@ -9,7 +9,9 @@ import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { Spinner } from '../ui/Spinner';
 import { Stack } from '../ui/Stack';
 import { useColors, useIsWide, useTheme } from '../ui/theme';
+import { FocusScope } from './FocusScope';
 import { linkingFor, takeOpeningState } from './linking';
+import { NotFoundScreen } from './NotFoundScreen';
 import type { Audience, ScreenDefinition, TabDefinition } from './screen';
 import { Sidebar, TabBar } from './TabMenu';
 
@@ -27,8 +29,8 @@ export function Navigator({
   const ownScreens = screens.filter(({ audiences }) => audiences.includes(audience));
   const tabs = ownScreens.filter((screen) => screen.tab !== undefined);
   const stack = ownScreens.filter((screen) => screen.tab === undefined);
-  const linking = linkingFor(tabs, stack);
-  const [initialState] = useState(() => takeOpeningState(linking));
+  const linking = linkingFor(ownScreens, screens);
+  const [initialState] = useState(() => takeOpeningState(linking, ownScreens));
   const hasSidebar = useIsWide() && tabs.length > 0;
 
   return (
@@ -45,7 +47,7 @@ export function Navigator({
         screenLayout={guardScreen}
         layout={({ children, state }) => (
           <Stack row grow align="stretch">
-            {hasSidebar && <Sidebar tabs={tabs} activeName={activeTabName(state, ownScreens)} />}
+            {hasSidebar && <Sidebar tabs={tabs} activeName={activeTabName(state)} />}
             <Stack grow>{children}</Stack>
           </Stack>
         )}
@@ -56,6 +58,7 @@ export function Navigator({
         {stack.map(({ name, component }) => (
           <RootStack.Screen key={name} name={name} component={component as ComponentType} />
         ))}
+        <RootStack.Screen name="NotFound" component={NotFoundScreen} />
       </RootStack.Navigator>
     </NavigationContainer>
   );
@@ -82,21 +85,17 @@ function TabNavigator({ tabs }: { tabs: TabDefinition[] }) {
 /** Most screens load on first use, which can take a moment or fail. */
 function guardScreen({ children }: { children: ReactNode }) {
   return (
-    <ErrorBoundary>
-      <Suspense fallback={<Spinner fill />}>{children}</Suspense>
-    </ErrorBoundary>
+    <FocusScope>
+      <ErrorBoundary>
+        <Suspense fallback={<Spinner fill />}>{children}</Suspense>
+      </ErrorBoundary>
+    </FocusScope>
   );
 }
 
-/** The tab last opened or, beneath a screen reached by a link, the one whose URL leads to it. */
-function activeTabName(
-  { routes: [tabsRoute, above] }: NavigationState,
-  screens: ScreenDefinition[],
-) {
-  const opened = tabsRoute?.state;
-  if (opened) return opened.routes[opened.index ?? 0]?.name;
-  const section = screens.find(({ name }) => name === above?.name)?.path.split('/')[0];
-  return screens.find(({ tab, path }) => tab && path === section)?.name;
+function activeTabName({ routes }: NavigationState) {
+  const tabs = routes[0]?.state;
+  return tabs?.routes[tabs.index ?? 0]?.name;
 }
 
 function useNavigationTheme(): Theme {

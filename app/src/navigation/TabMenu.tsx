@@ -1,14 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { CommonActions, useLinkProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Brand } from '../ui/Brand';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { radius, space, useColors } from '../ui/theme';
-import { Touchable } from '../ui/Touchable';
-import type { TabDefinition, TabParams } from './screen';
+import type { TabDefinition } from './screen';
 
 interface MenuProps {
   tabs: TabDefinition[];
@@ -18,24 +18,39 @@ interface MenuProps {
 
 function useMenuItems({ tabs, activeName = tabs[0]?.name }: MenuProps) {
   const { t } = useLingui();
-  const navigation = useNavigation();
-  return tabs.map(({ name, tab }) => {
+  return tabs.map(({ name, path, tab: { label, icon } }) => {
     const isActive = name === activeName;
-    const target = { screen: name } as NavigatorScreenParams<TabParams>;
-    return {
-      name,
-      label: t(tab.label),
-      icon: tab.icon,
-      isActive,
-      tone: isActive ? 'accent' : 'muted',
-      link: {
-        role: 'link',
-        'aria-current': isActive && 'page',
-        accessibilityState: { selected: isActive },
-        onPress: () => navigation.navigate('Tabs', target, { pop: true }),
-      },
-    } as const;
+    const tone = isActive ? 'accent' : 'muted';
+    return { name, path, isActive, label: t(label), icon, tone } as const;
   });
+}
+
+interface LinkProps {
+  name: string;
+  path: string;
+  isActive: boolean;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** On the web a real link, which Enter follows and which can open in a new tab. */
+function TabLink({ name, path, isActive, style, children }: LinkProps) {
+  const colors = useColors();
+  // With `merge`, a tab keeps its filters while another is on show.
+  const action = CommonActions.navigate('Tabs', { screen: name, merge: true }, { pop: true });
+  return (
+    <Pressable
+      {...useLinkProps({ href: `/${path}`, action })}
+      aria-current={isActive && 'page'}
+      accessibilityState={{ selected: isActive }}
+      style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
+        (pressed || hovered) && { backgroundColor: colors.hover },
+        style,
+      ]}
+    >
+      {children}
+    </Pressable>
+  );
 }
 
 export function TabBar(props: MenuProps) {
@@ -46,15 +61,15 @@ export function TabBar(props: MenuProps) {
       edges={['bottom', 'left', 'right']}
       style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.line }]}
     >
-      {useMenuItems(props).map(({ name, label, icon, isActive, tone, link }) => (
-        <Touchable key={name} {...link} style={styles.tab}>
-          <View style={[styles.tabIcon, isActive && { backgroundColor: colors.accentSoft }]}>
+      {useMenuItems(props).map(({ label, icon, tone, ...link }) => (
+        <TabLink key={link.name} {...link} style={styles.tab}>
+          <View style={[styles.tabIcon, link.isActive && { backgroundColor: colors.accentSoft }]}>
             <Icon icon={icon} tone={tone} />
           </View>
           <Text variant="micro" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
             {label}
           </Text>
-        </Touchable>
+        </TabLink>
       ))}
     </SafeAreaView>
   );
@@ -71,17 +86,17 @@ export function Sidebar(props: MenuProps) {
       <View style={styles.brand}>
         <Brand />
       </View>
-      {useMenuItems(props).map(({ name, label, icon, isActive, tone, link }) => (
-        <Touchable
-          key={name}
+      {useMenuItems(props).map(({ label, icon, tone, ...link }) => (
+        <TabLink
+          key={link.name}
           {...link}
-          style={[styles.entry, isActive && { backgroundColor: colors.accentSoft }]}
+          style={[styles.entry, link.isActive && { backgroundColor: colors.accentSoft }]}
         >
           <Icon icon={icon} tone={tone} />
           <Text variant="strong" tone={tone}>
             {label}
           </Text>
-        </Touchable>
+        </TabLink>
       ))}
     </SafeAreaView>
   );
@@ -89,7 +104,8 @@ export function Sidebar(props: MenuProps) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  // A long name takes the room that a short one leaves.
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
   tabIcon: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.pill },
   sidebar: { width: 248, gap: space.xs, padding: space.lg },
   brand: { paddingHorizontal: space.sm, paddingTop: space.lg, paddingBottom: space.xl },

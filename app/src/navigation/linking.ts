@@ -3,7 +3,7 @@ import {
   type LinkingOptions,
   type ParamListBase,
 } from '@react-navigation/native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { ScreenDefinition } from './screen';
 
@@ -16,21 +16,45 @@ export async function rememberOpeningLink(): Promise<void> {
   openingPath = url?.replace(SCHEME, '').replace(/^https?:\/\/[^/]+/, '');
 }
 
-export function linkingFor(tabs: ScreenDefinition[], stack: ScreenDefinition[]) {
-  const paths = (screens: ScreenDefinition[]) =>
-    Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+const pathsOf = (screens: ScreenDefinition[]) =>
+  Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+
+export function linkingFor(own: ScreenDefinition[], all: ScreenDefinition[]) {
+  const tabs = own.filter(({ tab }) => tab);
+  const stack = own.filter(({ tab }) => !tab);
   const hasTabs = tabs.length > 0;
   const config = {
     // Puts the first screen beneath a linked one, so that there is somewhere to go back to.
     initialRouteName: hasTabs ? 'Tabs' : stack[0]?.name,
-    screens: { ...(hasTabs && { Tabs: { screens: paths(tabs) } }), ...paths(stack) },
+    screens: { ...(hasTabs && { Tabs: { screens: pathsOf(tabs) } }), ...pathsOf(stack) },
+  } as LinkingOptions<ParamListBase>['config'];
+
+  // Another audience's address, such as Sign-in's just after signing in, leads to the first screen.
+  function ifMistyped(path: string): ReturnType<typeof getStateFromPath> {
+    const isKnown = all.some((screen) => getStateFromPath(path, { screens: pathsOf([screen]) }));
+    if (isKnown || !hasTabs || Platform.OS !== 'web') return undefined;
+    return { routes: [{ name: 'Tabs' }, { name: 'NotFound', path }] };
+  }
+
+  return {
+    prefixes: [SCHEME],
+    config,
+    getStateFromPath: (path: string) => getStateFromPath(path, config) ?? ifMistyped(path),
   };
-  return { prefixes: [SCHEME], config } as LinkingOptions<ParamListBase>;
 }
 
 /** The link that opened the app waits, through sign-in, for the first navigator that has its screen. */
-export function takeOpeningState({ config }: LinkingOptions<ParamListBase>) {
-  const state = openingPath ? getStateFromPath(openingPath, config) : undefined;
+export function takeOpeningState(linking: ReturnType<typeof linkingFor>, own: ScreenDefinition[]) {
+  const state = openingPath ? linking.getStateFromPath(openingPath) : undefined;
   if (state) openingPath = undefined;
-  return state;
+
+  const linked = state?.routes[1];
+  const tab = linked && tabBeneath(linked.name, own);
+  return tab ? { routes: [{ name: 'Tabs', state: { routes: [{ name: tab }] } }, linked] } : state;
+}
+
+function tabBeneath(name: string, own: ScreenDefinition[]) {
+  const screen = own.find((each) => each.name === name);
+  const section = screen?.path.split('/')[0];
+  return screen?.above ?? own.find(({ tab, path }) => tab && path === section)?.name;
 }

@@ -30,7 +30,10 @@ export function BarChart({ label, series, selected, onSelect, ignoresHover, ...d
   const bar = bars[selected];
   const figures = series.map((name, index) => `${name} ${format(bar?.values[index] ?? 0)}`);
 
-  const select = (index: number) => onSelect(Math.max(0, Math.min(bars.length - 1, index)));
+  function select(wanted: number) {
+    const index = Math.max(0, Math.min(bars.length - 1, wanted));
+    if (index !== selected) onSelect(index);
+  }
   const touch = ({ nativeEvent }: GestureResponderEvent) =>
     select(layout.indexAt(nativeEvent.locationX));
   const stepOfKey: Record<string, number> = {

@@ -1,9 +1,8 @@
 // The picture of a `BarChart`.
 import { scaleBand, scaleLinear } from 'd3-scale';
-import { useWindowDimensions } from 'react-native';
 import Svg, { G, Line, Rect, Text } from 'react-native-svg';
 
-import { space, typography, useColors, useSeriesColors } from './theme';
+import { space, typography, useColors, useSeriesColors, useTextScale } from './theme';
 
 const PLOT_HEIGHT = 168;
 const WIDEST_BAR = 32;
@@ -14,12 +13,17 @@ export interface BarData {
   bars: { label: string; tick: string; values: number[] }[];
   /** Puts a value into words. Values are whole numbers, and negative ones hang below the axis. */
   format: (value: number) => string;
+  /** A shorter form, for the round values of the grid lines. */
+  formatRound?: (value: number) => string;
   /** The larger unit that grid lines are round in, such as 1,024 for megabytes. */
   unit?: number;
 }
 
-export function useBarLayout({ bars, format, unit = 1 }: BarData, width: number) {
-  const fontSize = typography.micro.fontSize * Math.min(2, useWindowDimensions().fontScale);
+export function useBarLayout(
+  { bars, format, formatRound = format, unit = 1 }: BarData,
+  width: number,
+) {
+  const fontSize = typography.micro.fontSize * useTextScale();
   const widthOf = (words: string[]) => 0.6 * fontSize * Math.max(...words.map((w) => w.length));
 
   const stacks = bars.map(({ values }) => stack(values));
@@ -31,7 +35,7 @@ export function useBarLayout({ bars, format, unit = 1 }: BarData, width: number)
   scale.domain([least / step, scale.domain()[1]!]);
   const y = (value: number) => scale(value / step);
   const gridValues = new Set(scale.ticks(GRID_LINES).map((tick) => Math.round(tick * step)));
-  const grid = [...gridValues].map((value) => ({ y: y(value), label: format(value) }));
+  const grid = [...gridValues].map((value) => ({ y: y(value), label: formatRound(value) }));
 
   const left = widthOf(grid.map((line) => line.label)) + space.sm;
   const x = scaleBand(bars.keys(), [left, width]);

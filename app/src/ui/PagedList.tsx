@@ -1,10 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useRefresh } from '../api/use-refresh';
 import { useIsOnline } from '../device/network';
 import { QueryView } from './QueryView';
 import { useSectionInset } from './Section';
@@ -12,6 +10,7 @@ import { Spinner } from './Spinner';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { radius, space, useColors } from './theme';
+import { VirtualList } from './VirtualList';
 
 interface Props<Item> {
   /** From `useInfiniteQuery(pagedQuery(…))`. */
@@ -61,38 +60,34 @@ export function PagedList<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
-      {...usePaging(query)}
-      tabIndex={0}
-      data={items}
-      renderItem={renderItem}
-      ListHeaderComponent={
-        <Stack gap="lg" style={Boolean(header) && styles.header}>
-          {header}
-          <QueryView query={query} empty={empty}>
-            {() => null}
-          </QueryView>
-        </Stack>
-      }
-    />
+    <View style={styles.bleed}>
+      <VirtualList
+        {...usePaging(query)}
+        tabIndex={0}
+        data={items}
+        contentContainerStyle={styles.content}
+        renderItem={renderItem}
+        ListHeaderComponent={
+          <Stack gap="lg" style={Boolean(header) && styles.header}>
+            {header}
+            <QueryView query={query} empty={empty}>
+              {() => null}
+            </QueryView>
+          </Stack>
+        }
+      />
+    </View>
   );
 }
 
-/** What makes a `FlashList` fetch the next page near its end, and refresh when pulled. */
+/** What makes a `VirtualList` fetch the next page near its end. */
 export function usePaging(query: UseInfiniteQueryResult) {
-  const { isRefreshing, refresh } = useRefresh();
   return {
-    keyExtractor: (item: { id: string }) => item.id,
     ListFooterComponent: (
       <Footer hasMore={query.hasNextPage} isLoading={query.isFetchingNextPage} />
     ),
     onEndReached: () => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false }),
-    onEndReachedThreshold: 1,
-    refreshing: isRefreshing,
-    onRefresh: refresh,
-    keyboardShouldPersistTaps: 'handled',
-    maintainVisibleContentPosition: { disabled: true },
-  } as const;
+  };
 }
 
 function Footer({ hasMore, isLoading }: { hasMore: boolean; isLoading: boolean }) {
@@ -112,6 +107,9 @@ function Footer({ hasMore, isLoading }: { hasMore: boolean; isLoading: boolean }
 }
 
 const styles = StyleSheet.create({
+  // It reaches into the screen's margins, so that it cuts neither a focus ring nor sliding chips.
+  bleed: { flex: 1, marginHorizontal: -space.lg },
+  content: { paddingHorizontal: space.lg },
   header: { paddingBottom: space.lg },
   group: { paddingBottom: space.sm },
   laterGroup: { paddingTop: space.lg },

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { usePaging } from './PagedList';
@@ -9,6 +8,7 @@ import { Stack } from './Stack';
 import { TableHeader, type Sorting } from './TableHeader';
 import { TableRow, type Column } from './TableRow';
 import { radius, space, useColors } from './theme';
+import { VirtualList, type VirtualListProps } from './VirtualList';
 
 interface RowsProps<Item, Sort> {
   /** From `useInfiniteQuery(pagedQuery(…))`. */
@@ -53,31 +53,28 @@ export function Table<Item extends { id: string }, Sort>(props: Props<Item, Sort
   );
 }
 
-const atOnce = { minimumViewTime: 0 };
+type OnSight = NonNullable<VirtualListProps<unknown>['onViewableItemsChanged']>;
 
-// FlashList reuses its rows, so their order in the page is not the order that Tab should follow.
 function Rows<Item extends { id: string }, Sort>(props: RowsProps<Item, Sort>) {
   const { query, columns, openId, isSelected, onOpen } = props;
   const items = query.data ?? [];
   const [stop, setStop] = useState({ index: 0, takesFocus: false });
   const stopIndex = Math.max(0, Math.min(stop.index, items.length - 1));
 
-  function keepStopInSight(inSight: number[]) {
+  const keepStopInSight = useCallback<OnSight>(({ viewableItems }) => {
+    const inSight = viewableItems.flatMap(({ index }) => index ?? []);
     setStop((last) =>
       last.takesFocus || inSight.includes(last.index)
         ? last
         : { index: inSight[0] ?? 0, takesFocus: false },
     );
-  }
+  }, []);
 
   return (
-    <FlashList
+    <VirtualList
       {...usePaging(query)}
       data={items}
-      viewabilityConfig={atOnce}
-      onViewableItemsChanged={({ viewableItems }) =>
-        keepStopInSight(viewableItems.flatMap(({ index }) => index ?? []))
-      }
+      onViewableItemsChanged={keepStopInSight}
       renderItem={({ item, index }) => (
         <TableRow
           item={item}

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space, useColors } from './theme';
+import { space, useColors } from './theme';
 import { Touchable } from './Touchable';
 
 export interface Column<Item, Sort> {
@@ -87,6 +87,6 @@ export function TableRow<Item>(props: Props<Item>) {
 export const rowStyles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.lg, paddingHorizontal: space.lg },
   // The focus ring goes inside, where the list's edge does not cut it.
-  inBody: { paddingVertical: space.md, borderRadius: radius.section, outlineOffset: -2 },
+  inBody: { paddingVertical: space.md, outlineOffset: -2 },
   cell: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

@@ -1,7 +1,6 @@
 import { createContext, use } from 'react';
-import { useWindowDimensions } from 'react-native';
 
-import { useIsWide } from './theme';
+import { useIsWide, useWidthForText } from './theme';
 
 const PANE_FROM = 1200;
 
@@ -9,7 +8,7 @@ export const InPane = createContext(false);
 
 /** Whether the window has room for a `DetailPane` beside a list. */
 export function useHasPane(): boolean {
-  return useWindowDimensions().width >= PANE_FROM;
+  return useWidthForText() >= PANE_FROM;
 }
 
 /** Whether content can spread out. In a pane it cannot, however wide the window is. */

@@ -1,10 +1,11 @@
+import type { LineOutcome } from '@telecom/contract/features/bulk-changes/rules';
 import { lazy } from 'react';
 
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
   interface StackParams {
-    BulkChange: { bulkChangeId: string };
+    BulkChange: { bulkChangeId: string; outcome?: LineOutcome };
   }
 }
 
@@ -12,6 +13,7 @@ export const bulkChangeScreens: ScreenDefinition[] = [
   {
     name: 'BulkChange',
     path: 'bulk-changes/:bulkChangeId',
+    above: 'Lines',
     audiences: ['manager'],
     component: lazy(() => import('./BulkChangeScreen')),
   },

@@ -12,6 +12,7 @@ export const holderScreens: ScreenDefinition[] = [
   {
     name: 'ImportHolders',
     path: 'holders/import',
+    above: 'Lines',
     audiences: ['manager'],
     component: lazy(() => import('./ImportScreen')),
   },
