@@ -14,10 +14,6 @@ import { anInvoice, aRow, givenInvoice, givenManager } from '../support/invoices
 
 const listed = (page, { number }) => page.getByRole('button', { name: number });
 
-test.afterEach(({ world }) => {
-  world.mail.state.isDown = false;
-});
-
 test('acceptance 8: invoice send validation', async ({ page, world }) => {
   const manager = await givenManager(world);
   const invoice = await givenInvoice(world, manager.companyId);
@@ -112,6 +108,10 @@ test('at a desk: the list beside its detail, what is missing, the rows and the f
   await expect(text(page, 'Canone Prova 10')).toBeHidden();
   await page.getByRole('radio', { name: 'All items' }).click();
   await expect(text(page, 'Canone Prova 10')).toBeVisible();
+  await page.getByRole('searchbox').fill('0401');
+  await expect(page).toHaveURL(/q=0401/);
+  await page.reload();
+  await expect(page.getByRole('searchbox')).toHaveValue('0401');
 });
 
 test('the panel issues and pays an invoice, and a send outlasts its mail outage', async ({

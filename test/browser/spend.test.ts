@@ -49,6 +49,7 @@ test('a manager traces a high invoice to roaming, exports it and sends it on', a
 
   await page.getByRole('slider').press('ArrowLeft');
   await page.getByRole('slider').press('ArrowLeft');
+  await expect(page).toHaveURL('/spend?by=costCentre&month=2026-11');
   const november = (await manager.read('/spend')).months.at(-3);
   expect(november.invoices.map((invoice) => Math.sign(invoice.amountCents))).toEqual([1, -1]);
   expect(sumOf((await exportFrom(page)).centres, 'total')).toBe(november.totalCents);
@@ -96,7 +97,7 @@ test('a manager finds the forgotten SIMs, keeps one, orders a saving and asks an
   const [unused, ...others] = (await manager.read('/savings?kind=unusedOption')).items;
   await chip(/^Unused options/).click();
   await rows(page, `${unused.option.name} not used`).first().click();
-  await button(sheet, 'Remove the option').click();
+  await button(sheet, 'Deactivate').click();
   await button(sheet, 'Deactivate option').click();
   await expect(text(page, /^Requested$/)).toBeVisible();
   await expectAccessible(page);

@@ -1,21 +1,19 @@
 import { useLingui } from '@lingui/react/macro';
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 
 import { pagedQuery } from '../../api/queries';
 import { useUser } from '../../api/session';
 import { useFormatDate } from '../../i18n/use-format-date';
-import type { ScreenProps, StackParams } from '../../navigation/screen';
+import type { ScreenProps } from '../../navigation/screen';
 import { Message } from '../../ui/Message';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { LineFilter } from '../top-ups/LineFilter';
 import { EntryRow } from './EntryRow';
 
-export default function ActivityScreen({ route }: ScreenProps<'Activity'>) {
+export default function ActivityScreen({ route, navigation }: ScreenProps<'Activity'>) {
   const { t } = useLingui();
-  const navigation = useNavigation<NavigationProp<Pick<StackParams, 'Activity'>>>();
   const formatDate = useFormatDate();
   const { companyName } = useUser();
   const lineId = route.params?.lineId;
@@ -32,6 +30,7 @@ export default function ActivityScreen({ route }: ScreenProps<'Activity'>) {
     <Screen fixed refreshable title={t`Activity`} subtitle={companyName} width="reading">
       <LineFilter lineId={lineId} onChange={(chosen) => navigation.setParams({ lineId: chosen })} />
       <PagedList
+        key={lineId}
         query={query}
         empty={empty}
         groupOf={({ createdAt }) => formatDate(createdAt, 'month')}

@@ -13,6 +13,7 @@ import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useIsWide } from '../../ui/theme';
 import { outcomes } from '../bulk-changes/words';
+import { describeLine } from '../holders/describe';
 import { actions } from './words';
 
 const joined = (separator: string, ...parts: (string | null)[]) =>
@@ -25,7 +26,7 @@ export function EntryRow({ entry }: { entry: ActivityEntry }) {
   const { label, icon, screen } = actions[entry.action];
 
   function which() {
-    if (lineNumber) return joined(' · ', formatPhone(lineNumber), entry.holderName);
+    if (lineNumber) return describeLine(lineNumber, entry.holderName);
     const { pending = 0, done = 0, rejected = 0 } = bulkChange ?? {};
     const count = formatCount(entry.lineCount ?? pending + done + rejected);
     return count === '1' ? t`1 line` : t`${count} lines`;

@@ -1,12 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { lineOutcomes, type LineOutcome } from '@telecom/contract/features/bulk-changes/rules';
 import type { BulkChange, ChangedLine } from '@telecom/contract/features/bulk-changes/schemas';
 import { formatPhone } from '@telecom/contract/phone';
 import { formatCount } from '@telecom/contract/quantity';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useEffect, useState } from 'react';
 
 import { apiQuery, pagedQuery } from '../../api/queries';
 import { useFormatDate } from '../../i18n/use-format-date';
@@ -21,16 +20,18 @@ import { Screen } from '../../ui/Screen';
 import { Progress } from './Progress';
 import { obstacleName, outcomes } from './words';
 
-const POLL_MS = 3000;
-
-export default function BulkChangeScreen({ route }: ScreenProps<'BulkChange'>) {
+export default function BulkChangeScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'BulkChange'>) {
   const { t } = useLingui();
   const formatDate = useFormatDate();
-  const isFocused = useIsFocused();
-  const query = useQuery({
-    ...apiQuery('getBulkChange', { params: { bulkChangeId: route.params.bulkChangeId } }),
-    refetchInterval: ({ state }) => isFocused && Boolean(state.data?.counts.pending) && POLL_MS,
-  });
+  const { bulkChangeId } = params;
+  const outcome = lineOutcomes.find((known) => known === params.outcome);
+  const query = useQuery(apiQuery('getBulkChange', { params: { bulkChangeId } }));
+  const lines = useInfiniteQuery(
+    pagedQuery('listBulkChangeLines', { params: { bulkChangeId }, query: { outcome } }),
+  );
   const kind = query.data?.type === 'addOption' ? t`Activation` : t`Deactivation`;
 
   return (
@@ -41,47 +42,52 @@ export default function BulkChangeScreen({ route }: ScreenProps<'BulkChange'>) {
       title={query.data?.optionName ?? t`Bulk change`}
       subtitle={query.data && `${kind} · ${formatDate(query.data.createdAt, 'moment')}`}
     >
-      <QueryView query={query}>{(change) => <Outcomes change={change} />}</QueryView>
+      <QueryView query={query}>
+        {(change) => (
+          <PagedList
+            query={lines}
+            header={
+              <>
+                <Progress change={change} />
+                <OutcomeFilter
+                  counts={change.counts}
+                  outcome={outcome}
+                  onChange={(chosen) => navigation.setParams({ outcome: chosen })}
+                />
+              </>
+            }
+            empty={<Message icon={ListChecks} title={t`No line has this outcome`} />}
+          >
+            {(line) => <OutcomeRow line={line} />}
+          </PagedList>
+        )}
+      </QueryView>
     </Screen>
   );
 }
 
-function Outcomes({ change }: { change: BulkChange }) {
-  const { t } = useLingui();
-  const { id: bulkChangeId, counts } = change;
-  const [outcome, setOutcome] = useState<LineOutcome>();
-  const lines = useInfiniteQuery(
-    pagedQuery('listBulkChangeLines', { params: { bulkChangeId }, query: { outcome } }),
-  );
-  const { refetch } = lines;
-  useEffect(() => void refetch(), [refetch, counts.pending]);
+interface FilterProps {
+  counts: BulkChange['counts'];
+  outcome: LineOutcome | undefined;
+  onChange: (outcome?: LineOutcome) => void;
+}
 
+function OutcomeFilter({ counts, outcome, onChange }: FilterProps) {
+  const { t } = useLingui();
   const choices = lineOutcomes
     .filter((value) => counts[value] > 0 || value === outcome)
     .map((value) => ({
       value,
-      label: `${t(outcomes[value].label)} (${formatCount(counts[value])})`,
+      label: `${t(outcomes[value].label)} · ${formatCount(counts[value])}`,
     }));
-  const header = (
-    <>
-      <Progress change={change} />
-      <Chips
-        label={t`Outcome`}
-        choices={[{ value: undefined, label: t`All lines` }, ...choices]}
-        value={outcome}
-        onChange={setOutcome}
-      />
-    </>
-  );
-
   return (
-    <PagedList
-      query={lines}
-      header={header}
-      empty={<Message icon={ListChecks} title={t`No line has this outcome`} />}
-    >
-      {(line) => <OutcomeRow line={line} />}
-    </PagedList>
+    <Chips
+      scrolls
+      label={t`Outcome`}
+      choices={[{ value: undefined, label: t`All lines` }, ...choices]}
+      value={outcome}
+      onChange={onChange}
+    />
   );
 }
 

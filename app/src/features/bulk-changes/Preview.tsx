@@ -20,7 +20,11 @@ import { QueryView } from '../../ui/QueryView';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { describeLine } from '../holders/describe';
+import { useOrderStart } from '../offers/use-order-start';
 import { obstacleName } from './words';
+
+/** Longer lists of skipped lines start folded, or they would push the button out of sight. */
+const FEW = 3;
 
 interface Props {
   request: BulkRequest;
@@ -77,6 +81,7 @@ function Terms({
 }) {
   const { t } = useLingui();
   const formatDate = useFormatDate();
+  const start = useOrderStart();
   const isAdding = type === 'addOption';
   return (
     <Facts
@@ -86,7 +91,7 @@ function Terms({
           isAdding ? t`Total cost a month` : t`Total saving a month`,
           formatEuros(preview.totalCents),
         ],
-        [isAdding ? t`Starts` : t`Ends`, t`As soon as we confirm it`],
+        [isAdding ? t`Starts` : t`Ends`, start],
         [t`Last day`, endsOn && formatDate(endsOn, 'date')],
       ]}
     />
@@ -106,13 +111,15 @@ function Skipped({ groups }: { groups: BulkPreview['skipped'] }) {
         level={3}
       >{t`Lines that do not qualify: ${total}`}</Text>
       {groups.map(({ obstacle, count, lines }) => (
-        <Stack key={obstacle}>
+        <Stack key={obstacle} row wrap justify="space-between">
           <Text variant="label">{`${t(obstacleName(obstacle))} (${formatCount(count)})`}</Text>
-          <LongList items={lines} shownAtFirst={3} moreLabel={t`Show more`}>
+          <LongList items={lines} shownAtFirst={count > FEW ? 0 : FEW} moreLabel={t`Show`}>
             {({ id, number, holderName }) => (
-              <Text key={id} variant="caption" tone="muted">
-                {describeLine(number, holderName)}
-              </Text>
+              <Stack key={id} style={{ width: '100%' }}>
+                <Text variant="caption" tone="muted">
+                  {describeLine(number, holderName)}
+                </Text>
+              </Stack>
             )}
           </LongList>
         </Stack>

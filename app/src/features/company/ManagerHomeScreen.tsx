@@ -7,7 +7,7 @@ import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { Skeleton } from '../../ui/Skeleton';
 import { InboxButton } from '../notifications/InboxButton';
-import { SavingsTile } from '../savings/SavingsTile';
+import { SavingsTile, useSavingsTotal } from '../savings/SavingsTile';
 import { CompanyCard } from './CompanyCard';
 import { CompanyMenu } from './CompanyMenu';
 import { Counters } from './Counters';
@@ -19,6 +19,7 @@ export default function ManagerHomeScreen() {
   const { t } = useLingui();
   const query = useQuery(apiQuery('getCompany'));
   const promotions = useQuery(apiQuery('listPromotions', { query: {} })).data?.items ?? [];
+  const savings = <SavingsTile query={useSavingsTotal()} />;
 
   return (
     <Screen refreshable title={t`Home`} actions={<InboxButton />}>
@@ -28,9 +29,14 @@ export default function ManagerHomeScreen() {
             {company.paymentMethod?.valid === false && <InvalidPaymentNotice />}
             <CompanyCard company={company} />
             <Counters counters={company.counters} />
-            <SavingsTile />
+            {!company.sharedPool && savings}
             <Columns>
-              {company.sharedPool && <PoolSection pool={company.sharedPool} />}
+              {company.sharedPool && (
+                <>
+                  {savings}
+                  <PoolSection pool={company.sharedPool} />
+                </>
+              )}
               <>
                 <CompanyMenu />
                 <PaymentMethodSection method={company.paymentMethod} />

@@ -11,6 +11,7 @@ import { Screen } from '../../ui/Screen';
 import { DeepPanel, Section } from '../../ui/Section';
 import { Skeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
+import { AskInChat } from '../chat/AskInChat';
 import { PromotionTerms } from './Promotions';
 
 export default function PromotionScreen({ route }: ScreenProps<'Promotion'>) {
@@ -43,6 +44,7 @@ export default function PromotionScreen({ route }: ScreenProps<'Promotion'>) {
                   <Text selectable>{promotion.body}</Text>
                 </Section>
               )}
+              <AskInChat question={t`Interested?`} />
             </>
           )}
         </QueryView>

@@ -2,13 +2,12 @@ import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Device } from '@telecom/contract/features/devices/schemas';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Badge } from '../../ui/Badge';
 import { Meter } from '../../ui/Meter';
+import { useHasRoom } from '../../ui/pane';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
 
 export const payStatusLooks = {
   regular: { label: msg`On schedule`, mood: 'accent' },
@@ -16,22 +15,23 @@ export const payStatusLooks = {
   completed: { label: msg`Paid off`, mood: 'positive' },
 } as const;
 
-/** A device and how its payment stands. `line` goes beside its name. */
+/** A device, its line and how its payment stands: in columns, where there is room. */
 export function DeviceRow({ device, line }: { device: Device; line?: ReactNode }) {
   const { t } = useLingui();
   const lastDigits = device.maskedImei.slice(-4);
+  const hasRoom = useHasRoom();
   return (
-    <Stack row wrap style={styles.row}>
-      <Stack row wrap justify="space-between" style={styles.name}>
-        <Stack style={styles.words}>
-          <Text variant="strong">{device.model}</Text>
-          <Text variant="caption" tone="muted">
-            {t`IMEI •••• ${lastDigits}`}
-          </Text>
-        </Stack>
-        {line}
+    <Stack row={hasRoom} gap={hasRoom ? 'xl' : 'xs'}>
+      <Stack grow={hasRoom}>
+        <Text variant="strong">{device.model}</Text>
+        <Text variant="caption" tone="muted">
+          {t`IMEI •••• ${lastDigits}`}
+        </Text>
       </Stack>
-      <Payment device={device} />
+      {line && <Stack grow={hasRoom}>{line}</Stack>}
+      <Stack grow={hasRoom}>
+        <Payment device={device} />
+      </Stack>
     </Stack>
   );
 }
@@ -48,7 +48,7 @@ function Payment({ device }: { device: Device }) {
   const isOneOff = device.payMode === 'oneOff';
 
   return (
-    <Stack gap="xs" style={styles.payment}>
+    <Stack gap="xs">
       <Stack row wrap justify="space-between" gap="xs">
         <Text variant="caption">{isOneOff ? t`One-off payment` : progress}</Text>
         <Badge label={t(label)} mood={mood} />
@@ -57,10 +57,3 @@ function Payment({ device }: { device: Device }) {
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { rowGap: space.sm, columnGap: space.xxl },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
-  words: { flexGrow: 1, flexBasis: 130 },
-  payment: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
-});

@@ -18,9 +18,8 @@ import { space } from '../../ui/theme';
 import { describeLine } from '../holders/describe';
 import { DeviceRow, payStatusLooks } from './DeviceRow';
 
-export default function DevicesScreen({ route }: ScreenProps<'Devices'>) {
+export default function DevicesScreen({ route, navigation }: ScreenProps<'Devices'>) {
   const { t } = useLingui();
-  const navigation = useNavigation();
   const payStatus = payStatuses.find((status) => status === route.params?.payStatus);
   const query = useInfiniteQuery(pagedQuery('listDevices', { query: { payStatus } }));
 
@@ -37,7 +36,7 @@ export default function DevicesScreen({ route }: ScreenProps<'Devices'>) {
   );
 
   return (
-    <Screen fixed refreshable title={t`Devices`} width="reading">
+    <Screen fixed refreshable title={t`Devices`}>
       <Chips
         scrolls
         label={t`Payment status`}
@@ -46,9 +45,9 @@ export default function DevicesScreen({ route }: ScreenProps<'Devices'>) {
           ...payStatuses.map((value) => ({ value, label: t(payStatusLooks[value].label) })),
         ]}
         value={payStatus}
-        onChange={(chosen) => navigation.navigate('Devices', { payStatus: chosen })}
+        onChange={(chosen) => navigation.setParams({ payStatus: chosen })}
       />
-      <PagedList ruled query={query} empty={empty}>
+      <PagedList key={payStatus} ruled query={query} empty={empty}>
         {(device) => <DeviceRow device={device} line={<LinkedLine {...device} />} />}
       </PagedList>
     </Screen>
@@ -60,7 +59,7 @@ function LinkedLine({ lineId, lineNumber, holderName }: Device) {
   const navigation = useNavigation();
   if (!lineId || !lineNumber) return <Text variant="caption" tone="muted">{t`No line`}</Text>;
   return (
-    <Stack style={{ flexShrink: 1, marginHorizontal: -space.md }}>
+    <Stack align="flex-start" style={{ marginHorizontal: -space.md }}>
       <Button
         variant="quiet"
         label={describeLine(lineNumber, holderName)}

@@ -12,6 +12,7 @@ import { DeepPanel, Section } from '../../ui/Section';
 import { Skeleton } from '../../ui/Skeleton';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { AskInChat } from '../chat/AskInChat';
 import { Stepper } from './Stepper';
 
 const standings = {
@@ -49,6 +50,7 @@ export default function RequestScreen({ route }: ScreenProps<'FixedLineRequest'>
             <Section title={t`Progress`}>
               <Stepper request={request} />
             </Section>
+            <AskInChat question={t`A question about this request?`} />
           </>
         )}
       </QueryView>

@@ -16,9 +16,8 @@ import { Segmented } from '../../ui/Segmented';
 import { Stack } from '../../ui/Stack';
 import { Stepper } from './Stepper';
 
-export default function RequestsScreen({ route }: ScreenProps<'FixedLineRequests'>) {
+export default function RequestsScreen({ route, navigation }: ScreenProps<'FixedLineRequests'>) {
   const { t } = useLingui();
-  const navigation = useNavigation();
   const state = route.params?.show === 'closed' ? 'closed' : 'open';
   const query = useInfiniteQuery(pagedQuery('listFixedLineRequests', { query: { state } }));
 
@@ -36,9 +35,9 @@ export default function RequestsScreen({ route }: ScreenProps<'FixedLineRequests
           { value: 'closed', label: t({ message: 'Closed', context: 'requests' }) },
         ]}
         value={state}
-        onChange={(show) => navigation.navigate('FixedLineRequests', { show })}
+        onChange={(show) => navigation.setParams({ show })}
       />
-      <PagedList ruled query={query} empty={<Message icon={Cable} {...empty} />}>
+      <PagedList key={state} ruled query={query} empty={<Message icon={Cable} {...empty} />}>
         {(request) => <RequestRow request={request} />}
       </PagedList>
     </Screen>

@@ -1,13 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import { useQuery } from '@tanstack/react-query';
-import type { FileRequest, Invoice } from '@telecom/contract/features/invoices/schemas';
+import type { FileRequest } from '@telecom/contract/features/invoices/schemas';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
-import type { ComponentProps } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { call } from '../../api/call';
-import { apiQuery } from '../../api/queries';
 import { useDownload } from '../../api/use-download';
 import { openInBrowser } from '../../device/browser';
 import { download } from '../../device/download';
@@ -17,16 +15,22 @@ import { Notice } from '../../ui/Notice';
 import { QueryView } from '../../ui/QueryView';
 import { Skeleton } from '../../ui/Skeleton';
 import { Stack } from '../../ui/Stack';
-import { SendAction } from './SendAction';
+import type { useInvoiceFiles } from './queries';
 
-export function InvoiceActions({ invoice }: { invoice: Invoice }) {
+interface Props {
+  invoiceId: string;
+  files: ReturnType<typeof useInvoiceFiles>;
+  /** The button that sends it, drawn once there is a PDF to send. */
+  children: (hasXml: boolean) => ReactNode;
+}
+
+export function InvoiceActions({ invoiceId, files, children }: Props) {
   const { t } = useLingui();
-  const files = useQuery(apiQuery('getInvoiceFiles', { params: { invoiceId: invoice.id } }));
   return (
     <QueryView query={files} loading={<Skeleton heights={[100]} />}>
       {({ hasPdf, hasXml }) =>
         hasPdf ? (
-          <Buttons invoice={invoice} hasXml={hasXml} />
+          <Buttons invoiceId={invoiceId} hasXml={hasXml} send={children(hasXml)} />
         ) : (
           <Notice
             mood="muted"
@@ -38,10 +42,16 @@ export function InvoiceActions({ invoice }: { invoice: Invoice }) {
   );
 }
 
-function Buttons({ invoice, hasXml }: { invoice: Invoice; hasXml: boolean }) {
+interface ButtonsProps {
+  invoiceId: string;
+  hasXml: boolean;
+  send: ReactNode;
+}
+
+function Buttons({ invoiceId, hasXml, send }: ButtonsProps) {
   const { t } = useLingui();
   const asDownload = {
-    invoiceId: invoice.id,
+    invoiceId,
     disposition: 'attachment',
     variant: 'quiet',
     icon: Download,
@@ -50,15 +60,8 @@ function Buttons({ invoice, hasXml }: { invoice: Invoice; hasXml: boolean }) {
   return (
     <Stack gap="sm">
       <Stack row wrap gap="sm" align="flex-start">
-        <FileButton
-          invoiceId={invoice.id}
-          variant="secondary"
-          icon={FileText}
-          label={t`View PDF`}
-        />
-        <Stack style={styles.half}>
-          <SendAction invoice={invoice} hasXml={hasXml} />
-        </Stack>
+        <FileButton invoiceId={invoiceId} variant="secondary" icon={FileText} label={t`View PDF`} />
+        <Stack style={styles.half}>{send}</Stack>
       </Stack>
       <Stack row wrap gap="sm" align="flex-start">
         <FileButton {...asDownload} label={t`Download PDF`} />

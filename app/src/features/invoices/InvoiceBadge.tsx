@@ -7,7 +7,7 @@ import { Badge } from '../../ui/Badge';
 const badges = {
   unpaid: { label: msg`Unpaid`, mood: 'warning' },
   overdue: { label: msg`Overdue`, mood: 'danger' },
-  paid: { label: msg({ id: 'invoice.paid', message: 'Paid' }), mood: 'positive' },
+  paid: { label: msg({ message: 'Paid', context: 'invoice' }), mood: 'positive' },
   creditNote: { label: msg`Credit note`, mood: 'accent' },
   zero: { label: msg`Nothing to pay`, mood: 'muted' },
 } as const;

@@ -11,22 +11,44 @@ import { Skeleton } from '../../ui/Skeleton';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { DifferenceSection } from '../spend/DifferenceSection';
+import { useDifference } from '../spend/queries';
 import { InvoiceActions } from './InvoiceActions';
 import { InvoiceBadge } from './InvoiceBadge';
 import { InvoiceBreakdown } from './InvoiceBreakdown';
-import { useInvoice } from './queries';
+import { useInvoice, useInvoiceFiles, useSends } from './queries';
+import { SendAction } from './SendAction';
 import { SendHistory } from './SendHistory';
 import { invoiceTitle } from './words';
 
-export function InvoiceDetail({ invoiceId, hasTitle }: { invoiceId: string; hasTitle?: boolean }) {
+interface Props {
+  invoiceId: string;
+  hasTitle?: boolean;
+  startsSending?: boolean;
+}
+
+export function InvoiceDetail({ invoiceId, hasTitle, startsSending }: Props) {
+  // Asked for here, so that none waits for the invoice.
+  const files = useInvoiceFiles(invoiceId);
+  const sends = useSends(invoiceId);
+  const difference = useDifference(invoiceId);
+
   return (
     <QueryView query={useInvoice(invoiceId)} loading={<Skeleton heights={[210, 48, 320]} />}>
       {(invoice) => (
         <>
           <Headline invoice={invoice} hasTitle={hasTitle} />
-          <InvoiceActions invoice={invoice} />
-          <SendHistory invoiceId={invoiceId} />
-          <DifferenceSection invoiceId={invoiceId} />
+          <InvoiceActions invoiceId={invoiceId} files={files}>
+            {(hasXml) => (
+              <SendAction
+                invoice={invoice}
+                hasXml={hasXml}
+                sends={sends.data}
+                startsOpen={startsSending}
+              />
+            )}
+          </InvoiceActions>
+          <SendHistory query={sends} />
+          <DifferenceSection invoiceId={invoiceId} query={difference} />
           <InvoiceBreakdown invoice={invoice} />
         </>
       )}

@@ -12,7 +12,7 @@ import { InvoiceBadge } from './InvoiceBadge';
 
 interface Props {
   invoice: Invoice;
-  isSelected: boolean;
+  isSelected?: boolean;
   onPress: () => void;
 }
 

@@ -1,13 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { invoiceCategories } from '@telecom/contract/features/invoices/rules';
 import { formatEuros } from '@telecom/contract/money';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
 
 import { pagedQuery } from '../../api/queries';
-import type { ScreenProps, StackParams } from '../../navigation/screen';
+import type { ScreenProps } from '../../navigation/screen';
 import { Chips } from '../../ui/Chips';
 import { SearchInput } from '../../ui/form/SearchInput';
 import { Message } from '../../ui/Message';
@@ -15,17 +13,21 @@ import { PagedList } from '../../ui/PagedList';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { useIsWide } from '../../ui/theme';
 import { describeLine } from '../holders/describe';
 import { useInvoice } from './queries';
 import { RowsNotice } from './RowsNotice';
 import { categoryNames, invoiceTitle } from './words';
 
-export default function InvoiceRowsScreen({ route: { params } }: ScreenProps<'InvoiceRows'>) {
+export default function InvoiceRowsScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'InvoiceRows'>) {
   const { t } = useLingui();
-  const navigation = useNavigation<NavigationProp<StackParams, 'InvoiceRows'>>();
   const { invoiceId } = params;
   const category = invoiceCategories.find((known) => known === params.category);
-  const [q, setQ] = useState('');
+  const q = typeof params.q === 'string' ? params.q : '';
+  const separator = useIsWide() ? ' · ' : '\n';
   const { data: invoice } = useInvoice(invoiceId);
   const rows = useInfiniteQuery(
     pagedQuery('listInvoiceRows', { params: { invoiceId }, query: { category, q } }),
@@ -43,7 +45,11 @@ export default function InvoiceRowsScreen({ route: { params } }: ScreenProps<'In
       title={t`Items, before VAT`}
       subtitle={invoice && t(invoiceTitle(invoice))}
     >
-      <SearchInput label={t`Search by name or number`} onSearch={setQ} />
+      <SearchInput
+        label={t`Search by name or number`}
+        defaultValue={q}
+        onSearch={(text) => navigation.setParams({ q: text || undefined })}
+      />
       <Chips
         scrolls
         label={t`Category`}
@@ -65,7 +71,10 @@ export default function InvoiceRowsScreen({ route: { params } }: ScreenProps<'In
         {({ line, description, netCents, category: ofRow }) => (
           <Row
             title={description}
-            subtitle={`${line ? describeLine(line.number, line.holderName) : t`Company`} · ${t(categoryNames[ofRow])}`}
+            subtitle={[
+              line ? describeLine(line.number, line.holderName) : t`Company`,
+              t(categoryNames[ofRow]),
+            ].join(separator)}
             trailing={<Text variant="strong">{formatEuros(netCents)}</Text>}
             onPress={line ? () => navigation.navigate('Line', { lineId: line.id }) : undefined}
           />

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { useEffect, useState } from 'react';
 
 import type { ScreenProps } from '../../navigation/screen';
 import { Screen } from '../../ui/Screen';
@@ -6,13 +7,17 @@ import { InvoiceDetail } from './InvoiceDetail';
 import { useInvoice } from './queries';
 import { invoiceTitle } from './words';
 
-export default function InvoiceScreen({ route }: ScreenProps<'Invoice'>) {
+export default function InvoiceScreen({ route, navigation }: ScreenProps<'Invoice'>) {
   const { t } = useLingui();
-  const { invoiceId } = route.params;
+  const { invoiceId, start } = route.params;
   const { data: invoice } = useInvoice(invoiceId);
+  const [startsSending] = useState(start === 'send');
+  // Left in the URL, it would offer to send the invoice again after a reload.
+  useEffect(() => start && navigation.setParams({ start: undefined }), [navigation, start]);
+
   return (
     <Screen refreshable width="reading" title={invoice ? t(invoiceTitle(invoice)) : t`Invoice`}>
-      <InvoiceDetail key={invoiceId} invoiceId={invoiceId} />
+      <InvoiceDetail key={invoiceId} invoiceId={invoiceId} startsSending={startsSending} />
     </Screen>
   );
 }

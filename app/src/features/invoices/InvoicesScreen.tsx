@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { invoiceStatuses, type InvoiceStatus } from '@telecom/contract/features/invoices/rules';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -7,7 +6,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 
 import { pagedQuery } from '../../api/queries';
 import { useUser } from '../../api/session';
-import type { ScreenProps, TabParams } from '../../navigation/screen';
+import type { ScreenProps } from '../../navigation/screen';
 import { Chips } from '../../ui/Chips';
 import { DetailPane } from '../../ui/DetailPane';
 import { Message } from '../../ui/Message';
@@ -18,10 +17,8 @@ import { Stack } from '../../ui/Stack';
 import { InvoiceDetail } from './InvoiceDetail';
 import { InvoiceListItem } from './InvoiceListItem';
 
-export default function InvoicesScreen({ route: { params } }: ScreenProps<'Invoices'>) {
+export default function InvoicesScreen({ route: { params }, navigation }: ScreenProps<'Invoices'>) {
   const { t } = useLingui();
-  const navigation = useNavigation();
-  const tab = useNavigation<NavigationProp<TabParams, 'Invoices'>>();
   const { companyName } = useUser();
   const hasPane = useHasPane();
 
@@ -29,7 +26,7 @@ export default function InvoicesScreen({ route: { params } }: ScreenProps<'Invoi
   const query = useInfiniteQuery(pagedQuery('listInvoices', { query: { status } }));
   const shownId = hasPane ? (params?.invoiceId ?? query.data?.[0]?.id) : undefined;
   const open = (invoiceId: string) =>
-    hasPane ? tab.setParams({ invoiceId }) : navigation.navigate('Invoice', { invoiceId });
+    hasPane ? navigation.setParams({ invoiceId }) : navigation.navigate('Invoice', { invoiceId });
 
   return (
     <Screen fixed refreshable title={t`Invoices`} subtitle={companyName}>
@@ -37,17 +34,18 @@ export default function InvoicesScreen({ route: { params } }: ScreenProps<'Invoi
         scrolls
         label={t`Status`}
         choices={[
-          { value: undefined, label: t({ id: 'invoices.all', message: 'All' }) },
+          { value: undefined, label: t({ message: 'All', context: 'invoices' }) },
           { value: 'unpaid', label: t`Unpaid` },
-          { value: 'overdue', label: t({ id: 'invoices.overdue', message: 'Overdue' }) },
-          { value: 'paid', label: t({ id: 'invoices.paid', message: 'Paid' }) },
+          { value: 'overdue', label: t({ message: 'Overdue', context: 'invoices' }) },
+          { value: 'paid', label: t({ message: 'Paid', context: 'invoices' }) },
         ]}
         value={status}
-        onChange={(chosen) => tab.setParams({ status: chosen, invoiceId: undefined })}
+        onChange={(chosen) => navigation.setParams({ status: chosen, invoiceId: undefined })}
       />
       <Stack row grow gap="xl" align="stretch">
         <Stack grow>
           <PagedList
+            key={status}
             query={query}
             empty={<NoInvoices status={status} />}
             groupOf={(invoice) => invoice.issuedAt.slice(0, 4)}

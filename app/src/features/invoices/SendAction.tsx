@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Invoice } from '@telecom/contract/features/invoices/schemas';
+import type { Invoice, InvoiceSend } from '@telecom/contract/features/invoices/schemas';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Send from 'lucide-react-native/icons/send';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -13,20 +13,26 @@ import { SubmitButton } from '../../ui/form/SubmitButton';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { showToast } from '../../ui/Toast';
-import { useSends } from './queries';
 import { RecipientsField } from './RecipientsField';
 import { useRecipients } from './use-recipients';
 import { invoiceTitle } from './words';
 
+interface Props {
+  invoice: Invoice;
+  hasXml: boolean;
+  sends: InvoiceSend[] | undefined;
+  startsOpen?: boolean;
+}
+
 /** The recipients are kept here, so that closing the sheet loses none of them. */
-export function SendAction({ invoice, hasXml }: { invoice: Invoice; hasXml: boolean }) {
+export function SendAction({ invoice, hasXml, sends, startsOpen = false }: Props) {
   const { t } = useLingui();
   const recipients = useRecipients();
   const [withExport, setWithExport] = useState(false);
-  const confirmOnceSent = useSentToast(invoice.id);
+  const confirmOnceSent = useSentToast(sends);
   // One key until a send is answered: trying again after a lost reply mails nobody twice.
   const [attemptKey, setAttemptKey] = useState(randomId);
-  const [isOpen, setOpen] = useState(false);
+  const [isOpen, setOpen] = useState(startsOpen);
   const close = () => setOpen(false);
 
   const action = useAction((addresses: string[]) =>
@@ -75,10 +81,9 @@ export function SendAction({ invoice, hasXml }: { invoice: Invoice; hasXml: bool
 }
 
 /** The toast waits until the mail server has taken the mail for every recipient. */
-function useSentToast(invoiceId: string) {
+function useSentToast(sends: Props['sends']) {
   const { t } = useLingui();
   const [awaitedId, setAwaitedId] = useState<string>();
-  const { data: sends } = useSends(invoiceId);
   const sentId = sends?.find(({ id, status }) => id === awaitedId && status === 'sent')?.id;
   const confirm = useEffectEvent(() => showToast(t`Invoice sent`));
 

@@ -9,17 +9,16 @@ import { QueryView } from '../../ui/QueryView';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
-import { useSends } from './queries';
+import type { useSends } from './queries';
 
 const badges = {
   queued: { label: msg`Queued`, mood: 'warning' },
-  sent: { label: msg({ id: 'invoice.sent', message: 'Sent' }), mood: 'positive' },
-  failed: { label: msg({ id: 'invoice.failed', message: 'Failed' }), mood: 'danger' },
+  sent: { label: msg({ message: 'Sent', context: 'invoice' }), mood: 'positive' },
+  failed: { label: msg({ message: 'Failed', context: 'invoice' }), mood: 'danger' },
 } as const;
 
-export function SendHistory({ invoiceId }: { invoiceId: string }) {
+export function SendHistory({ query }: { query: ReturnType<typeof useSends> }) {
   const { t } = useLingui();
-  const query = useSends(invoiceId);
   if (query.isPending || query.data?.length === 0) return null;
 
   return (

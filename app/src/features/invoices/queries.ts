@@ -6,6 +6,10 @@ export function useInvoice(invoiceId: string) {
   return useQuery(apiQuery('getInvoice', { params: { invoiceId } }));
 }
 
+export function useInvoiceFiles(invoiceId: string) {
+  return useQuery(apiQuery('getInvoiceFiles', { params: { invoiceId } }));
+}
+
 export function useSends(invoiceId: string) {
   return useInfiniteQuery(
     pagedQuery('listInvoiceSends', { params: { invoiceId }, query: { limit: 3 } }),

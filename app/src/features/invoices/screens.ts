@@ -11,8 +11,8 @@ declare module '../../navigation/screen' {
     Invoices: { status?: InvoiceStatus; invoiceId?: string } | undefined;
   }
   interface StackParams {
-    Invoice: { invoiceId: string };
-    InvoiceRows: { invoiceId: string; category?: InvoiceCategory };
+    Invoice: { invoiceId: string; start?: 'send' };
+    InvoiceRows: { invoiceId: string; category?: InvoiceCategory; q?: string };
   }
 }
 

@@ -23,23 +23,27 @@ export function FleetActions({ filter, selection }: { filter: LineFilter; select
   const { t } = useLingui();
   const Action = useIsWide() ? Button : IconButton;
   const [isOpen, setOpen] = useState(false);
-  if (selection.isActive)
-    return <Button variant="quiet" label={t`Cancel`} onPress={selection.end} />;
-
+  // In a wide window one button starts and cancels, so that it keeps the keyboard's focus.
   return (
     <>
-      <Action
-        variant="quiet"
-        icon={FileSpreadsheet}
-        label={t`Import or export`}
-        onPress={() => setOpen(true)}
-      />
-      <Action
-        variant="secondary"
-        icon={ListChecks}
-        label={t`Bulk change`}
-        onPress={selection.selectNone}
-      />
+      {!selection.isActive && (
+        <Action
+          variant="quiet"
+          icon={FileSpreadsheet}
+          label={t`Import or export`}
+          onPress={() => setOpen(true)}
+        />
+      )}
+      {selection.isActive ? (
+        <Button variant="quiet" label={t`Cancel`} onPress={selection.end} />
+      ) : (
+        <Action
+          variant="secondary"
+          icon={ListChecks}
+          label={t`Bulk change`}
+          onPress={selection.selectNone}
+        />
+      )}
       {isOpen && <SpreadsheetSheet filter={filter} onClose={() => setOpen(false)} />}
     </>
   );

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import { useNavigation } from '@react-navigation/native';
 import type { LineFilter, LineRow } from '@telecom/contract/features/lines/schemas';
 import SearchX from 'lucide-react-native/icons/search-x';
 
@@ -20,15 +19,15 @@ import { kindIcons } from './kind-icons';
 import { LineFilters } from './LineFilters';
 import { LineListRow } from './LineListRow';
 import { LinePane } from './LinePane';
+import { readListing } from './listing';
 import { useLines } from './queries';
 import { useLineColumns } from './use-line-columns';
-import { useListing } from './use-listing';
 
-export default function LinesScreen({ route: { params } }: ScreenProps<'Lines'>) {
+export default function LinesScreen({ route: { params }, navigation }: ScreenProps<'Lines'>) {
   const { t } = useLingui();
-  const navigation = useNavigation();
   const { companyName } = useUser();
-  const { filter, listing, change } = useListing(params);
+  const { filter, listing } = readListing(params);
+  const change = navigation.setParams;
   const query = useLines(listing);
   const selection = useSelection(filter);
   const isSelected = selection.isActive ? selection.has : undefined;

@@ -4,7 +4,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { lazy } from 'react';
 
 import type { ScreenDefinition } from '../../navigation/screen';
-import type { LinesParams } from './use-listing';
+import type { LinesParams } from './listing';
 
 declare module '../../navigation/screen' {
   interface TabParams {

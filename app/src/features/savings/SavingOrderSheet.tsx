@@ -5,10 +5,12 @@ import { formatPhone } from '@telecom/contract/phone';
 
 import { call } from '../../api/call';
 import { OrderSheet } from '../offers/OrderSheet';
+import { useOrderStart } from '../offers/use-order-start';
 
 export function SavingOrderSheet({ saving, onClose }: { saving: Saving; onClose: () => void }) {
   const { t } = useLingui();
   const { lineId, offer, option, cheaperOffer } = saving;
+  const start = useOrderStart();
   const params = { lineId };
   const [line, yearly] = [formatPhone(saving.number), formatEuros(saving.yearlyCents)];
 
@@ -21,7 +23,7 @@ export function SavingOrderSheet({ saving, onClose }: { saving: Saving; onClose:
           [t`Line`, line],
           [t`In place of`, offer.name],
           [t`Monthly fee`, formatEuros(cheaperOffer.monthlyFeeCents)],
-          [t`Starts`, t`As soon as we confirm it`],
+          [t`Starts`, start],
           [t`Saving a year`, yearly],
         ]}
         confirmLabel={t`Confirm the change`}
@@ -38,7 +40,7 @@ export function SavingOrderSheet({ saving, onClose }: { saving: Saving; onClose:
         facts={[
           [t`Line`, line],
           [t`Monthly fee`, formatEuros(option.feeCents)],
-          [t`Ends`, t`As soon as we confirm it`],
+          [t`Ends`, start],
           [t`Saving a year`, yearly],
         ]}
         confirmLabel={t`Deactivate option`}

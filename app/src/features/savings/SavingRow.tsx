@@ -6,7 +6,7 @@ import { Badge } from '../../ui/Badge';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { nameLine } from '../spend/words';
+import { describeLine } from '../holders/describe';
 import { headline } from './words';
 
 export function SavingRow({ saving, onPress }: { saving: Saving; onPress: () => void }) {
@@ -14,7 +14,7 @@ export function SavingRow({ saving, onPress }: { saving: Saving; onPress: () => 
   return (
     <Row
       title={t(headline(saving))}
-      subtitle={nameLine(saving)}
+      subtitle={describeLine(saving.number, saving.holderName)}
       trailing={
         <Stack align="flex-end">
           <Text variant="strong">{formatEuros(saving.yearlyCents)}</Text>

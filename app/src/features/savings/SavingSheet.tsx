@@ -11,7 +11,7 @@ import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { nameLine } from '../spend/words';
+import { describeLine } from '../holders/describe';
 import { AskAgentButton, KeepButton } from './choices';
 import { Evidence } from './Evidence';
 import { SavingOrderSheet } from './SavingOrderSheet';
@@ -38,7 +38,7 @@ export function SavingSheet({ saving, onClose }: Props) {
     <Sheet title={t(headline(saving))} onClose={onClose}>
       <Stack gap="xs">
         <Figure label={t`Saving a year`} value={formatEuros(saving.yearlyCents)} />
-        <Row title={nameLine(saving)} onPress={openLine} />
+        <Row title={describeLine(saving.number, saving.holderName)} onPress={openLine} />
       </Stack>
       <Text>{t(reason(saving))}</Text>
       <Evidence saving={saving} />
@@ -49,7 +49,7 @@ export function SavingSheet({ saving, onClose }: Props) {
           {saving.canOrder ? (
             <Button
               needsNetwork
-              label={saving.option ? t`Remove the option` : t`Change offer`}
+              label={saving.option ? t`Deactivate` : t`Change offer`}
               onPress={() => setOrdering(true)}
             />
           ) : (

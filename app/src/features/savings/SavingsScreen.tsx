@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { savingKinds } from '@telecom/contract/features/savings/rules';
 import type { SavingsTotal } from '@telecom/contract/features/savings/schemas';
@@ -22,7 +21,7 @@ import { kindNames } from './words';
 
 type Show = NonNullable<StackParams['Savings']>['show'];
 
-export default function SavingsScreen({ route: { params } }: ScreenProps<'Savings'>) {
+export default function SavingsScreen({ route: { params }, navigation }: ScreenProps<'Savings'>) {
   const { t } = useLingui();
   const kind = savingKinds.find((known) => known === params?.show);
   const showsKept = params?.show === 'kept';
@@ -35,8 +34,15 @@ export default function SavingsScreen({ route: { params } }: ScreenProps<'Saving
 
   return (
     <Screen fixed refreshable width="reading" title={t`Savings`}>
-      {total && <Filter total={total} show={showsKept ? 'kept' : kind} />}
+      {total && (
+        <Filter
+          total={total}
+          show={showsKept ? 'kept' : kind}
+          onChange={(show) => navigation.setParams({ show })}
+        />
+      )}
       <PagedList
+        key={params?.show}
         query={savings}
         header={total && !showsKept ? <Headline total={total} show={kind} /> : undefined}
         empty={
@@ -70,15 +76,18 @@ function Headline({ total, show }: Props) {
         large
         label={t`You could save, each year`}
         value={formatEuros(sum.yearlyCents)}
-        note={t`From the last three full cycles, at today's fees.`}
+        note={t`From the last three full cycles, at today’s fees.`}
       />
     </DeepPanel>
   );
 }
 
-function Filter({ total: { kinds, keptCount }, show }: Props) {
+function Filter({
+  total: { kinds, keptCount },
+  show,
+  onChange,
+}: Props & { onChange: (show: Show) => void }) {
   const { t } = useLingui();
-  const navigation = useNavigation<NavigationProp<StackParams, 'Savings'>>();
   const choice = (value: Show, name: string, count: number) => ({
     value,
     label: `${name} · ${formatCount(count)}`,
@@ -93,7 +102,7 @@ function Filter({ total: { kinds, keptCount }, show }: Props) {
       label={t`Category`}
       choices={[{ value: undefined, label: t`All savings` }, ...choices]}
       value={show}
-      onChange={(chosen) => navigation.setParams({ show: chosen })}
+      onChange={onChange}
     />
   );
 }

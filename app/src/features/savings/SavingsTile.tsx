@@ -10,15 +10,16 @@ import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Skeleton } from '../../ui/Skeleton';
 
+/** It reads the whole fleet, so a write on another screen must not wait for it to refresh. */
+export function useSavingsTotal() {
+  return useQuery({ ...apiQuery('getSavingsTotal'), enabled: useIsFocused() });
+}
+
 /** The total for Manager Home, which says nothing while there is nothing to save. */
-export function SavingsTile() {
+export function SavingsTile({ query }: { query: ReturnType<typeof useSavingsTotal> }) {
   const { t } = useLingui();
   const navigation = useNavigation();
-  // It reads the whole fleet, so a write on another screen must not wait for it to refresh.
-  const { data: total, isLoading } = useQuery({
-    ...apiQuery('getSavingsTotal'),
-    enabled: useIsFocused(),
-  });
+  const { data: total, isLoading } = query;
   if (isLoading) return <Skeleton heights={[100]} />;
   if (!total?.count) return null;
 

@@ -33,7 +33,7 @@ export function AskAgentButton({ saving: { lineId, kind, option, askedAt }, onCl
     if (day) return t`An agent was asked on ${day}.`;
     return kind === 'idleLine'
       ? t`Only an agent can close a line. We will send the request in the chat, with these figures.`
-      : t`Only an agent can change this SIM's offer. We will send the request in the chat, with these figures.`;
+      : t`Only an agent can change this SIM’s offer. We will send the request in the chat, with these figures.`;
   }
 
   return (

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { formatEuroChange, formatEuros } from '@telecom/contract/money';
 import { formatPhone } from '@telecom/contract/phone';
@@ -19,10 +18,9 @@ import { invoiceTitle } from '../invoices/words';
 import { useDifference } from './queries';
 import { causeNames, explain } from './words';
 
-export default function CauseLinesScreen({ route }: ScreenProps<'CauseLines'>) {
+export default function CauseLinesScreen({ route, navigation }: ScreenProps<'CauseLines'>) {
   const { invoiceId, cause } = route.params;
   const { t } = useLingui();
-  const navigation = useNavigation();
   const { data: invoice } = useInvoice(invoiceId);
   const total = useDifference(invoiceId).data?.causes.find((each) => each.cause === cause);
   const lines = useInfiniteQuery(
@@ -58,8 +56,8 @@ export default function CauseLinesScreen({ route }: ScreenProps<'CauseLines'>) {
           const change = t`From ${before} to ${now}`;
           return (
             <Row
-              title={line ? (line.holderName ?? formatPhone(line.number)) : t`Company`}
-              subtitle={line?.holderName ? `${formatPhone(line.number)}\n${change}` : change}
+              title={line ? formatPhone(line.number) : t`Company`}
+              subtitle={line?.holderName ? `${line.holderName}\n${change}` : change}
               trailing={<Text variant="strong">{formatEuroChange(differenceCents)}</Text>}
               onPress={line ? () => navigation.navigate('Line', { lineId: line.id }) : undefined}
             />

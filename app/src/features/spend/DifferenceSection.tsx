@@ -10,12 +10,17 @@ import { Section } from '../../ui/Section';
 import { Skeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { CauseChart } from './CauseChart';
-import { useDifference } from './queries';
+import type { useDifference } from './queries';
+
+interface Props {
+  invoiceId: string;
+  query: ReturnType<typeof useDifference>;
+}
 
 /** Draws nothing for a document that has none to be compared with. */
-export function DifferenceSection({ invoiceId }: { invoiceId: string }) {
+export function DifferenceSection({ invoiceId, query }: Props) {
   return (
-    <QueryView query={useDifference(invoiceId)} loading={<Skeleton heights={[160]} />}>
+    <QueryView query={query} loading={<Skeleton heights={[160]} />}>
       {(difference) => <Explanation invoiceId={invoiceId} {...difference} />}
     </QueryView>
   );

@@ -34,7 +34,6 @@ export function MonthDetail({ month, parts, vatCents, totalCents, invoices }: Na
             <InvoiceListItem
               key={invoice.id}
               invoice={invoice}
-              isSelected={false}
               onPress={() => navigation.navigate('Invoice', { invoiceId: invoice.id })}
             />
           ))}

@@ -46,7 +46,8 @@ export function SpendChart({ months, selected, onSelect }: Props) {
         label={t`Each month, before VAT`}
         series={series.map(({ label }) => label)}
         bars={bars}
-        format={(cents) => formatEuros(cents).replace(/,00$/, '')}
+        format={formatEuros}
+        formatRound={(cents) => formatEuros(cents).replace(/,00$/, '')}
         unit={100}
         selected={selected}
         onSelect={onSelect}

@@ -1,15 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { invoiceCategories } from '@telecom/contract/features/invoices/rules';
 import type { Grouping } from '@telecom/contract/features/spend/rules';
 import type { SpendMonth } from '@telecom/contract/features/spend/schemas';
 import { formatEuros, sumOf } from '@telecom/contract/money';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { useState } from 'react';
 
 import { apiQuery } from '../../api/queries';
-import type { ScreenProps, StackParams } from '../../navigation/screen';
+import type { ScreenProps } from '../../navigation/screen';
 import { Chips } from '../../ui/Chips';
 import { Columns } from '../../ui/Columns';
 import { Figure } from '../../ui/Figure';
@@ -22,12 +20,10 @@ import { categoryNames } from '../invoices/words';
 import { MonthDetail } from './MonthDetail';
 import { SpendChart, type NamedMonth } from './SpendChart';
 
-export default function SpendScreen({ route: { params } }: ScreenProps<'Spend'>) {
+export default function SpendScreen({ route: { params }, navigation }: ScreenProps<'Spend'>) {
   const { t } = useLingui();
-  const navigation = useNavigation<NavigationProp<StackParams, 'Spend'>>();
   const by = params?.by === 'costCentre' ? 'costCentre' : 'category';
   const query = useQuery(apiQuery('getSpend', { query: { by } }));
-  const [chosen, setChosen] = useState<number>();
 
   function nameOf(part: string | null) {
     const category = by === 'category' && invoiceCategories.find((known) => known === part);
@@ -52,7 +48,13 @@ export default function SpendScreen({ route: { params } }: ScreenProps<'Spend'>)
         onChange={(grouping) => navigation.setParams({ by: grouping })}
       />
       <QueryView query={query} loading={<Skeleton heights={[136, 340]} />}>
-        {({ months }) => <Year months={months.map(inWords)} chosen={chosen} onChoose={setChosen} />}
+        {({ months }) => (
+          <Year
+            months={months.map(inWords)}
+            chosen={params?.month}
+            onChoose={(month) => navigation.setParams({ month })}
+          />
+        )}
       </QueryView>
     </Screen>
   );
@@ -60,14 +62,14 @@ export default function SpendScreen({ route: { params } }: ScreenProps<'Spend'>)
 
 interface YearProps {
   months: NamedMonth[];
-  chosen: number | undefined;
-  onChoose: (index: number) => void;
+  chosen: string | undefined;
+  onChoose: (month?: string) => void;
 }
 
 function Year({ months, chosen, onChoose }: YearProps) {
   const { t } = useLingui();
   const billed = months.filter(({ invoices }) => invoices.length > 0);
-  const shown = chosen === undefined ? billed.at(-1) : months[chosen];
+  const shown = months.find(({ month }) => month === chosen) ?? billed.at(-1);
   if (!shown || billed.length === 0) {
     return <Message icon={ChartColumn} title={t`No invoices in the last twelve months`} />;
   }
@@ -85,7 +87,11 @@ function Year({ months, chosen, onChoose }: YearProps) {
             note={t`${average} a month on average`}
           />
         </DeepPanel>
-        <SpendChart months={months} selected={months.indexOf(shown)} onSelect={onChoose} />
+        <SpendChart
+          months={months}
+          selected={months.indexOf(shown)}
+          onSelect={(index) => onChoose(months[index]?.month)}
+        />
       </>
       <MonthDetail {...shown} />
     </Columns>

@@ -5,7 +5,7 @@ import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
   interface StackParams {
-    Spend: { by?: Grouping } | undefined;
+    Spend: { by?: Grouping; month?: string } | undefined;
     CauseLines: { invoiceId: string; cause: LineCause };
   }
 }

@@ -1,7 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import type { Difference } from '@telecom/contract/features/spend/schemas';
 import { formatEuros } from '@telecom/contract/money';
-import { formatPhone } from '@telecom/contract/phone';
 import { formatCount } from '@telecom/contract/quantity';
 
 import { categoryNames } from '../invoices/words';
@@ -16,11 +15,6 @@ export const causeNames = {
   tax: msg`VAT`,
   notItemised: msg`Not itemised`,
 };
-
-export function nameLine({ holderName, number }: { holderName: string | null; number: string }) {
-  const unbroken = formatPhone(number).replaceAll(' ', '\u00a0');
-  return holderName ? `${holderName} · ${unbroken}` : unbroken;
-}
 
 export function explain({ cause, differenceCents, lineCount }: Cause) {
   if (differenceCents === 0) return msg`The changes cancel each other out.`;
@@ -44,8 +38,8 @@ export function explain({ cause, differenceCents, lineCount }: Cause) {
   }
   if (lineCount === 0) {
     return isMore
-      ? msg`The company's own items cost ${amount} more.`
-      : msg`The company's own items cost ${amount} less.`;
+      ? msg`The company’s own items cost ${amount} more.`
+      : msg`The company’s own items cost ${amount} less.`;
   }
   if (lineCount === 1) {
     return isMore

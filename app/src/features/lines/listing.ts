@@ -1,4 +1,3 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
 import {
   lineKinds,
   lineSorts,
@@ -15,8 +14,7 @@ type Listing = LineFilter & Sorting<LineSort>;
 export type LinesParams = Partial<Listing> & { line?: string };
 
 /** The filter and the sort live in the URL, where anything may have been typed. */
-export function useListing(params: LinesParams = {}) {
-  const navigation = useNavigation();
+export function readListing(params: LinesParams = {}) {
   const filter: LineFilter = {
     q: typeof params.q === 'string' ? params.q : undefined,
     kind: lineKinds.find((kind) => kind === params.kind),
@@ -28,6 +26,5 @@ export function useListing(params: LinesParams = {}) {
     sort: lineSorts.find((sort) => sort === params.sort) ?? 'number',
     order: params.order === 'desc' ? 'desc' : 'asc',
   };
-  const change = (changes: LinesParams) => navigation.dispatch(CommonActions.setParams(changes));
-  return { filter, listing, change };
+  return { filter, listing };
 }
