@@ -3,17 +3,15 @@ import {
   type LinkingOptions,
   type ParamListBase,
 } from '@react-navigation/native';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
+import { linkSource, readOpeningPath } from '../device/follow-link';
 import type { ScreenDefinition } from './screen';
-
-const SCHEME = 'areabusiness://';
 
 let openingPath: string | undefined;
 
 export async function rememberOpeningLink(): Promise<void> {
-  const url = await Linking.getInitialURL();
-  openingPath = url?.replace(SCHEME, '').replace(/^https?:\/\/[^/]+/, '');
+  openingPath = await readOpeningPath();
 }
 
 const pathsOf = (screens: ScreenDefinition[]) =>
@@ -37,7 +35,7 @@ export function linkingFor(own: ScreenDefinition[], all: ScreenDefinition[]) {
   }
 
   return {
-    prefixes: [SCHEME],
+    ...linkSource,
     config,
     getStateFromPath: (path: string) => getStateFromPath(path, config) ?? ifMistyped(path),
   };

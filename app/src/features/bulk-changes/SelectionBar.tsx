@@ -32,7 +32,7 @@ export function SelectionBar({ selection }: { selection: Selection }) {
   }
 
   return (
-    <DeepPanel style={{ padding: space.lg, paddingTop: space.md, paddingBottom: space.xs }}>
+    <DeepPanel style={{ padding: space.md, paddingLeft: space.lg }}>
       <Stack row wrap gap="sm">
         <Stack style={{ flexGrow: 1, flexBasis: 140 }}>
           <Text variant="strong" role="status" aria-live="polite">

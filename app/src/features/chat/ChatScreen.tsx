@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import Headset from 'lucide-react-native/icons/headset';
 
-import { Button } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
+import { useIsCramped } from '../../ui/pane';
 import { Screen } from '../../ui/Screen';
 import { useChosenLineId } from '../sims/chosen-line';
 import { Bubble } from './Bubble';
@@ -18,8 +19,9 @@ export default function ChatScreen() {
   const isWithAssistant = state === 'bot' || state === 'closed';
   const askForPerson = t`Talk to a person`;
 
+  const Action = useIsCramped() ? IconButton : Button;
   const person = (
-    <Button
+    <Action
       variant="quiet"
       icon={Headset}
       label={askForPerson}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useUser } from '../../api/session';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { radius, space, useColors } from '../../ui/theme';
+import { space, TOUCH_TARGET, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import type { Chat } from './use-chat';
 
@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
     borderWidth: 1,
-    borderRadius: radius.pill,
+    borderRadius: TOUCH_TARGET / 2,
   },
 });

@@ -8,6 +8,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
 import { Icon } from '../../ui/Icon';
+import { useIsCramped } from '../../ui/pane';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { space, useIsWide } from '../../ui/theme';
@@ -53,8 +54,9 @@ interface CounterProps {
 }
 
 function Counter({ label, count, onPress, children }: CounterProps) {
+  const share = useIsWide() ? '20%' : '40%';
   return (
-    <Stack style={{ flexGrow: 1, flexBasis: useIsWide() ? '20%' : '40%' }}>
+    <Stack style={{ flexGrow: 1, flexBasis: useIsCramped() ? '100%' : share }}>
       <Tile onPress={onPress}>
         <Text variant="label" tone="muted">
           {label}

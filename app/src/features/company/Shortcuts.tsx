@@ -8,9 +8,10 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconDisc } from '../../ui/Icon';
+import { useIsCramped } from '../../ui/pane';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { radius, space, useTextScale } from '../../ui/theme';
+import { radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { InvoicePicker } from '../invoices/InvoicePicker';
 import { LinePicker } from '../lines/LinePicker';
@@ -27,7 +28,7 @@ export function Shortcuts() {
   const { navigate } = useNavigation();
   const [job, setJob] = useState<(typeof jobs)[number]>();
   const picker = { title: job ? t(job.label) : '', onClose: () => setJob(undefined) };
-  const fitAbreast = useTextScale() < 1.5;
+  const fitAbreast = !useIsCramped();
 
   return (
     <Stack row={fitAbreast} align="stretch" style={styles.shortcuts}>

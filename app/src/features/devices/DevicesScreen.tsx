@@ -4,17 +4,17 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { payStatuses } from '@telecom/contract/features/devices/rules';
 import type { Device } from '@telecom/contract/features/devices/schemas';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
+import { StyleSheet } from 'react-native';
 
 import { pagedQuery } from '../../api/queries';
 import type { ScreenProps } from '../../navigation/screen';
-import { Button } from '../../ui/Button';
 import { Chips } from '../../ui/Chips';
 import { Message } from '../../ui/Message';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
-import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
+import { radius, space } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 import { describeLine } from '../holders/describe';
 import { DeviceRow, payStatusLooks } from './DeviceRow';
 
@@ -59,12 +59,19 @@ function LinkedLine({ lineId, lineNumber, holderName }: Device) {
   const navigation = useNavigation();
   if (!lineId || !lineNumber) return <Text variant="caption" tone="muted">{t`No line`}</Text>;
   return (
-    <Stack align="flex-start" style={{ marginHorizontal: -space.md }}>
-      <Button
-        variant="quiet"
-        label={describeLine(lineNumber, holderName)}
-        onPress={() => navigation.navigate('Line', { lineId })}
-      />
-    </Stack>
+    <Touchable onPress={() => navigation.navigate('Line', { lineId })} style={styles.line}>
+      <Text variant="strong" tone="accent">
+        {describeLine(lineNumber, holderName)}
+      </Text>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    justifyContent: 'center',
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.section,
+  },
+});

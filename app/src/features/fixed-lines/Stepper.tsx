@@ -11,7 +11,7 @@ import { useFormatDate } from '../../i18n/use-format-date';
 import { Icon } from '../../ui/Icon';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { radius, space, useColors, useIsWide } from '../../ui/theme';
+import { radius, space, useColors, useIsWide, useTextScale } from '../../ui/theme';
 
 const underWay = { state: msg`current step`, icon: CircleDot, tone: 'accent' } as const;
 const done = { state: msg`done`, icon: CircleCheck, tone: 'positive' } as const;
@@ -62,7 +62,7 @@ function Step({ step, state, reachedAt, isLast }: StepProps) {
       aria-label={[name, t(look.state), day].filter(Boolean).join(', ')}
     >
       <Stack row={isWide} align="center">
-        <Icon icon={look.icon} tone={look.tone} size={24} />
+        <Icon icon={look.icon} tone={look.tone} size={24 * useTextScale()} />
         {!isLast && (
           <View
             style={[
@@ -95,6 +95,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    columnGap: space.sm,
     alignItems: 'baseline',
     justifyContent: 'space-between',
   },

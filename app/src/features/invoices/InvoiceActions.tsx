@@ -3,7 +3,6 @@ import type { FileRequest } from '@telecom/contract/features/invoices/schemas';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { call } from '../../api/call';
 import { useDownload } from '../../api/use-download';
@@ -12,6 +11,7 @@ import { download } from '../../device/download';
 import { Button } from '../../ui/Button';
 import { FailureNotice } from '../../ui/form/SubmitButton';
 import { Notice } from '../../ui/Notice';
+import { useIsCramped } from '../../ui/pane';
 import { QueryView } from '../../ui/QueryView';
 import { Skeleton } from '../../ui/Skeleton';
 import { Stack } from '../../ui/Stack';
@@ -50,6 +50,7 @@ interface ButtonsProps {
 
 function Buttons({ invoiceId, hasXml, send }: ButtonsProps) {
   const { t } = useLingui();
+  const pair = { row: !useIsCramped(), gap: 'sm', align: 'stretch' } as const;
   const asDownload = {
     invoiceId,
     disposition: 'attachment',
@@ -59,11 +60,11 @@ function Buttons({ invoiceId, hasXml, send }: ButtonsProps) {
 
   return (
     <Stack gap="sm">
-      <Stack row wrap gap="sm" align="flex-start">
+      <Stack {...pair}>
         <FileButton invoiceId={invoiceId} variant="secondary" icon={FileText} label={t`View PDF`} />
-        <Stack style={styles.half}>{send}</Stack>
+        <Stack grow={pair.row}>{send}</Stack>
       </Stack>
-      <Stack row wrap gap="sm" align="flex-start">
+      <Stack {...pair}>
         <FileButton {...asDownload} label={t`Download PDF`} />
         {hasXml && <FileButton {...asDownload} format="xml" label={t`Download XML`} />}
       </Stack>
@@ -80,11 +81,9 @@ function FileButton({ invoiceId, format, disposition, ...button }: FileButtonPro
     disposition === 'attachment' ? download : openInBrowser,
   );
   return (
-    <Stack gap="sm" style={styles.half}>
+    <Stack gap="sm" grow={!useIsCramped()}>
       <Button needsNetwork {...button} busy={isBusy} onPress={run} />
       <FailureNotice failure={failure} />
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 150 } });

@@ -4,6 +4,7 @@ import { formatEuros } from '@telecom/contract/money';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatDate } from '../../i18n/use-format-date';
+import { useIsCramped } from '../../ui/pane';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -33,7 +34,7 @@ export function InvoiceListItem({ invoice, isSelected, onPress }: Props) {
         title={invoice.number}
         subtitle={invoice.amountCents > 0 ? issued + separator + t`Due ${due}` : issued}
         trailing={
-          <Stack gap="xs" align="flex-end">
+          <Stack gap="xs" align={useIsCramped() ? 'flex-start' : 'flex-end'}>
             <Text variant="strong">{formatEuros(invoice.amountCents)}</Text>
             <InvoiceBadge invoice={invoice} />
           </Stack>

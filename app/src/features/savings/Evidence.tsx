@@ -6,12 +6,15 @@ import {
 } from '@telecom/contract/features/offers/rules';
 import type { Saving } from '@telecom/contract/features/savings/schemas';
 import { formatCount, formatData } from '@telecom/contract/quantity';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useFormatDate } from '../../i18n/use-format-date';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { space, useColors } from '../../ui/theme';
+import { space, useColors, useTextScale } from '../../ui/theme';
+
+/** With large text, the table slides sideways rather than break its figures. */
+const LEAST_COLUMN_WIDTH = 54;
 
 /** What the line used in each cycle, beside what the offer that it would be left with includes. */
 export function Evidence({ saving }: { saving: Saving }) {
@@ -37,17 +40,28 @@ export function Evidence({ saving }: { saving: Saving }) {
     })),
     ...(kind === 'idleLine' ? [] : [{ title: t`In the offer`, amounts: included }]),
   ];
+  const width = (columns.length + 1) * LEAST_COLUMN_WIDTH * useTextScale();
+
   return (
     <Stack gap="sm">
-      <View role="table" aria-label={t`Usage in the last three cycles`}>
-        <TableRow isHeader cells={[t`Cycle`, ...columns.map(({ title }) => title)]} />
-        {allowanceNames.map((name) => (
-          <TableRow
-            key={name}
-            cells={[labels[name], ...columns.map(({ amounts }) => describe(name, amounts?.[name]))]}
-          />
-        ))}
-      </View>
+      <ScrollView horizontal tabIndex={0} contentContainerStyle={{ flexGrow: 1 }}>
+        <View
+          role="table"
+          style={{ flexGrow: 1, width }}
+          aria-label={t`Usage in the last three cycles`}
+        >
+          <TableRow isHeader cells={[t`Cycle`, ...columns.map(({ title }) => title)]} />
+          {allowanceNames.map((name) => (
+            <TableRow
+              key={name}
+              cells={[
+                labels[name],
+                ...columns.map(({ amounts }) => describe(name, amounts?.[name])),
+              ]}
+            />
+          ))}
+        </View>
+      </ScrollView>
       {leansOnOptions && (
         <Text
           variant="caption"

@@ -3,6 +3,7 @@ import type { Saving } from '@telecom/contract/features/savings/schemas';
 import { formatEuros } from '@telecom/contract/money';
 
 import { Badge } from '../../ui/Badge';
+import { useIsCramped } from '../../ui/pane';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -16,7 +17,7 @@ export function SavingRow({ saving, onPress }: { saving: Saving; onPress: () => 
       title={t(headline(saving))}
       subtitle={describeLine(saving.number, saving.holderName)}
       trailing={
-        <Stack align="flex-end">
+        <Stack align={useIsCramped() ? 'flex-start' : 'flex-end'}>
           <Text variant="strong">{formatEuros(saving.yearlyCents)}</Text>
           {saving.isOrdered || saving.askedAt ? (
             <Badge mood="warning" label={t`Requested`} />

@@ -63,7 +63,7 @@ function CauseRow({ cause, scale: { least, most }, opens }: RowProps) {
   return (
     <>
       <Stack grow gap="xs">
-        <Stack row justify="space-between" gap="sm">
+        <Stack row wrap justify="space-between" style={{ columnGap: space.sm }}>
           <Text variant="strong">{t(causeNames[cause.cause])}</Text>
           <Text variant="strong">{formatEuroChange(differenceCents)}</Text>
         </Stack>

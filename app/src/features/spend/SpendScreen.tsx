@@ -39,6 +39,7 @@ export default function SpendScreen({ route: { params }, navigation }: ScreenPro
   return (
     <Screen refreshable title={t`Spend over time`}>
       <Chips<Grouping>
+        scrolls
         label={t`Divide the spend`}
         choices={[
           { value: 'category', label: t`Categories` },
