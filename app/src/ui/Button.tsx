@@ -76,6 +76,12 @@ function usePressable({ label, onPress, busy, disabled, needsNetwork }: Props) {
 
 const styles = StyleSheet.create({
   pill: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
-  labelled: { flexDirection: 'row', gap: space.sm, maxWidth: '100%', paddingHorizontal: space.md },
+  labelled: {
+    flexDirection: 'row',
+    gap: space.sm,
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
   filled: { paddingHorizontal: space.xl, paddingVertical: space.md },
 });

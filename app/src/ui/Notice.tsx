@@ -38,9 +38,11 @@ export function Notice({ mood, text, action }: Props) {
     >
       <View style={styles.message}>
         <Icon icon={icons[mood]} tone={mood} size={20} />
-        <Text variant="label" tone={mood}>
-          {text}
-        </Text>
+        <Stack grow>
+          <Text variant="label" tone={mood}>
+            {text}
+          </Text>
+        </Stack>
       </View>
       {action}
     </Stack>

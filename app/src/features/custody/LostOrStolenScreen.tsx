@@ -47,8 +47,9 @@ export default function LostOrStolenScreen({ route }: ScreenProps<'LostOrStolen'
                 )}
               </StatePanel>
               <BlockNotices lineId={lineId} block={block} />
-              {state === 'none' && <BlockEffects />}
-              {state !== 'none' && actions.length > 0 && (
+              {state === 'none' || actions.length === 0 ? (
+                <BlockEffects />
+              ) : (
                 <Section title={t`What you can do`} gap="sm">
                   {actions.map(actionRow)}
                 </Section>

@@ -9,14 +9,15 @@ import {
   type Card,
 } from '@telecom/contract/features/top-ups/card';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { TextField } from '../../ui/form/TextField';
 import type { Form } from '../../ui/form/use-form';
 import { Stack } from '../../ui/Stack';
+import { useTextScale } from '../../ui/theme';
 
 export function CardFields({ form, today }: { form: Form<Card>; today: string }) {
   const { t } = useLingui();
+  const half = { flexGrow: 1, flexBasis: 130 * useTextScale() };
   const [cardNumber, expiry] = useWatch({ control: form.control, name: ['cardNumber', 'expiry'] });
   const { brand, isPotentiallyValid, cvcLength } = inspectCardNumber(cardNumber);
 
@@ -41,7 +42,7 @@ export function CardFields({ form, today }: { form: Form<Card>; today: string })
         {...(!isPotentiallyValid && errorNow(checkNumber(cardNumber)))}
       />
       <Stack row wrap gap="lg" align="flex-start">
-        <Stack style={styles.half}>
+        <Stack style={half}>
           <TextField
             form={form}
             name="expiry"
@@ -54,7 +55,7 @@ export function CardFields({ form, today }: { form: Form<Card>; today: string })
             {...(isWholeExpiry(expiry) && errorNow(checkExpiry(expiry)))}
           />
         </Stack>
-        <Stack style={styles.half}>
+        <Stack style={half}>
           <TextField
             form={form}
             name="cvc"
@@ -76,5 +77,3 @@ const errorNow = (verdict: true | string) => verdict !== true && { error: verdic
 
 /** A year of 20 may be the start of 2029. */
 const isWholeExpiry = (text: string) => /\/(?!20)\d\d$/.test(text);
-
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 130 } });

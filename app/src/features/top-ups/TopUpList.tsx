@@ -16,8 +16,12 @@ import { PagedList } from '../../ui/PagedList';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useWidthForText } from '../../ui/theme';
 import { describeLine } from '../holders/describe';
 import { channelNames, stageOf } from './words';
+
+/** With less width than this, a row puts the amount beneath its words. */
+const BESIDE_FROM = 300;
 
 const channelIcons = { app: CreditCard, store: Store, auto: Repeat };
 
@@ -55,6 +59,7 @@ function TopUpRow({ topUp, showsNumber }: { topUp: TopUp; showsNumber?: boolean 
   const navigation = useNavigation();
   const formatDate = useFormatDate();
   const { label, mood } = stageOf(topUp);
+  const isBeneath = useWidthForText() < BESIDE_FROM;
   const channel = t(channelNames[topUp.channel]);
   const words = showsNumber
     ? {
@@ -68,7 +73,7 @@ function TopUpRow({ topUp, showsNumber }: { topUp: TopUp; showsNumber?: boolean 
       {...words}
       icon={channelIcons[topUp.channel]}
       trailing={
-        <Stack align="flex-end">
+        <Stack align={isBeneath ? 'flex-start' : 'flex-end'}>
           <Text variant="strong" tone={topUp.status === 'failed' ? 'muted' : 'ink'}>
             {formatEuros(topUp.amountCents)}
           </Text>

@@ -21,6 +21,8 @@ export function Input({ label, hint, error, trailing, ...props }: InputProps) {
   const look = {
     fontFamily,
     fontSize,
+    // Inline, or the page's own rule for the focus ring would win.
+    outlineOffset: -1,
     color: colors.ink,
     backgroundColor: colors.surface,
     borderColor: error ? colors.danger : colors.outline,
@@ -72,7 +74,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderWidth: 1,
     borderRadius: radius.section,
-    outlineOffset: -1,
   },
   trailing: {
     position: 'absolute',
