@@ -31,6 +31,15 @@ async function holdReplies(page, url) {
   return { asked: asked.promise, release: released.resolve };
 }
 
+/** Opens the app again an hour later. The API answers nothing until the result is called. */
+async function returnOnSilentNetwork(page) {
+  const released = Promise.withResolvers();
+  await page.clock.setSystemTime(Date.now() + 3_600_000);
+  await page.route('**/api/**', (route) => released.promise.then(() => route.continue()));
+  await page.reload();
+  return released.resolve;
+}
+
 async function signOut(page) {
   await tab(page, 'Settings').click();
   await button(page, 'Sign out').click();
@@ -65,9 +74,6 @@ test.describe('with the service worker', () => {
     await expectAccessible(page);
 
     await tab(page, 'Help').click();
-    await expect(heading(page, 'Not saved on this device')).toBeVisible();
-    await expect(banner(page)).toHaveText('You are offline');
-    await expectAccessible(page);
     await row(page, /^Chat/).click();
     await field(page, 'Your message').fill('How much credit do I have?');
     await expect(button(page, 'Send')).toBeDisabled();
@@ -76,11 +82,19 @@ test.describe('with the service worker', () => {
     await context.setOffline(false);
     await expect(button(page, 'Send')).toBeEnabled();
     await button(page, 'Back').click();
-    await expect(heading(page, 'Not saved on this device')).toBeHidden();
     await tab(page, 'Home').click();
     await expect(text(page, '€9,00')).toBeVisible();
     await expect(button(page, 'Top up')).toBeEnabled();
     await expect(banner(page).or(stamp(page))).toHaveCount(0);
+
+    // A screen with nothing stored fills by itself once the connection is back.
+    await context.setOffline(true);
+    await row(page, 'SIM details').click();
+    await expect(heading(page, 'Not saved on this device')).toBeVisible();
+    await expect(banner(page)).toHaveText('You are offline');
+    await expectAccessible(page);
+    await context.setOffline(false);
+    await expect(heading(page, 'Not saved on this device')).toBeHidden();
   });
 
   test("a late reply to the last user reaches neither the next one's screen nor the disk", async ({
@@ -172,13 +186,13 @@ test('Home paints before the server answers, says how old it is, and recovers by
   await signIn(page, employee);
   await untilStored(page, 'getLine');
 
-  const reply = await holdReplies(page, url);
+  const release = await returnOnSilentNetwork(page);
   await given.feed('lines', { ...employee.line, creditCents: 900 });
-  await page.clock.setSystemTime(Date.now() + 3_600_000);
-  await page.reload();
   await expect(text(page, '€12,34')).toBeVisible();
+  await expect(text(page, 'Data left')).toBeVisible();
   await expect(stamp(page)).toBeVisible();
-  reply.release();
+  await expect(page.getByLabel('Loading')).toHaveCount(0);
+  release();
   await expect(text(page, '€9,00')).toBeVisible();
   await expect(stamp(page)).toBeHidden();
 
@@ -190,6 +204,21 @@ test('Home paints before the server answers, says how old it is, and recovers by
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.clock.fastForward(30_000);
   await expect(text(page, 'Could not refresh')).toBeHidden();
+});
+
+test("a manager's Home paints before the server answers", async ({ page, given }) => {
+  const line = await given.line({ company: { name: 'Primula' } });
+  await signIn(page, await given.managerOf(line.companyId));
+  await untilStored(page, 'getCompany');
+  await untilStored(page, 'getSavingsTotal');
+
+  const release = await returnOnSilentNetwork(page);
+  await expect(text(page, 'Primula')).toBeVisible();
+  await expect(row(page, /Mobile lines/)).toContainText('1');
+  await expect(stamp(page)).toBeVisible();
+  await expect(page.getByLabel('Loading')).toHaveCount(0);
+  release();
+  await expect(stamp(page)).toBeHidden();
 });
 
 test('what the server has refused does not come back offline, nor outlive a sign-out in another tab', async ({
