@@ -7,6 +7,7 @@ import { Notice } from './Notice';
 import { space } from './theme';
 
 const SHOWN_MS = 6000;
+const TAB_BAR_HEIGHT = 64;
 
 const useToast = create<{ text?: string }>(() => ({}));
 
@@ -18,7 +19,7 @@ export function showToast(text: string): void {
 
 export function ToastHost() {
   const toast = useToast();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast.text) return undefined;
@@ -28,7 +29,7 @@ export function ToastHost() {
 
   if (!toast.text) return null;
   return (
-    <View style={[styles.toast, { top }]}>
+    <View style={[styles.toast, { bottom: bottom + TAB_BAR_HEIGHT }]}>
       <Notice mood="positive" text={toast.text} />
     </View>
   );
