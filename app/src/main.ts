@@ -1,7 +1,9 @@
+// oxlint-disable import/no-duplicates -- On the web, a named import runs its module only when used.
+// In this order: with Expo's chunk loader in place, the catalogue downloads while the app starts up.
+import 'expo';
+import './i18n/catalogues';
 import { registerRootComponent } from 'expo';
 
-// After Expo, whose chunk loader it needs, and before the app, which starts up while it downloads.
-import './i18n/catalogues';
 import { App } from './App';
 
 registerRootComponent(App);
