@@ -124,7 +124,7 @@ test('an unsent message outlasts a restart but not the session, and one whose ac
   expect(await storage(page)).not.toContain('a private matter');
 });
 
-test('acceptance 11: Send is disabled offline, and what the agent did meanwhile arrives after', async ({
+test('Send is disabled offline, and what the agent did meanwhile arrives after', async ({
   page,
   context,
   world,

@@ -21,6 +21,7 @@ export function DetailPane({ label, children }: { label: string; children: React
 }
 
 const styles = StyleSheet.create({
-  pane: { flexGrow: 0, flexShrink: 0, width: '40%' },
-  content: { gap: space.lg, paddingBottom: space.xxl },
+  // The margin leaves room for a focus ring, which the pane's edge would cut.
+  pane: { flexGrow: 0, flexShrink: 0, width: '40%', marginHorizontal: -space.xs },
+  content: { gap: space.lg, paddingHorizontal: space.xs, paddingBottom: space.xxl },
 });

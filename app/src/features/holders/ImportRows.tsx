@@ -30,7 +30,7 @@ export function ImportRows({ result: { counts, problems, changes } }: { result: 
   return (
     <>
       <Rows
-        title={t`Rows that cannot be used`}
+        title={t`Unusable rows`}
         rows={problems}
         total={counts.unusable}
         nameOf={({ number }) => number || t`No number`}

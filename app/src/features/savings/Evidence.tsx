@@ -38,7 +38,7 @@ export function Evidence({ saving }: { saving: Saving }) {
       title: `${formatDate(startsOn, 'shortDay')}–\n${formatDate(endsOn, 'shortDay')}`,
       amounts: usage,
     })),
-    ...(kind === 'idleLine' ? [] : [{ title: t`In the offer`, amounts: included }]),
+    ...(kind === 'idleLine' ? [] : [{ title: t`Included`, amounts: included }]),
   ];
   const width = (columns.length + 1) * LEAST_COLUMN_WIDTH * useTextScale();
 
