@@ -59,7 +59,7 @@ export function BarChart({ label, series, selected, onSelect, ignoresHover, ...d
         <Text variant="strong">{bar?.label}</Text>
         <Stack row wrap style={styles.legend}>
           {figures.map((figure, index) => (
-            <Stack key={series[index]} row gap="sm">
+            <Stack key={series[index]} row gap="sm" style={styles.entry}>
               <View style={[styles.swatch, { backgroundColor: colors[index] }]} />
               <Text variant="caption">{figure}</Text>
             </Stack>
@@ -99,6 +99,7 @@ export function BarChart({ label, series, selected, onSelect, ignoresHover, ...d
 
 const styles = StyleSheet.create({
   legend: { columnGap: space.lg },
+  entry: { maxWidth: '100%' },
   swatch: { width: space.md, height: space.md, borderRadius: radius.pill },
   slider: { borderRadius: radius.section, outlineOffset: space.xs },
   // Without pointer events of its own, every position is measured from the slider's corner.
