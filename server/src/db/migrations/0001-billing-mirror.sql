@@ -58,7 +58,7 @@ create table line_numbers (
   since date not null,
   since_is_stated boolean not null,
   period daterange not null,
-  primary key (number, line_id)
+  primary key (number, line_id) include (period)
 );
 
 create table line_options (
