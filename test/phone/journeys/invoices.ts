@@ -5,8 +5,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { asManager, expectText, press, type } from '../phone';
 
 test('a manager opens an overdue invoice, views its PDF, sends it and reads its rows', async () => {
-  await asManager();
-  await press('Fatture', 'link');
+  await asManager('invoices');
   await press('Scadute', 'radio');
   await press(/Scaduta/);
 

@@ -26,5 +26,6 @@ test('Home outlives a restart in airplane mode, recovers, and leaves with its us
   await press('Impostazioni', 'link');
   await press('Esci');
   await screen.findByRole('button', { name: 'Accedi' });
-  expect(await AsyncStorage.getAllKeys()).toEqual(['preferences']);
+  expect((await AsyncStorage.getAllKeys()).toSorted()).toEqual(['preferences', 'unsentMessages']);
+  expect(JSON.parse(await AsyncStorage.getItem('unsentMessages')).state).toEqual({ messages: [] });
 });

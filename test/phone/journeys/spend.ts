@@ -17,7 +17,7 @@ test("a manager reads the year's spend, exports a month and opens a cause", asyn
 
   await press(/2027\/011040/);
   await press(/^Traffico extra.*Hai speso/);
-  await expectText('Niccolò Ferri');
+  await expectText(/^Niccolò Ferri\sDa €/);
 });
 
 test("a manager reads a saving's evidence, and sees the price before ordering", async () => {

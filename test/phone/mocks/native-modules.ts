@@ -24,7 +24,17 @@ jest.mock('expo-localization', () => {
   return { getLocales: () => locales, useLocales: () => locales };
 });
 
-jest.mock('@expo/dom-webview', () => ({ WebView: () => null }));
+// The map's web view draws nothing here, but tells the app that it has, as the real one would.
+jest.mock('@expo/dom-webview', () => {
+  const { useEffect } = require('react');
+  const drawn = { type: '$$native_action', data: { actionId: 'onStatus', args: ['drawn'] } };
+  return {
+    WebView({ onMessage }) {
+      useEffect(() => void onMessage({ nativeEvent: { data: JSON.stringify(drawn) } }));
+      return null;
+    },
+  };
+});
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
