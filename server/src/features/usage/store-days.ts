@@ -29,13 +29,17 @@ export async function storeDays(storing: Storing): Promise<number> {
   return changed;
 }
 
-/** Once for each number, however many days it has in the batch. */
+/** Once for each number, however many days it has, and in the order of each index. */
 function findLines(tx: Tx) {
   return sql`
     create temporary table held on commit drop as
-    select line_numbers.number, period, line_id, company_id, cycle_start
-    from line_numbers join lines on lines.id = line_id
-    where line_numbers.number = any(array(select line from staged));
+    select numbers.*, company_id, cycle_start
+    from (
+      select number, period, line_id from line_numbers
+      where number = any(array(select line from staged))
+      order by line_id
+    ) as numbers
+    join lines on lines.id = line_id;
     analyze held;
   `.execute(tx);
 }
