@@ -104,11 +104,14 @@ test('a late failure notice of the first attempt leaves the second alone', async
   expect(await creditOf(employee)).toBe(1300);
 });
 
-test('a success that contradicts a final failure gives no credit, and is logged', async () => {
-  const { body } = await topUp(employee, { card: cards.declined });
+test.each([
+  [cards.declined, paid(), 300],
+  [cards.approved, { status: 'failed', reason: 'declined' }, 1300],
+])('a notice that contradicts the outcome for %s is only logged', async (card, state, credit) => {
+  const { body } = await topUp(employee, { card });
   const [{ sessionId }] = await ledger();
-  await gateway.sendCallback({ sessionId, state: paid() });
-  expect(await creditOf(employee)).toBe(300);
+  await gateway.sendCallback({ sessionId, state });
+  expect(await creditOf(employee)).toBe(credit);
   expect(world.logs.find((line) => line.includes(body.id))).toContain('contradicts');
 });
 
@@ -189,8 +192,8 @@ test('an amount that is no preset, a bad card or no key never reaches the gatewa
   expect(await ledger()).toEqual([]);
 });
 
-test('trying card after card is limited', async () => {
-  for (let tries = 0; tries < 12; tries++) await topUp(employee, { card: cards.declined });
+test('top-ups are limited by the hour', async () => {
+  for (let tries = 0; tries < 12; tries++) await topUp(employee);
   expect(await topUp(employee)).toMatchObject(refusal(429, 'tooManyAttempts'));
   expect(await ledger()).toHaveLength(12);
 });

@@ -46,7 +46,8 @@ async function takeDue({ db, clock }: Context, role: CustomerRole): Promise<Due[
     update notifications set forward_at = ${fromNow(clock, RETRY_AFTER_MS)}
     where (user_id, id) in (
       select user_id, id from notifications
-      where ${isDue} and user_id = any(array(
+      -- "is true" keeps the plan on these logins' rows, and off the whole backlog.
+      where (${isDue}) is true and user_id = any(array(
         select user_id from notifications where ${isDue} order by forward_at limit ${LOGINS_AT_ONCE}
       ))
       for update skip locked

@@ -1,5 +1,3 @@
-import type { Card } from '@telecom/contract/features/top-ups/card';
-
 import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
 import type { Request } from '../../http/handler.ts';
@@ -10,6 +8,7 @@ import {
   requirePrepaid,
   type ScopedLine,
 } from '../lines/require-line.ts';
+import { gatewayUnavailable } from './gateway-unavailable.ts';
 import { visibleTopUps } from './read-top-ups.ts';
 import { settleTopUp } from './settle.ts';
 
@@ -38,58 +37,58 @@ function topUpWithKey(db: Db, { caller, headers }: Attempt) {
 }
 
 /** The pending row is committed before the charge, so no payment can exist without its top-up. */
-async function pay(context: Context, line: ScopedLine, { caller, headers, body }: Attempt) {
-  const { db, clock, limiter } = context;
+async function pay(context: Context, line: ScopedLine, attempt: Attempt) {
+  const { operator, limiter, log } = context;
+  const { caller, body } = attempt;
   requirePrepaid(line);
   requireActive(line);
   await limiter.take('topUpsPerUser', caller.userId);
 
-  const sessionId = await openSession(context, body.amountCents);
-  const stored = await db
-    .insertInto('topUps')
-    .values({
-      companyId: line.companyId,
-      lineId: line.id,
-      amountCents: body.amountCents,
-      channel: 'app',
-      status: 'pending',
-      createdAt: clock.now(),
-      requestedBy: caller.userId,
-      idempotencyKey: headers['idempotency-key'],
-      sessionId,
-    })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['requestedBy', 'idempotencyKey'])
-        .where('requestedBy', 'is not', null)
-        .doNothing(),
-    )
-    .returning('id')
-    .executeTakeFirst();
+  const { sessionId } = await operator.payments
+    .createSession(body.amountCents)
+    .catch(gatewayUnavailable(log));
+  const topUpId = await storePending(context, attempt, { line, sessionId });
   // Of two taps at once, only the one that stored the row charges. The other's session expires.
-  if (stored) await charge(context, { topUpId: stored.id, sessionId }, body.method);
+  if (!topUpId) return;
+
+  // After any error the top-up stays pending, for the callback or the sweep to settle.
+  await operator.payments
+    .charge(sessionId, body.method)
+    .then(
+      (state) => settleTopUp(context, { sessionId, state }),
+      // The gateway's error stays out of the log, since its message may quote the card.
+      () => log.warn({ topUpId }, 'the outcome of a charge is unknown'),
+    )
+    .catch((err: unknown) => log.error({ err, topUpId }, 'a charge could not be settled'));
 }
 
-async function openSession({ operator, log }: Context, amountCents: number): Promise<string> {
-  try {
-    return (await operator.payments.createSession(amountCents)).sessionId;
-  } catch (err) {
-    log.error({ err }, 'the gateway opened no session');
-    throw new Refusal('unavailable');
-  }
-}
-
-/** After any error the top-up stays pending, for the callback or the sweep to settle. */
-async function charge(
+function storePending(
   context: Context,
-  { topUpId, sessionId }: { topUpId: string; sessionId: string },
-  card: Card,
+  { caller, headers, body }: Attempt,
+  { line, sessionId }: { line: ScopedLine; sessionId: string },
 ) {
-  try {
-    const state = await context.operator.payments.charge(sessionId, card);
-    await settleTopUp(context, { sessionId, state });
-  } catch {
-    // The error stays out of the log, since its message may quote the card.
-    context.log.warn({ topUpId }, 'the outcome of a charge is unknown');
-  }
+  const payer = { requestedBy: caller.userId, lineId: line.id };
+  return context.db.transaction().execute(async (tx) => {
+    const stored = await tx
+      .insertInto('topUps')
+      .values({
+        ...payer,
+        companyId: line.companyId,
+        amountCents: body.amountCents,
+        channel: 'app',
+        status: 'pending',
+        createdAt: context.clock.now(),
+        idempotencyKey: headers['idempotency-key'],
+        sessionId,
+      })
+      .onConflict((conflict) =>
+        conflict
+          .columns(['requestedBy', 'idempotencyKey'])
+          .where('requestedBy', 'is not', null)
+          .doNothing(),
+      )
+      .returning('id')
+      .executeTakeFirst();
+    return stored?.id;
+  });
 }

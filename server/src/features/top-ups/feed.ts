@@ -3,7 +3,7 @@ import { billingId, text } from '@telecom/contract/schema';
 import { sql } from 'kysely';
 import { z } from 'zod';
 
-import { oneOf, optional } from '../feed/fields.ts';
+import { oneOf, optional, quantity } from '../feed/fields.ts';
 import { defineKind, known, type Check } from '../feed/kind.ts';
 import { moment } from '../feed/moment.ts';
 
@@ -20,7 +20,7 @@ const topUps = defineKind({
   record: z.object({
     id: billingId,
     lineId: billingId,
-    amountCents: z.int32().min(1),
+    amountCents: quantity.pipe(z.number().min(1)),
     channel: oneOf(['store', 'auto']),
     status: oneOf(topUpStatuses).default('succeeded'),
     paymentRef: optional(text(200)),

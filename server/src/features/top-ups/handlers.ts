@@ -3,6 +3,7 @@ import type { topUpRoutes } from '@telecom/contract/features/top-ups/routes';
 import type { HandlersFor } from '../../http/handler.ts';
 import { found, Refusal } from '../../http/refusal.ts';
 import { createTopUp } from './create-top-up.ts';
+import { gatewayUnavailable } from './gateway-unavailable.ts';
 import { listTopUps, visibleTopUps } from './read-top-ups.ts';
 import { settleTopUp } from './settle.ts';
 
@@ -20,7 +21,9 @@ export const topUpHandlers: HandlersFor<typeof topUpRoutes> = {
   },
 
   async receivePaymentCallback(context, { bytes, client: { headers } }) {
-    const notice = await context.operator.payments.verifyCallback({ bytes, headers });
+    const notice = await context.operator.payments
+      .verifyCallback({ bytes, headers })
+      .catch(gatewayUnavailable(context.log));
     if (!notice) throw new Refusal('callbackNotVerified');
     await settleTopUp(context, notice);
   },

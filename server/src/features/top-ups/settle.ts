@@ -1,5 +1,5 @@
 import { paymentFailures } from '@telecom/contract/features/top-ups/rules';
-import type { Updateable } from 'kysely';
+import type { Selectable, Updateable } from 'kysely';
 
 import type { Context } from '../../context.ts';
 import type { Tables } from '../../db/tables.ts';
@@ -22,9 +22,8 @@ export async function settleTopUp(context: Context, { sessionId, state }: Paymen
   // The gateway may also report the operator's other payments.
   if (!topUp) return;
 
-  const { id, lineId, companyId, amountCents, requestedBy, failureReason } = topUp;
-  const hadFailed = paymentFailures.some((reason) => reason === failureReason);
-  if (state.status === 'succeeded' && (hadFailed || state.amountCents !== amountCents)) {
+  const { id, lineId, companyId, amountCents } = topUp;
+  if (contradicts(state, topUp)) {
     log.error({ topUpId: id }, 'the gateway contradicts a top-up');
     return;
   }
@@ -35,7 +34,7 @@ export async function settleTopUp(context: Context, { sessionId, state }: Paymen
       .set(columnsFor(state))
       .where('id', '=', id)
       .where('status', '=', 'pending')
-      .returning('approvalUrl')
+      .returning(['approvalUrl', 'requestedBy'])
       .executeTakeFirst();
     if (!wasPending) return;
     if (state.status !== 'pending' || wasPending.approvalUrl !== topUp.approvalUrl) {
@@ -45,9 +44,16 @@ export async function settleTopUp(context: Context, { sessionId, state }: Paymen
 
     // The order locks the line before its hold, as the feed does, so the two cannot deadlock.
     const line = { id: lineId, companyId };
+    const { requestedBy } = wasPending;
     await placeOrder(context, tx, { type: 'credit', line, targetId: id, amountCents, requestedBy });
     await holdCredit(tx, lineId);
   });
+}
+
+function contradicts(state: PaymentState, topUp: Selectable<Tables['topUps']>): boolean {
+  const wasNotPaid = paymentFailures.some((reason) => reason === topUp.failureReason);
+  if (state.status === 'succeeded') return wasNotPaid || state.amountCents !== topUp.amountCents;
+  return state.status === 'failed' && topUp.status !== 'pending' && !wasNotPaid;
 }
 
 function columnsFor(state: PaymentState): Updateable<Tables['topUps']> {
