@@ -4,17 +4,16 @@ import { routes } from '@telecom/contract/routes';
 import { schemas } from '@telecom/contract/schemas';
 import { describe, expect, test } from 'vitest';
 
-import { createOwnedIds, publicEndpoints } from '../support/access-fixtures.ts';
+import { givenOwners, newSessionOf, publicEndpoints } from '../support/access-fixtures.ts';
 import { worldForFile } from '../support/api-world.ts';
 import { createClient, refusal } from '../support/client.ts';
 
 const world = await worldForFile();
 const { given } = world;
 
-const employee = await given.employee();
+const { owners, ids } = await givenOwners(world);
+const { employee } = owners;
 const { companyId } = employee.line;
-const owners = { employee, manager: await given.managerOf(companyId), agent: await given.agent() };
-const ids = await createOwnedIds(world, owners);
 
 const colleague = await given.employee({ companyId });
 const stranger = await given.employee();
@@ -25,8 +24,7 @@ const outsiders = {
   'another agent': await given.agent(),
 };
 
-const signInAgain = ({ user }) =>
-  given.signIn(user.email ? { email: user.email } : { phone: user.phone });
+const signInAgain = (client) => newSessionOf(world, client);
 
 function call(client, name) {
   const { method, path } = routes[name];

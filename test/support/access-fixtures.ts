@@ -1,3 +1,7 @@
+import { issueSession } from '@telecom/server/features/accounts/sessions';
+
+import { createClient } from './client.ts';
+
 /**
  * A feature's `test/api/NAME/access.ts` may export:
  * - `publicEndpoints`, the names of its endpoints that anyone may call;
@@ -8,8 +12,20 @@ const fixtures = Object.values(import.meta.glob('../api/*/access.ts', { eager: t
 
 export const publicEndpoints = fixtures.flatMap((fixture) => fixture.publicEndpoints ?? []);
 
-export async function createOwnedIds(world, owners) {
-  const ids = { lineId: owners.employee.line.id };
+/** A signed-in client for each role, and the ids of things that are theirs. */
+export async function givenOwners(world) {
+  const { given } = world;
+  const employee = await given.employee();
+  const manager = await given.managerOf(employee.line.companyId);
+  const owners = { employee, manager, agent: await given.agent() };
+
+  const ids = { lineId: employee.line.id };
   for (const fixture of fixtures) Object.assign(ids, await fixture.createOwnedIds?.(world, owners));
-  return ids;
+  return { owners, ids };
+}
+
+/** Skips the password, whose hashing would be most of a walk's time. */
+export async function newSessionOf({ url, context }, { user }) {
+  const { token } = await issueSession(context, context.db, { userId: user.id });
+  return { ...createClient(url, token), token };
 }

@@ -1,0 +1,41 @@
+// Where a server is killed. Each step is a moment on its wire to the database or to a partner.
+export const steps = {
+  payment: {
+    'before the session opens': /^before payments.createSession/,
+    'once the session is open': /^after payments.createSession/,
+    'before the top-up is stored': /^before commit of .*insert into top_ups/s,
+    'once the top-up is stored': /^after commit of .*insert into top_ups/s,
+    'before the charge': /^before payments.charge/,
+    'once the money is taken': /^after payments.charge .*succeeded/,
+    'once a callback is verified': /^after payments.verifyCallback/,
+    'once the sweep has its answer': /^after payments.statusOf .*succeeded/,
+    'before the success is stored': /^before commit of .*update top_ups.*insert into orders/s,
+    'once the success is stored': /^after commit of .*update top_ups.*insert into orders/s,
+    'before billing has the credit': /^before backOffice.submitOrder .*credit/,
+    'once billing has the credit': /^after backOffice.submitOrder .*credit/,
+    'before the refund': /^before payments.refund/,
+    'once the money is refunded': /^after payments.refund/,
+  },
+  order: {
+    'before it is stored': /^before commit of .*insert into orders.*addOption/s,
+    'once it is stored': /^after commit of .*insert into orders.*addOption/s,
+    'before billing has it': /^before backOffice.submitOrder .*addOption/,
+    'once billing has it': /^after backOffice.submitOrder .*addOption/,
+    'before the decision is stored': /^before commit of .*update orders\s+set status/s,
+    'once the decision is stored': /^after commit of .*update orders\s+set status/s,
+  },
+  load: {
+    'once the changes are fetched': /^after backOffice.changesSince .*"usage"/,
+    'while the records are copied': /^after Q.{4}copy .*data_mb/s,
+    'once the totals have moved': /^after (?!commit).*into cycle_usage/s,
+    'before the commit': /^before commit of .*into cycle_usage/s,
+    'once it is committed': /^after commit of .*into cycle_usage/s,
+  },
+  message: {
+    'before a chat message is stored': /^before commit of .*insert into chat_messages/s,
+    'once a chat message is stored': /^after commit of .*insert into chat_messages/s,
+    'once an invoice is queued': /^after commit of .*insert into invoice_sends/s,
+    'once a mail is accepted': /^after mail is accepted/,
+    'once an alert has gone by SMS': /^after sms.send .*Area Business:/,
+  },
+};
