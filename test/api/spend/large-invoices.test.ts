@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 
+import { analyseLargeInvoices } from '@telecom/server/features/spend/large-invoices';
 import { expect, test } from 'vitest';
 
 import { importWhole } from '../../../dev/import-file.ts';
@@ -44,6 +45,14 @@ test('what is worked out ahead for a large invoice is never stale', async () => 
   await expectFigures(1001, null, 10_010);
 
   await moveTo(world, manager, line, 'Vendite');
+  await expectFigures(1001, 'Vendite', 10_010);
+
+  // A move that commits while the sweep is under way.
+  await world.db.deleteFrom('lineCostCentres').execute();
+  await Promise.all([
+    analyseLargeInvoices.run(world.context),
+    moveTo(world, manager, line, 'Vendite'),
+  ]);
   await expectFigures(1001, 'Vendite', 10_010);
 
   const correction = aRow({ invoiceId: previous.id, position: 1, lineId: line.id, netCents: 510 });

@@ -9,13 +9,15 @@ create index large_invoices on invoice_totals (invoice_id) where row_count > 100
 create table cost_centre_totals (
   invoice_id text collate "C" primary key references invoices,
   edition integer not null,
-  parts jsonb not null
+  claim uuid not null,
+  -- Null while they are being summed.
+  parts jsonb
 );
 
 -- A line's first cost centre also covers its past invoices.
 create function forget_cost_centre_totals() returns trigger language plpgsql as $$
 begin
-  -- It waits for the sweep, whose totals would not have these moves.
+  -- Until these moves commit, the sweep must claim no totals: they would be summed without them.
   perform from companies where id = any(array(select distinct company_id from moves))
   order by id for no key update;
 

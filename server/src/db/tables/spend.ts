@@ -6,7 +6,8 @@ export interface SpendTables {
   costCentreTotals: {
     invoiceId: string;
     edition: number;
-    parts: JSONColumnType<{ name: string | null; netCents: number }[]>;
+    claim: string;
+    parts: JSONColumnType<{ name: string | null; netCents: number }[] | null, null, string | null>;
   };
   invoiceComparisons: {
     invoiceId: string;

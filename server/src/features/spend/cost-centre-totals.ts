@@ -1,13 +1,14 @@
 // Each invoice's net amount by cost centre.
-import { sql } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 
-import type { Tx } from '../../db/database.ts';
+import type { Db, Tx } from '../../db/database.ts';
+import { inAnalysis } from './analysis.ts';
 import { rowsWithCostCentre } from './cost-centres.ts';
 
 /** For a query on `invoices`. */
 export const hasStoredTotals = sql<boolean>`exists (
   select from cost_centre_totals as stored
-  where (stored.invoice_id, stored.edition) = (invoices.id, invoices.edition)
+  where (stored.invoice_id, stored.edition) = (invoices.id, invoices.edition) and parts is not null
 )`;
 
 export async function totalsByCostCentre(tx: Tx, companyId: string, invoiceIds: string[]) {
@@ -16,7 +17,9 @@ export async function totalsByCostCentre(tx: Tx, companyId: string, invoiceIds: 
     .innerJoin('invoices', 'invoices.id', 'invoiceId')
     .where('invoiceId', '=', sql<string>`any(${invoiceIds})`)
     .whereRef('costCentreTotals.edition', '=', 'invoices.edition')
+    .where('parts', 'is not', null)
     .select(['invoiceId', 'parts'])
+    .$narrowType<{ parts: NotNull }>()
     .execute();
   const others = invoiceIds.filter((id) => !stored.some(({ invoiceId }) => invoiceId === id));
   return [
@@ -25,19 +28,29 @@ export async function totalsByCostCentre(tx: Tx, companyId: string, invoiceIds: 
   ];
 }
 
-/** The edition is read before the rows, so a correction in between leaves the totals unused. */
+/**
+ * It claims the row and then sums under no lock, so that no manager waits for it. A change of cost
+ * centre meanwhile deletes the claim, and a correction outdates the edition.
+ */
 export async function storeTotals(
-  tx: Tx,
+  db: Db,
   { id: invoiceId, companyId, edition }: { id: string; companyId: string; edition: number },
 ): Promise<void> {
-  // A change of cost centre waits for this lock, and then deletes the totals that it outdates.
-  await tx.selectFrom('companies').where('id', '=', companyId).select('id').forShare().execute();
-  const sums = await sumRows(tx, companyId, [invoiceId]);
-  const parts = JSON.stringify(sums, ['name', 'netCents']);
-  await tx
-    .insertInto('costCentreTotals')
-    .values({ invoiceId, edition, parts })
-    .onConflict((stale) => stale.column('invoiceId').doUpdateSet({ edition, parts }))
+  const claimed = { invoiceId, edition, claim: crypto.randomUUID() };
+  await db.transaction().execute(async (tx) => {
+    await tx.selectFrom('companies').where('id', '=', companyId).select('id').forShare().execute();
+    await tx
+      .insertInto('costCentreTotals')
+      .values(claimed)
+      .onConflict((stale) => stale.column('invoiceId').doUpdateSet({ ...claimed, parts: null }))
+      .execute();
+  });
+
+  const sums = await inAnalysis(db, (tx) => sumRows(tx, companyId, [invoiceId]));
+  await db
+    .updateTable('costCentreTotals')
+    .set({ parts: JSON.stringify(sums, ['name', 'netCents']) })
+    .where((eb) => eb.and(claimed))
     .execute();
 }
 

@@ -2,7 +2,7 @@ import { addDays } from '@telecom/contract/calendar';
 import { sql } from 'kysely';
 
 import { todayInRome } from '../../clock.ts';
-import { lock, type Db, type Tx } from '../../db/database.ts';
+import { lock, type Db } from '../../db/database.ts';
 import type { Sweep } from '../../jobs/sweep.ts';
 import { tuneForAnalysis } from './analysis.ts';
 import { storeChanges } from './changes.ts';
@@ -19,12 +19,8 @@ export const analyseLargeInvoices: Sweep = {
   async run({ db, clock }) {
     const since = addDays(todayInRome(clock), -RECENT_DAYS);
     for (const invoice of await largeInvoices(db, since)) {
-      if (!invoice.hasTotals) await inTurn(db, (tx) => storeTotals(tx, invoice));
-      if (invoice.causes) continue;
-      await inTurn(db, async (tx) => {
-        const comparison = await comparisonOf(tx, invoice);
-        if (comparison?.isItemised && !comparison.storedCauses) await storeChanges(tx, comparison);
-      });
+      if (!invoice.hasTotals) await storeTotals(db, invoice);
+      if (!invoice.causes) await storeComparison(db, invoice);
     }
     await forgetChangesBefore(db, since);
   },
@@ -44,11 +40,12 @@ function largeInvoices(db: Db, since: string) {
     .execute();
 }
 
-function inTurn(db: Db, work: (tx: Tx) => Promise<void>) {
+function storeComparison(db: Db, invoice: { id: string }) {
   return db.transaction().execute(async (tx) => {
     await lock(tx, analyseLargeInvoices.name);
     await tuneForAnalysis(tx);
-    await work(tx);
+    const comparison = await comparisonOf(tx, invoice);
+    if (comparison?.isItemised && !comparison.storedCauses) await storeChanges(tx, comparison);
   });
 }
 
