@@ -36,7 +36,7 @@ export const rankPoolLines: Sweep = {
   run: ({ db, clock }) => rankHeaviestLines(db, todayInRome(clock)),
 };
 
-export function rankHeaviestLines(db: Db, today: string): Promise<void> {
+function rankHeaviestLines(db: Db, today: string): Promise<void> {
   return db.transaction().execute(async (tx) => {
     await lock(tx, rankPoolLines.name);
     // Compiling the statement would take longer than running it.
