@@ -61,7 +61,7 @@ export function BarChart({ label, series, selected, onSelect, ignoresHover, ...d
           {figures.map((figure, index) => (
             <Stack key={series[index]} row gap="sm" style={styles.entry}>
               <View style={[styles.swatch, { backgroundColor: colors[index] }]} />
-              <Text variant="caption">{figure}</Text>
+              <Text variant="caption">{keepMinus(figure)}</Text>
             </Stack>
           ))}
         </Stack>
@@ -96,6 +96,9 @@ export function BarChart({ label, series, selected, onSelect, ignoresHover, ...d
     </Stack>
   );
 }
+
+/** A word joiner, so that a line never breaks between a minus and its amount. */
+const keepMinus = (text: string) => text.replaceAll(' -', ' -\u2060');
 
 const styles = StyleSheet.create({
   legend: { columnGap: space.lg },

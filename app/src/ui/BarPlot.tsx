@@ -112,7 +112,7 @@ export function BarPlot({ layout, selected }: Props) {
             />
           ))}
           {tick !== undefined && (
-            <Text {...words} x={centre} y={height - space.xs} textAnchor="middle">
+            <Text {...words} x={centre} y={height - fontSize / 3} textAnchor="middle">
               {tick}
             </Text>
           )}
