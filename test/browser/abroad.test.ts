@@ -8,6 +8,7 @@ import {
   test,
   text,
 } from '../support/browser.ts';
+import { untilStored } from '../support/offline.ts';
 import { aUsage } from '../support/records.ts';
 
 test.beforeEach(({ world }) => demoAbroad.setUp(world));
@@ -18,13 +19,20 @@ async function lookUp(page, typed, country) {
   await expect(heading(page, country)).toBeVisible();
 }
 
-test('an employee sees what is left in the EU, and offline that the UK costs extra', async ({
+test('a traveller with no network finds prices and answers that they never opened before', async ({
   page,
   given,
 }) => {
   const employee = await given.employee({ offer: { roamingDataMb: 5120 } });
   await given.feed('usage', aUsage(employee.line, { roaming: true, dataMb: 2048 }));
   await signIn(page, employee);
+  for (const reply of ['getLine', 'getRoaming', 'listFaqs']) await untilStored(page, reply);
+  await page.route('**/api/**', (route) => route.abort('internetdisconnected'));
+  await page.reload();
+
+  await page.getByRole('link', { name: 'Help' }).click();
+  await expect(button(page, 'Where do I find my PIN and PUK?')).toBeVisible();
+  await page.getByRole('link', { name: 'Home' }).click();
   await button(page, 'Abroad').click();
   await expect(text(page, 'Albania')).toBeVisible();
   await expectAccessible(page);
@@ -34,7 +42,7 @@ test('an employee sees what is left in the EU, and offline that the UK costs ext
   await expect(page.getByRole('group', { name: /^Data left abroad 3\sGB/ })).toBeVisible();
   await button(page, 'Back').click();
 
-  await page.route(/\/api\/|\.js$/, (route) => route.abort('internetdisconnected'));
+  await page.route(/\.js$/, (route) => route.abort('internetdisconnected'));
   await lookUp(page, 'england', 'United Kingdom');
   for (const words of ['Not included in your offer', '€10,00', 'Vodafone UK']) {
     await expect(text(page, words)).toBeVisible();
@@ -47,6 +55,7 @@ test('a manager at a desk sees a country beside the list, with no SIM', async ({
   await signIn(page, await given.managerOf(companyId), '/abroad');
 
   await lookUp(page, 'moldavia', 'Moldova');
+  await page.reload();
   await expect(text(page, 'Offers apply here as in Italy')).toBeVisible();
   await expect(text(page, '5G: not available')).toBeVisible();
   await expect(text(page, 'Data left abroad')).toBeHidden();

@@ -15,6 +15,9 @@ test('an employee browses a topic, asks in their own words and reaches the scree
   await signIn(page, await given.employee({ simType: 'standard' }), '/help');
 
   await page.getByRole('radio', { name: 'Top-ups' }).click();
+  await expect(page).toHaveURL('/help?topic=top-up');
+  await page.reload();
+  await expect(heading(page, 'Top-ups')).toBeVisible();
   await expect(heading(page, 'Credit')).toBeHidden();
   await button(page, 'How do I top up?').click();
   await expect(text(page, 'and pay by card')).toBeVisible();

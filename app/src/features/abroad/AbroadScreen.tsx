@@ -1,12 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import Globe from 'lucide-react-native/icons/globe';
 import Plane from 'lucide-react-native/icons/plane';
-import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { apiQuery } from '../../api/queries';
+import type { ScreenProps } from '../../navigation/screen';
 import { Message } from '../../ui/Message';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
@@ -16,20 +15,14 @@ import { useChosenLineId } from '../sims/chosen-line';
 import { CountryDetail } from './CountryDetail';
 import { CountryList } from './CountryList';
 
-interface Props {
-  route: { params: { lineId?: string; iso2?: string } | undefined };
-}
-
 /** The list, or the country in the address. A wide window shows them side by side. */
-export default function AbroadScreen({ route: { params } }: Props) {
+export default function AbroadScreen({ route: { params }, navigation }: ScreenProps<'Abroad'>) {
   const { t } = useLingui();
-  const navigation = useNavigation();
   const isWide = useIsWide();
   const query = useQuery(apiQuery('getRoaming'));
   const line = useLineAbroad(params?.lineId);
-  const [besideList, setBesideList] = useState(params?.iso2);
 
-  const iso2 = isWide ? besideList : params?.iso2;
+  const iso2 = params?.iso2;
   const country = query.data?.countries.find((each) => each.iso2 === iso2?.toUpperCase());
   const showsList = isWide || !iso2;
   const detail = country ? (
@@ -39,7 +32,7 @@ export default function AbroadScreen({ route: { params } }: Props) {
   );
 
   function choose(chosen: string) {
-    if (isWide) setBesideList(chosen);
+    if (isWide) navigation.setParams({ iso2: chosen });
     else navigation.navigate('Country', { ...params, iso2: chosen });
   }
 

@@ -54,7 +54,7 @@ function Verdict({ country, line }: Props) {
     return (
       <Notice
         mood="positive"
-        text={t`Offers apply here as in Italy, up to each line's data allowance abroad.`}
+        text={t`Offers apply here as in Italy, up to each line’s data allowance abroad.`}
       />
     );
   }

@@ -32,7 +32,7 @@ export function CountryList({ countries, onChoose }: Props) {
 
   return (
     <Stack grow gap="lg">
-      <SearchInput label={t`Country`} onSearch={setTyped} />
+      <SearchInput label={t`Country`} placeholder={t`Where to?`} onSearch={setTyped} />
       <View style={[styles.list, { backgroundColor: colors.surface }]}>
         <FlashList
           // Each search starts from the top.

@@ -5,7 +5,8 @@ import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
   interface StackParams {
-    Abroad: { lineId?: string } | undefined;
+    /** A wide window shows the country `iso2` beside the list. */
+    Abroad: { lineId?: string; iso2?: string } | undefined;
     Country: { iso2: string; lineId?: string };
   }
 }

@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { faqCategories, type FaqCategory } from '@telecom/contract/features/help/rules';
-import { useState } from 'react';
 
 import { Chips } from '../../ui/Chips';
 import { QueryView } from '../../ui/QueryView';
@@ -9,9 +8,14 @@ import { categoryNames } from './category-names';
 import { FaqSection } from './FaqSection';
 import { useFaqs } from './queries';
 
-export function FaqsByCategory() {
+interface Props {
+  topic: string | undefined;
+  onChange: (topic: FaqCategory | undefined) => void;
+}
+
+export function FaqsByCategory({ topic: wanted, onChange }: Props) {
   const { t } = useLingui();
-  const [chosen, setChosen] = useState<FaqCategory>();
+  const chosen = faqCategories.find((category) => category === wanted);
 
   return (
     <QueryView query={useFaqs('')} loading={<Skeleton heights={[44, 200, 200]} />}>
@@ -31,7 +35,7 @@ export function FaqsByCategory() {
               label={t`Topic`}
               choices={[{ value: undefined, label: t`All topics` }, ...topics]}
               value={chosen}
-              onChange={setChosen}
+              onChange={onChange}
             />
             {topics
               .filter(({ value }) => !chosen || value === chosen)

@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import { useNavigation } from '@react-navigation/native';
 import { MAX_QUESTION_LENGTH } from '@telecom/contract/features/help/rules';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useState } from 'react';
 
+import { useIsOnline } from '../../device/network';
+import type { ScreenProps } from '../../navigation/screen';
 import { SearchInput } from '../../ui/form/SearchInput';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
@@ -11,9 +12,9 @@ import { Section } from '../../ui/Section';
 import { FaqMatches } from './FaqMatches';
 import { FaqsByCategory } from './FaqsByCategory';
 
-export default function HelpScreen() {
+export default function HelpScreen({ route, navigation }: ScreenProps<'Help'>) {
   const { t } = useLingui();
-  const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const [q, setQ] = useState('');
 
   return (
@@ -28,11 +29,21 @@ export default function HelpScreen() {
       </Section>
       <SearchInput
         label={t`How can we help?`}
-        placeholder={t`Ask in your own words`}
+        placeholder={t`In your own words`}
+        hint={
+          isOnline ? undefined : t`Searching needs a connection. You can still browse by topic.`
+        }
         maxLength={MAX_QUESTION_LENGTH}
         onSearch={setQ}
       />
-      {q ? <FaqMatches q={q} /> : <FaqsByCategory />}
+      {q && isOnline ? (
+        <FaqMatches q={q} />
+      ) : (
+        <FaqsByCategory
+          topic={route.params?.topic}
+          onChange={(topic) => navigation.setParams({ topic })}
+        />
+      )}
     </Screen>
   );
 }

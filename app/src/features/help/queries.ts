@@ -1,15 +1,18 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import type { Language } from '@telecom/contract/language';
 
 import { apiQuery } from '../../api/queries';
 import { useLanguage } from '../../i18n/language';
 
-export function useFaqs(q: string) {
-  const language = useLanguage();
+export function faqsQuery(q: string, language: Language) {
   const { queryKey, ...options } = apiQuery('listFaqs', { query: { q } });
+  // The server writes the answers in the reader's language.
+  return { ...options, queryKey: [...queryKey, language] as typeof queryKey };
+}
+
+export function useFaqs(q: string) {
   return useQuery({
-    ...options,
-    // The server writes the answers in the reader's language.
-    queryKey: [...queryKey, language] as typeof queryKey,
+    ...faqsQuery(q, useLanguage()),
     select: (page) => page.items,
     placeholderData: keepPreviousData,
   });

@@ -3,23 +3,17 @@ import { formatPhone } from '@telecom/contract/phone';
 
 import { useUser } from '../../api/session';
 import { Screen } from '../../ui/Screen';
-import { LineOverview } from '../lines/LineOverview';
-import { useLine } from '../lines/queries';
+import { LineOverview, useLineOverview } from '../lines/LineOverview';
 import { InboxButton } from '../notifications/InboxButton';
-import { useLatestOrders } from '../offers/queries';
 import { useChosenLineId } from '../sims/chosen-line';
 import { SimSwitcher } from '../sims/SimSwitcher';
-import { usePendingTopUps } from '../top-ups/queries';
+import { useTravelKit } from './use-travel-kit';
 
 export default function HomeScreen() {
   const { t } = useLingui();
   const { companyName } = useUser();
-  const lineId = useChosenLineId() ?? '';
-  const query = useLine(lineId);
-  // The overview shows these too, but would ask for them only once it had the line.
-  useLatestOrders(lineId);
-  usePendingTopUps(lineId);
-
+  const query = useLineOverview(useChosenLineId() ?? '');
+  useTravelKit();
   return (
     <Screen
       refreshable
