@@ -43,7 +43,7 @@ export function LineAllowance({ line }: { line: LineSummary }) {
         large
         label={t`Data left abroad`}
         value={left === null ? t`Unlimited` : formatData(left)}
-        note={t`${number} · renews on ${day}`}
+        note={`${number}\n${t`Renews on ${day}`}`}
       />
     </>
   );
