@@ -1,10 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import { FlashList } from '@shopify/flash-list';
 import { searchCountries } from '@telecom/contract/features/abroad/matching';
 import type { RoamingCountry } from '@telecom/contract/features/abroad/schemas';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '../../i18n/language';
 import { SearchInput } from '../../ui/form/SearchInput';
@@ -34,7 +33,7 @@ export function CountryList({ countries, onChoose }: Props) {
     <Stack grow gap="lg">
       <SearchInput label={t`Country`} placeholder={t`Where to?`} onSearch={setTyped} />
       <View style={[styles.list, { backgroundColor: colors.surface }]}>
-        <FlashList
+        <FlatList
           // Each search starts from the top.
           key={typed}
           tabIndex={0}
