@@ -83,7 +83,9 @@ async function admit(world: World, browser: Browser, login: string | undefined, 
         await page.setViewportSize({ ...viewport, height });
         await untilDrawn(page);
       }
-      await page.screenshot({ path: `${stem}-${variant}.png` });
+      // An alert's pop-up comes and goes, and would cover part of the screen.
+      const style = '[role=log] { display: none !important }';
+      await page.screenshot({ path: `${stem}-${variant}.png`, style });
     },
   };
 }

@@ -1,10 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
+import { useState } from 'react';
 
 import { useFormatDate } from '../../i18n/use-format-date';
 
 /** When an order takes effect: billing applies it as it confirms it, not at the next renewal. */
-export function useOrderStart(today: string | number = Date.now()): string {
+export function useOrderStart(today?: string): string {
   const { t } = useLingui();
-  const day = useFormatDate()(today, 'shortDay');
+  const [openedAt] = useState(Date.now);
+  const day = useFormatDate()(today ?? openedAt, 'shortDay');
   return t`Today, ${day}, once confirmed`;
 }
