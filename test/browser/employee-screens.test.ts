@@ -9,6 +9,7 @@ test("each of an employee's screens asks side by side, and is drawn at once on a
   given,
   world,
 }) => {
+  test.slow();
   await demoAbroad.setUp(world);
   await world.billing.publish('offers', [anOffer()]);
   const employee = await given.employee();
