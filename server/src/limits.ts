@@ -16,6 +16,7 @@ export const defaultLimits = {
   chatMessagesPerUser: { count: 60, seconds: MINUTE },
   spreadsheetsPerUser: { count: 120, seconds: HOUR },
   topUpsPerUser: { count: 60, seconds: HOUR },
+  unpaidTopUpsPerUserOrLine: { count: 10, seconds: DAY },
   invoiceSendsPerCompany: { count: 200, seconds: DAY },
   // High, because a mobile network puts many honest users behind one address.
   codesPerAddress: { count: 2000, seconds: HOUR },
