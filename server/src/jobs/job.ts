@@ -11,7 +11,7 @@ export interface Job<Data extends object = object> {
   retries: number;
   /** How many each process runs at once: 4 unless given. */
   atOnce?: number;
-  run(context: Context, data: Data, attempt: { isLast: boolean }): Promise<void>;
+  run(context: Context, data: Data): Promise<void>;
 }
 
 /** The job commits with the transaction, or not at all. */
@@ -33,18 +33,13 @@ export async function startWorker(context: Context, job: Job): Promise<void> {
     retryBackoff: true,
     retryDelayMax: 300,
   });
-  // A retry that comes due sends no notification, so the worker polls as well.
   const options = {
-    includeMetadata: true,
     localConcurrency: job.atOnce ?? 4,
     burstWhenBatchFull: true,
+    // In case a notification is lost.
     notifyPollingIntervalSeconds: 5,
-  } as const;
-  await queue.work<object, void, typeof options>(job.name, options, async (due) => {
-    for (const { data, retryCount, retryLimit } of due) {
-      await runLogged(log, job.name, () =>
-        job.run(context, data, { isLast: retryCount >= retryLimit }),
-      );
-    }
+  };
+  await queue.work<object>(job.name, options, async (due) => {
+    for (const { data } of due) await runLogged(log, job.name, () => job.run(context, data));
   });
 }
