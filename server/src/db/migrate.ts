@@ -1,5 +1,6 @@
-import { readdir, readFile } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { globSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 
 import { sql } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
@@ -15,12 +16,15 @@ export async function migrate(db: Db): Promise<void> {
   if (error) throw error;
 }
 
+/** A migration is a folder, whose SQL files run in the order of their names. */
 async function getMigrations() {
   const migrations: Record<string, Migration> = {};
-  for (const file of await readdir(folder)) {
-    migrations[basename(file, '.sql')] = {
+  for (const name of globSync('*', { cwd: folder })) {
+    migrations[name] = {
       async up(db) {
-        await sql.raw(await readFile(join(folder, file), 'utf8')).execute(db);
+        for (const file of globSync('*.sql', { cwd: join(folder, name) }).toSorted()) {
+          await sql.raw(await readFile(join(folder, name, file), 'utf8')).execute(db);
+        }
       },
     };
   }

@@ -44,6 +44,7 @@ create table codes (
   expires_at timestamptz not null
 );
 create index on codes (recipient, purpose);
+create index on codes (expires_at);
 
 -- The layout that rate-limiter-flexible documents.
 create table rate_limits (

@@ -17,6 +17,7 @@ create table activity (
 create index on activity (line_id, created_at, id) where line_id is not null;
 create unique index on activity (order_id) where order_id is not null;
 create unique index on activity (bulk_change_id) where bulk_change_id is not null;
+create index on activity (created_at);
 
 -- A manager is known by e-mail address; an employee by number, and by name if the line has one.
 create view actors as

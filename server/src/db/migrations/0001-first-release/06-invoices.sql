@@ -45,6 +45,7 @@ create table invoice_files (
   xml bytea,
   fetched_at timestamptz not null
 );
+create index on invoice_files (fetched_at);
 
 create table invoice_sends (
   id bigint generated always as identity primary key,
@@ -59,6 +60,7 @@ create table invoice_sends (
 );
 create index on invoice_sends (invoice_id, id);
 create index on invoice_sends (company_id, id);
+create index on invoice_sends (requested_at);
 
 -- A mail server takes or refuses each address by itself, so each has its own state.
 create table invoice_recipients (

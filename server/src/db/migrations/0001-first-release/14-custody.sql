@@ -53,6 +53,3 @@ create table line_iccids (
   iccid text not null,
   primary key (line_id, iccid)
 );
-
--- It tells an unblock from a replay of the record before the block.
-alter table lines add status_as_of timestamptz;

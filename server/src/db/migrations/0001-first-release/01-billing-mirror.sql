@@ -43,6 +43,8 @@ create table lines (
   company_since date,
   sim_type text,
   status text not null,
+  -- It tells an unblock from a replay of the record before the block.
+  status_as_of timestamptz,
   offer_id text collate "C" not null references offers,
   credit_cents integer,
   credit_as_of timestamptz,
@@ -106,6 +108,7 @@ create table cycle_usage (
   sms bigint not null,
   primary key (line_id, starts_on)
 ) with (fillfactor = 50);
+create index on cycle_usage (starts_on, line_id);
 
 -- The totals of cycles whose days are gone. Nothing can count them again, so they are kept apart.
 create table archived_cycles (
@@ -152,3 +155,4 @@ create table rejected_records (
   rejected_at timestamptz not null
 );
 create unique index on rejected_records (md5(source || ' ' || position || ' ' || record || reason));
+create index on rejected_records (rejected_at);

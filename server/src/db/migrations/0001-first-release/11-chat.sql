@@ -33,3 +33,4 @@ create table chat_messages (
   primary key (thread_id, seq),
   unique (thread_id, id)
 );
+create index on chat_messages (sent_at);

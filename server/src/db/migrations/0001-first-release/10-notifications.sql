@@ -18,6 +18,7 @@ create table notifications (
 );
 create index unread_notifications on notifications (user_id) where read_at is null;
 create index on notifications (forward_at) where forward_at is not null;
+create index on notifications (created_at);
 
 -- A login without a row has everything on.
 create table notification_settings (
