@@ -111,6 +111,7 @@ describe.each(Object.entries(steps))('a server is killed in mid-%s', (flow, mome
 
   const all = Object.entries(moments);
   test.each(IS_LONG ? all : [random.pick(all)])('%s', async (step, moment) => {
+    await expect.poll(() => unfinished(rig), PATIENCE).not.toContain('loads');
     for (let kill = 0; kill < KILLS_PER_STEP; kill++) {
       await rig.killAt(moment);
       // Every other kill comes while the last one's successor is still starting.

@@ -37,7 +37,11 @@ export async function startTraffic(rig, scene, seed) {
   const act = (name, random) => acts[name](random).catch((error) => diary.surprises.push(error));
   const underWay = Object.entries(pausesMs).map(async ([name, pauseMs]) => {
     const random = seededRandom(seed, name);
-    while (isRunning) await act(name, random).then(() => setTimeout(pauseMs));
+    while (isRunning) {
+      // Otherwise, on a slow machine, restarts would leave billing ever further ahead.
+      if (rig.servers().length > 0) await act(name, random);
+      await setTimeout(pauseMs);
+    }
   });
 
   const random = seededRandom(seed);

@@ -1,4 +1,5 @@
 // The real server, whose operator module calls the stand-ins' process.
+import { flushCompileCache } from 'node:module';
 import { setTimeout } from 'node:timers/promises';
 
 import { jobs, sweeps } from '@telecom/server/features/jobs';
@@ -8,6 +9,8 @@ import { startServer } from '@telecom/server/server';
 import { fastClock } from './clock.ts';
 import { callAt, serveMethodsOf } from './remote.ts';
 
+// Node would write it on exit, and a kill leaves no time for that.
+flushCompileCache();
 process.on('disconnect', () => process.exit());
 const { settings, partnersUrl, startedAt } = JSON.parse(process.argv[2]);
 
