@@ -9,7 +9,7 @@ import { createClient } from '../support/client.ts';
 import { topUp } from '../support/payments.ts';
 import { audits } from './audit.ts';
 import { noLimits } from './no-limits.ts';
-import { expectProgress, unfinished } from './progress.ts';
+import { expectFeedToCatchUp, expectProgress, unfinished } from './progress.ts';
 import { callAt } from './rig/remote.ts';
 import { startRig } from './rig/rig.ts';
 import { PATIENCE, setScene } from './scene.ts';
@@ -111,7 +111,7 @@ describe.each(Object.entries(steps))('a server is killed in mid-%s', (flow, mome
 
   const all = Object.entries(moments);
   test.each(IS_LONG ? all : [random.pick(all)])('%s', async (step, moment) => {
-    await expect.poll(() => unfinished(rig), PATIENCE).not.toContain('loads');
+    if (IS_LONG) await expectFeedToCatchUp(rig);
     for (let kill = 0; kill < KILLS_PER_STEP; kill++) {
       await rig.killAt(moment);
       // Every other kill comes while the last one's successor is still starting.

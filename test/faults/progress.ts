@@ -39,6 +39,13 @@ export async function expectProgress(rig, { without } = {}) {
   await expect.poll(stalled, PATIENCE).toEqual([]);
 }
 
+/** Waits for what billing has published so far. Kill after kill would leave no time to load it. */
+export async function expectFeedToCatchUp({ rows }) {
+  const [{ max }] = await rows('select max(position) from stand_in.billing_changes');
+  const loaded = async () => Number((await rows('table feed_state'))[0].cursor);
+  await expect.poll(loaded, PATIENCE).toBeGreaterThanOrEqual(max);
+}
+
 /** The kinds of work that are still under way. */
 export async function unfinished({ rows }) {
   const [left] = await rows(`
