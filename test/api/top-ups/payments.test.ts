@@ -4,6 +4,7 @@ import { beforeEach, expect, test, vi } from 'vitest';
 
 import { worldForFile } from '../../support/api-world.ts';
 import { refusal } from '../../support/client.ts';
+import { PASSWORD } from '../../support/given.ts';
 import { cards, creditOf, takenIn, topUp, topUpsOf, watchLedger } from '../../support/payments.ts';
 
 const world = await worldForFile({ limits: { topUpsPerUser: { count: 12, seconds: 3600 } } });
@@ -196,4 +197,16 @@ test('top-ups are limited by the hour', async () => {
   for (let tries = 0; tries < 12; tries++) await topUp(employee);
   expect(await topUp(employee)).toMatchObject(refusal(429, 'tooManyAttempts'));
   expect(await ledger()).toHaveLength(12);
+});
+
+test('ten cards a day can be tried, even all at once or after registering again', async () => {
+  const charges = vi.spyOn(gateway, 'charge');
+  await Promise.all(Array.from({ length: 12 }, () => topUp(employee, { card: cards.declined })));
+  await employee.post('/account/deletion', { password: PASSWORD });
+  const again = await given.holderOf(employee.line);
+  expect(await topUp(again)).toMatchObject(refusal(429, 'tooManyUnpaidTopUps'));
+  expect(charges).toHaveBeenCalledTimes(10);
+
+  await after(24 * 60);
+  expect((await topUp(again)).body.status).toBe('succeeded');
 });

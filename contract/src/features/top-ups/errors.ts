@@ -4,6 +4,11 @@ export const topUpErrors = {
     en: 'This request was already used for a different top-up. Start a new one.',
     it: 'Questa richiesta è già stata usata per un’altra ricarica. Iniziane una nuova.',
   },
+  tooManyUnpaidTopUps: {
+    status: 429,
+    en: 'Too many payments were declined or are still pending. Try again tomorrow, or top up in a store.',
+    it: 'Troppi pagamenti rifiutati o ancora in corso. Riprova domani, oppure ricarica in negozio.',
+  },
   callbackNotVerified: {
     status: 400,
     en: 'This notice could not be verified as coming from the payment gateway.',

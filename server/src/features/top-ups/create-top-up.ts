@@ -11,6 +11,7 @@ import {
 import { gatewayUnavailable } from './gateway-unavailable.ts';
 import { visibleTopUps } from './read-top-ups.ts';
 import { settleTopUp } from './settle.ts';
+import { limitUnpaidTopUps } from './unpaid-limit.ts';
 
 type Attempt = Request<'createTopUp'>;
 
@@ -89,6 +90,7 @@ function storePending(
       )
       .returning('id')
       .executeTakeFirst();
+    if (stored) await limitUnpaidTopUps(context, tx, payer);
     return stored?.id;
   });
 }
