@@ -8,7 +8,7 @@ import { aCompany, aLine, anOffer, anOption } from '../support/records.ts';
 
 export const PATIENCE = { timeout: 180_000, interval: 200 };
 
-export const company = aCompany();
+const company = aCompany();
 export const offer = anOffer();
 export const options = Array.from({ length: 100 }, () => anOption({ dataMb: 0 }));
 export const lines = Array.from({ length: 5000 }, () =>
