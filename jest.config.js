@@ -13,6 +13,8 @@ const babel = [
 export default {
   testTimeout: 120_000,
   maxWorkers: 2,
+  // On a busy machine, a worker that holds the whole app needs more than Jest's 500 ms to exit.
+  workerGracefulExitTimeout: 10_000,
   projects: ['ios', 'android'].map((platform) => {
     const preset = require(`jest-expo/${platform}/jest-preset`);
     const caller = { name: 'metro', bundler: 'metro', platform };

@@ -27,16 +27,18 @@ afterAll(() => {
   axios.interceptors.response.eject(watcher);
 });
 
-/** Gives a screen its name as a test id, while it is on top and waits for no reply. */
 function marked({ name, component: Screen }) {
-  return function Marked(props) {
-    const [isOnTop, isWaiting] = [useIsFocused(), useIsFetching() > 0];
-    return (
-      <View testID={isOnTop && !isWaiting ? name : undefined}>
-        <Screen {...props} />
-      </View>
-    );
-  };
+  return (props) => (
+    <Marker name={name}>
+      <Screen {...props} />
+    </Marker>
+  );
+}
+
+/** Has the screen's name as its test id, while that is on top and waits for no reply. */
+function Marker({ name, children }) {
+  const [isOnTop, isWaiting] = [useIsFocused(), useIsFetching() > 0];
+  return <View testID={isOnTop && !isWaiting ? name : undefined}>{children}</View>;
 }
 
 function launchFor(audience) {
