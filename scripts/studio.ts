@@ -84,7 +84,7 @@ async function admit(world: World, browser: Browser, login: string | undefined, 
         await untilDrawn(page);
       }
       // An alert's pop-up comes and goes, and would cover part of the screen.
-      const style = '[role=log] { display: none !important }';
+      const style = '[role=log][aria-label*=notific] { display: none !important }';
       await page.screenshot({ path: `${stem}-${variant}.png`, style });
     },
   };

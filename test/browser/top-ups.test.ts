@@ -28,8 +28,13 @@ test('acceptance 4: successful top-up', async ({ page, given }) => {
   await expectAccessible(page);
 
   await enterCard(page, cards.approved);
+  const newCredit = Promise.withResolvers();
+  await page.route('**/api/lines/*', (route) => newCredit.promise.then(() => route.continue()));
   await button(page, 'Pay €10,00').click();
   await expect(heading(page, 'Top-up succeeded')).toBeVisible();
+  await expect(text(page, 'It has been added to the credit.')).toBeVisible();
+  newCredit.resolve();
+  await expect(text(page, 'The credit is now €13,00.')).toBeVisible();
   await page.reload();
   await expect(text(page, 'The credit is now €13,00.')).toBeVisible();
   await button(page, 'Close').click();

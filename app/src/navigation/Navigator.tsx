@@ -55,8 +55,13 @@ export function Navigator({
         {tabs.length > 0 && (
           <RootStack.Screen name="Tabs">{() => <TabNavigator tabs={tabs} />}</RootStack.Screen>
         )}
-        {stack.map(({ name, component }) => (
-          <RootStack.Screen key={name} name={name} component={component as ComponentType} />
+        {stack.map(({ name, path, component }) => (
+          <RootStack.Screen
+            key={name}
+            name={name}
+            component={component as ComponentType}
+            layout={(screen) => guardScreen(screen, subjectOf(path, screen.route.params))}
+          />
         ))}
         <RootStack.Screen name="NotFound" component={NotFoundScreen} />
       </RootStack.Navigator>
@@ -83,14 +88,20 @@ function TabNavigator({ tabs }: { tabs: TabDefinition[] }) {
 }
 
 /** Most screens load on first use, which can take a moment or fail. */
-function guardScreen({ children }: { children: ReactNode }) {
+function guardScreen({ children }: { children: ReactNode }, subject?: string) {
   return (
-    <FocusScope>
+    <FocusScope key={subject}>
       <ErrorBoundary>
         <Suspense fallback={<Spinner fill />}>{children}</Suspense>
       </ErrorBoundary>
     </FocusScope>
   );
+}
+
+/** A link to another line reuses the open screen, which must not keep a sheet meant for the first. */
+function subjectOf(path: string, params: object = {}): string {
+  const segments = path.split('/');
+  return String(Object.entries(params).filter(([name]) => segments.includes(`:${name}`)));
 }
 
 function activeTabName({ routes }: NavigationState) {

@@ -66,12 +66,14 @@ test("totals follow a correction of the line's cycle day", async () => {
   expect((await usageOf(employee)).data.used).toBe(107);
 });
 
-test('kinds that alternate load in one transaction, each option before the usage that it allows', async () => {
+test('kinds that alternate load in one transaction, and raise no alert that billing’s order would not', async () => {
   const employee = await given.employee({ offer: { dataMb: 100 } });
   const { line } = employee;
   const { id: optionId } = await given.feed('options', anOption({ dataMb: 1000 }));
+  const option = { lineId: line.id, optionId, activeFrom: '2027-01-03' };
+  await billing.publish('lineOptions', [option]);
   await billing.publish('usage', [aUsage(line, { date: '2027-01-02', dataMb: 10 })]);
-  await billing.publish('lineOptions', [{ lineId: line.id, optionId, activeFrom: '2027-01-03' }]);
+  await billing.publish('sharedPools', [{ companyId: line.companyId, totalMb: 0, usedMb: 0 }]);
   await given.feed('usage', aUsage(line, { dataMb: 200 }));
 
   expect((await usageOf(employee)).data).toEqual({ used: 210, total: 1100 });
@@ -79,6 +81,11 @@ test('kinds that alternate load in one transaction, each option before the usage
   const days = db.selectFrom('dailyUsage').where('lineId', '=', line.id);
   const [first, second] = await days.select('xmin as transaction').execute();
   expect(first).toEqual(second);
+
+  await billing.publish('usage', [aUsage(line, { dataMb: 20 })]);
+  await given.feed('lineOptions', { ...option, activeUntil: '2027-01-07' });
+  expect((await usageOf(employee)).data).toEqual({ used: 30, total: 100 });
+  expect((await employee.read('/notifications')).items).toEqual([]);
 });
 
 test('a bad record is set aside with its position and reason, and the rest load', async () => {

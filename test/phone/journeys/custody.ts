@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { asManager, expectText, press, type } from '../phone';
+import { asManager, expectText, press, receiveLink, type } from '../phone';
 
 test('a manager gives a line to someone', async () => {
   await asManager('lines/L-104/access');
@@ -19,8 +19,16 @@ test('Activity lists that, and leads back to the line', async () => {
   await expectText('Chi ha accesso');
 });
 
-test('blocking a SIM first says what it does to the holder', async () => {
+test('blocking a SIM first says what it does to the holder, and never passes to another line', async () => {
   await asManager('lines/L-104/lost-or-stolen');
   await press('Blocca la SIM');
   await expectText(/perde la password/);
+
+  await receiveLink('lines/L-101/lost-or-stolen');
+  await expectText(/348 100 0001/);
+  await press('Blocca la SIM');
+  await expectText(/perde la password/);
+  await receiveLink('lines/L-104/lost-or-stolen');
+  await waitFor(() => expect(screen.queryByText(/348 100 0001/)).toBeNull());
+  expect(screen.queryByText(/perde la password/)).toBeNull();
 });

@@ -16,6 +16,7 @@ import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { HolderRow } from '../holders/HolderRow';
 import { ThresholdsRow } from '../notifications/ThresholdsRow';
+import { useMenuNotes } from './use-menu-notes';
 
 export function LineMenu({ line }: { line: LineSummary }) {
   const { t } = useLingui();
@@ -23,6 +24,7 @@ export function LineMenu({ line }: { line: LineSummary }) {
   const { role } = useUser();
   const fee = formatEuros(line.monthlyFeeCents);
   const params = { lineId: line.id };
+  const notes = useMenuNotes(line.id);
 
   return (
     <Section gap="xs">
@@ -37,7 +39,7 @@ export function LineMenu({ line }: { line: LineSummary }) {
       <Row
         icon={Tag}
         title={t`Offer and options`}
-        subtitle={t`${line.offerName} · ${fee} a month`}
+        subtitle={[t`${line.offerName} · ${fee} a month`, notes.options].filter(Boolean).join('\n')}
         onPress={() => navigation.navigate('Offer', params)}
       />
       <Row
@@ -49,6 +51,7 @@ export function LineMenu({ line }: { line: LineSummary }) {
         <Row
           icon={Wallet}
           title={t`Top-ups`}
+          subtitle={notes.topUps}
           onPress={() => navigation.navigate('TopUps', params)}
         />
       )}

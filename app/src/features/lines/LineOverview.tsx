@@ -15,11 +15,13 @@ import { LineHeadline } from './LineHeadline';
 import { LineMenu } from './LineMenu';
 import { LineStatusNotice } from './LineStatus';
 import { useLine } from './queries';
+import { useMenuNotes } from './use-menu-notes';
 
 /** The line, asked for together with what the overview's parts would ask for only after it. */
 export function useLineOverview(lineId: string) {
   useLatestOrders(lineId);
   usePendingTopUps(lineId);
+  useMenuNotes(lineId);
   return useLine(lineId);
 }
 

@@ -13,15 +13,12 @@ import { useFormatDate } from '../../i18n/use-format-date';
 import { Badge } from '../../ui/Badge';
 import { Message } from '../../ui/Message';
 import { PagedList } from '../../ui/PagedList';
+import { useIsCramped } from '../../ui/pane';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { useWidthForText } from '../../ui/theme';
 import { describeLine } from '../holders/describe';
 import { channelNames, stageOf } from './words';
-
-/** With less width than this, a row puts the amount beneath its words. */
-const BESIDE_FROM = 300;
 
 const channelIcons = { app: CreditCard, store: Store, auto: Repeat };
 
@@ -59,7 +56,7 @@ function TopUpRow({ topUp, showsNumber }: { topUp: TopUp; showsNumber?: boolean 
   const navigation = useNavigation();
   const formatDate = useFormatDate();
   const { label, mood } = stageOf(topUp);
-  const isBeneath = useWidthForText() < BESIDE_FROM;
+  const isBeneath = useIsCramped();
   const channel = t(channelNames[topUp.channel]);
   const words = showsNumber
     ? {

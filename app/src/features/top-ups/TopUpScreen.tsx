@@ -29,7 +29,11 @@ export default function TopUpScreen({ route, navigation }: ScreenProps<'TopUp'>)
   return (
     <LineFrame title={t`Top-up`} lineId={lineId} width="form">
       {topUpId ? (
-        <Outcome line={query.data} topUpId={topUpId} onRetry={show} />
+        <Outcome
+          line={query.isFetching || query.isError ? undefined : query.data}
+          topUpId={topUpId}
+          onRetry={show}
+        />
       ) : (
         <QueryView query={query} loading={loading}>
           {(line) => (
@@ -47,6 +51,7 @@ export default function TopUpScreen({ route, navigation }: ScreenProps<'TopUp'>)
 }
 
 interface OutcomeProps {
+  /** Only while it is current: the credit from before the payment would invite another. */
   line: LineSummary | undefined;
   topUpId: string;
   onRetry: () => void;
@@ -66,7 +71,10 @@ function Outcome({ line, topUpId, onRetry }: OutcomeProps) {
     <QueryView query={useTopUp(topUpId)} loading={loading}>
       {(topUp) => (
         <>
-          <Receipt topUp={topUp} note={credit && t`The credit is now ${credit}.`} />
+          <Receipt
+            topUp={topUp}
+            note={credit ? t`The credit is now ${credit}.` : t`It has been added to the credit.`}
+          />
           {topUp.status === 'failed' && <Button label={t`Try again`} onPress={onRetry} />}
           <Button
             variant={topUp.status === 'succeeded' ? 'primary' : 'quiet'}

@@ -24,19 +24,23 @@ const independentKinds = new Set([
   'devices',
 ]);
 
-const loadTogether = (a: BillingChange, b: BillingChange) =>
-  a.kind === b.kind || (independentKinds.has(a.kind) && independentKinds.has(b.kind));
+function canJoin(kinds: Set<string>, kind: string): boolean {
+  // Options load first, and would be judged against usage that had since been corrected.
+  if (kind === 'lineOptions' && kinds.has('usage')) return false;
+  return kinds.has(kind) || (independentKinds.has(kind) && kinds.isSubsetOf(independentKinds));
+}
 
 export function toRuns(start: string | null, changes: BillingChange[]): Run[] {
-  const runs: Run[] = [];
+  const runs: (Run & { kinds: Set<string> })[] = [];
   for (const change of changes) {
-    const run = runs.at(-1);
-    if (run && loadTogether(run.changes[0]!, change)) {
-      run.changes.push(change);
-      run.through = change.cursor;
-    } else {
-      runs.push({ changes: [change], after: run?.through ?? start, through: change.cursor });
+    let run = runs.at(-1);
+    if (!run || !canJoin(run.kinds, change.kind)) {
+      run = { changes: [], kinds: new Set(), after: run?.through ?? start, through: change.cursor };
+      runs.push(run);
     }
+    run.changes.push(change);
+    run.kinds.add(change.kind);
+    run.through = change.cursor;
   }
   return runs;
 }

@@ -59,9 +59,10 @@ export const resealSimCodes: Sweep = {
     if (settings.accepted.simKeys.length === 1) return;
     if ((await adoptedFingerprint(db)) !== fingerprint) return;
 
-    let after: string | undefined = '';
+    let after = await resealNext(db, settings, '');
+    if (after === undefined) return;
     while (after !== undefined) after = await resealNext(db, settings, after);
-    log.info('every PIN is encrypted with SIM_KEY');
+    log.info('every PIN has moved to the new key');
   },
 };
 

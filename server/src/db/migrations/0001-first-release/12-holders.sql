@@ -151,14 +151,6 @@ create trigger relist_changed after update on lines
   referencing old table as old_lines new table as new_lines
   execute function relist_changed_lines();
 
-create function relist_lines_on_offer() returns trigger language plpgsql as $$
-begin
-  perform refresh_line_directory(array(select id from lines where offer_id = new.id));
-  return null;
-end $$;
-create trigger relist_renamed after update on offers for each row when (old.name <> new.name)
-  execute function relist_lines_on_offer();
-
 create function relist_lines_of_sims() returns trigger language plpgsql as $$
 begin
   perform refresh_line_directory(array(
