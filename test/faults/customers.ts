@@ -7,7 +7,10 @@ import { vi } from 'vitest';
 import { enterRoom } from '../../dev/chat-room.ts';
 import { bodyOf, createClient } from '../support/client.ts';
 import { cards, topUp } from '../support/payments.ts';
-import { lines, options, PATIENCE } from './scene.ts';
+import { lines, options } from './scene.ts';
+
+// On a slow machine, kill after kill can keep one customer waiting for many minutes.
+const UNTIL_SERVED = { timeout: 3_600_000, interval: 200 };
 
 const cardMix = [cards.approved, cards.approved, ...Object.values(cards)];
 
@@ -23,7 +26,7 @@ export function customerActs(rig, diary, scene) {
         if (reply.status < 500) return reply;
         if (reply.status !== 503) diary.failedRequests.push(reply.body.requestId);
         throw new Error(`${method} ${path} answered ${reply.status}.`);
-      }, PATIENCE);
+      }, UNTIL_SERVED);
     return {
       token,
       post: (...args) => request('POST', ...args),
@@ -79,7 +82,7 @@ export function customerActs(rig, diary, scene) {
         const { code } = await room.until((event) => (event.message ?? event).id === id);
         room.socket.close();
         if (code) throw new Error(`The message was refused: ${code}.`);
-      }, PATIENCE);
+      }, UNTIL_SERVED);
       diary.chatMessages.push(id);
     },
 

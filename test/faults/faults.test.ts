@@ -179,8 +179,8 @@ describe('from here on, with no restart', () => {
   });
 
   test('no server crashed, and no customer met an error but "try again"', () => {
-    expect(rig.crashes).toEqual([]);
-    expect(diary.surprises).toEqual([]);
+    expect.soft(rig.crashes).toEqual([]);
+    expect.soft(diary.surprises).toEqual([]);
     const causeOf = (requestId) => rig.errors.find((line) => line.includes(requestId));
     expect(diary.failedRequests.map(causeOf)).toEqual([]);
   });
