@@ -1,7 +1,6 @@
 // Walks every endpoint of the contract, so a new one is covered by being added there.
 import { routes } from '@telecom/contract/routes';
 import { schemas } from '@telecom/contract/schemas';
-import { issueSession } from '@telecom/server/features/accounts/sessions';
 import { afterAll, expect, test } from 'vitest';
 
 import { seededRandom } from '../../dev/random.ts';
