@@ -4,10 +4,9 @@ import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
 import type { Request } from '../../http/handler.ts';
 import { Refusal } from '../../http/refusal.ts';
-import { isSameSecret } from '../../secrets.ts';
 import { mobileLineWithNumber } from '../lines/numbers.ts';
 import { isRightPassword } from './passwords.ts';
-import { deviceKeyOf, issueSession, startSession } from './sessions.ts';
+import { isDeviceOf, issueSession, startSession } from './sessions.ts';
 
 export async function signInWithPassword(
   context: Context,
@@ -20,8 +19,7 @@ export async function signInWithPassword(
 
   // Guesses are counted for each guesser, never for the login alone, so a stranger cannot lock
   // its owner out. The owner's devices are told apart even behind the stranger's own address.
-  const isOwnDevice =
-    login && isSameSecret(headers['device-key'] ?? '', deviceKeyOf(context, login.id));
+  const isOwnDevice = login && isDeviceOf(context, login.id, headers['device-key']);
   const guessAs = (guesser: string) =>
     limiter.guess('wrongPasswordsPerGuesser', `${name} ${guesser}`, () =>
       isRightPassword(body.password, login?.passwordHash),

@@ -7,7 +7,7 @@ import { fromNow } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Db, Tx } from '../../db/database.ts';
 import type { Request, SessionCaller } from '../../http/handler.ts';
-import { sign } from '../../secrets.ts';
+import { isSameSecret, sign } from '../../secrets.ts';
 import { describeUser } from './users.ts';
 
 const SESSION_MS = 30 * DAY_MS;
@@ -32,12 +32,21 @@ export async function issueSession(
     .values({ ...login, expiresAt: fromNow(context.clock, SESSION_MS) })
     .returningAll()
     .executeTakeFirstOrThrow();
-  return { token: context.tokens.issue(session), deviceKey: deviceKeyOf(context, login.userId) };
+  return {
+    token: context.tokens.issue(session),
+    deviceKey: deviceKeyOf(context.settings.sessionSecret, login.userId),
+  };
 }
 
 /** Shows that a device has signed in to this login before. It grants no access by itself. */
-export function deviceKeyOf({ settings }: Context, userId: string): string {
-  return sign(settings.sessionSecret, 'device', userId);
+function deviceKeyOf(secret: string, userId: string): string {
+  return sign(secret, 'device', userId);
+}
+
+export function isDeviceOf({ settings }: Context, userId: string, deviceKey = ''): boolean {
+  return settings.accepted.sessionSecrets.some((secret) =>
+    isSameSecret(deviceKey, deviceKeyOf(secret, userId)),
+  );
 }
 
 export function liveSession(db: Db, id: string | Expression<string>, now: Date | Expression<Date>) {
