@@ -77,7 +77,7 @@ export function Screen({
             <Text
               variant="caption"
               tone="muted"
-              numberOfLines={1}
+              numberOfLines={2}
               maxFontSizeMultiplier={TITLE_GROWTH}
             >
               {subtitle}

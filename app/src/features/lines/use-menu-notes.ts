@@ -18,7 +18,7 @@ export function useMenuNotes(lineId: string) {
 
   const names = plan?.options.map(({ name }) => name).join(', ');
   const amount = topUp && formatEuros(topUp.amountCents);
-  const day = topUp && formatDate(topUp.createdAt, 'day');
+  const day = topUp && formatDate(topUp.createdAt, 'date');
   return {
     options: names ? t`Options: ${names}` : undefined,
     topUps: amount && day && t`Latest: ${amount} on ${day}`,

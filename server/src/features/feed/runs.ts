@@ -8,8 +8,8 @@ export interface Run {
 }
 
 /**
- * No record of these kinds is stored differently for coming before or after one of another. So a
- * feed that alternates them, as it does when it confirms a bulk change, needs no load for each.
+ * Records of these kinds can load kind by kind with nothing lost. So a feed that alternates them, as
+ * it does in a bill run or when it confirms a bulk change, needs no load for each.
  */
 const independentKinds = new Set([
   'promotions',
@@ -20,6 +20,8 @@ const independentKinds = new Set([
   'charges',
   'orders',
   'topUps',
+  'invoices',
+  'invoiceRows',
   'fixedLineRequests',
   'devices',
 ]);
