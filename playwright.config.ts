@@ -4,6 +4,7 @@ import { chromiumOptions } from './dev/chromium.ts';
 
 export default defineConfig({
   testDir: 'test/browser',
+  globalSetup: './test/support/template-database.ts',
   workers: 2,
   fullyParallel: true,
   // Node runs these as they are.

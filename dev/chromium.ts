@@ -9,6 +9,25 @@ const names = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
+const unwantedFeatures = [
+  // For each new window these would spend a second on pages that nobody sees.
+  ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'SpareRendererForSitePerProcess'],
+  // The list replaces Playwright's, so it repeats those that call other hosts or alter navigation.
+  [
+    'AimEnabled',
+    'MediaRouter',
+    'NetworkTimeServiceQuerying',
+    'OptimizationHints',
+    'PreconnectToSearch',
+  ],
+  [
+    'AvoidUnnecessaryBeforeUnloadCheckSync',
+    'DestroyProfileOnBrowserClose',
+    'HttpsUpgrades',
+    'PaintHolding',
+  ],
+].flat();
+
 /** Playwright's launch options for the Chromium that is already installed. */
 export function chromiumOptions() {
   const { CHROMIUM_PATH } = process.env;
@@ -22,6 +41,11 @@ export function chromiumOptions() {
   }
   return {
     executablePath,
-    args: ['--disable-background-networking', '--disable-component-update', '--disable-sync'],
+    args: [
+      '--disable-background-networking',
+      '--disable-component-update',
+      '--disable-sync',
+      `--disable-features=${unwantedFeatures.join()}`,
+    ],
   };
 }

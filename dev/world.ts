@@ -1,3 +1,4 @@
+import type { Sweep } from '@telecom/server/jobs/sweep';
 import { startServer } from '@telecom/server/server';
 import { toSettings, type Settings } from '@telecom/server/settings';
 
@@ -51,7 +52,7 @@ export async function startWorld(variables: DevVariables, options: WorldOptions 
     url,
     context,
     clock,
-    settle: () => runRoutines().then(() => settle(context)),
+    settle: (dueSweeps?: Sweep[]) => runRoutines().then(() => settle(context, dueSweeps)),
     close: () => running.disposeAsync(),
   };
 }

@@ -14,7 +14,9 @@ const problem = z.object({
   requestId: z.string().optional(),
 });
 
-export function openApiDocument() {
+export const openApiDocument = describeApi();
+
+function describeApi() {
   const paths: Record<string, Record<string, object>> = {};
   for (const name of endpointNames) {
     const { path, method } = routes[name];

@@ -7,12 +7,13 @@ import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 
 const root = join(import.meta.dirname, '../..');
+const { PATH, NODE_COMPILE_CACHE } = process.env;
 
 /** Starts one of the project's entry points, with no settings but those given. */
 export function startCommand(args, env) {
   const child = spawn(process.execPath, args, {
     cwd: root,
-    env: { PATH: process.env.PATH, ...env },
+    env: { PATH, NODE_COMPILE_CACHE, ...env },
   });
   const ended = once(child, 'close');
   onTestFinished(async () => {

@@ -13,7 +13,10 @@ export const NOW = '2027-01-08T10:00:00Z';
 /** A world on a database of its own, whose sweeps run only when a test settles it. */
 export async function startTestWorld({ limits, ...settings } = {}) {
   const variables = readDevVariables();
-  const database = await createScratchDatabase(variables.DATABASE_URL);
+  const database = await createScratchDatabase(
+    variables.DATABASE_URL,
+    process.env.TEMPLATE_DATABASE_URL,
+  );
   const logs = [];
 
   const world = await startWorld(

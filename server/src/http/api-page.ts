@@ -6,7 +6,7 @@ import type { FastifyInstance } from 'fastify';
 
 export async function serveApiPage(app: FastifyInstance): Promise<void> {
   // The plugin's types stop at OpenAPI 3.0, though its page shows 3.1.
-  const document = openApiDocument() as StaticDocumentSpec['document'];
+  const document = openApiDocument as StaticDocumentSpec['document'];
   await app.register(swagger, { mode: 'static', specification: { document } });
   await app.register(swaggerUi, {
     routePrefix: `${API_BASE}/docs`,

@@ -2,7 +2,7 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 
-const NODE_COMPILE_CACHE = join(import.meta.dirname, '../../../node_modules/.cache/faults');
+const { NODE_COMPILE_CACHE } = process.env;
 
 /** Starts one of the rig's programs, and waits for the addresses that it reports once it is ready. */
 export async function startChild(program, setup) {

@@ -8,8 +8,6 @@ import { getMetrics } from './metrics.ts';
 
 const PROBE_TIMEOUT_MS = 3000;
 
-let document: ReturnType<typeof openApiDocument> | undefined;
-
 export const systemHandlers: HandlersFor<typeof systemRoutes> = {
   getLiveness: async () => ({ status: 'ok' }),
   async getHealth({ db }) {
@@ -17,5 +15,5 @@ export const systemHandlers: HandlersFor<typeof systemRoutes> = {
     return { status: 'ok' };
   },
   getMetrics,
-  getOpenApi: async () => (document ??= openApiDocument()),
+  getOpenApi: async () => openApiDocument,
 };
