@@ -15,7 +15,7 @@ test.beforeEach(({ world }) => demoAbroad.setUp(world));
 
 async function lookUp(page, typed, country) {
   await page.getByRole('searchbox').fill(typed);
-  await page.getByRole('button', { name: country }).click();
+  await page.getByRole('button', { name: new RegExp(`^${country}`) }).click();
   await expect(heading(page, country)).toBeVisible();
 }
 

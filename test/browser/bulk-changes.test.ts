@@ -1,4 +1,4 @@
-import { button, expect, expectAccessible, field, signIn, test, text } from '../support/browser.ts';
+import { button, expect, expectAccessible, field, openAs, test, text } from '../support/browser.ts';
 import { givenFleet, importFile } from '../support/fleet.ts';
 import { anOption } from '../support/records.ts';
 
@@ -13,7 +13,7 @@ test('a travel pass for a week on 30 lines, with a reply that gets lost', async 
   const option = await given.feed('options', anOption({ name: 'Fiera di Berlino', feeCents: 700 }));
 
   await page.setViewportSize({ width: 1300, height: 800 });
-  await signIn(page, manager, '/lines?costCentre=Vendite');
+  await openAs(page, manager, '/lines?costCentre=Vendite');
   await button(page, 'Bulk change').click();
   await page.getByRole('checkbox', { name: 'All that match the filters' }).click();
   await page.getByRole('row', { name: 'Agente 1 Vendite' }).press('Space');
@@ -64,7 +64,7 @@ test('on a phone, lines stay ticked through a search, and the last day is typed'
     {},
   ]);
   const option = await given.feed('options', anOption({ name: 'Cantiere estero', feeCents: 500 }));
-  await signIn(page, manager, '/lines');
+  await openAs(page, manager, '/lines');
   await button(page, 'Bulk change').click();
   await page.getByRole('checkbox', { name: '347 883 0001' }).click();
   await page.getByRole('searchbox').fill('8830002');

@@ -3,7 +3,7 @@ import {
   expect,
   expectAccessible,
   heading,
-  signIn,
+  openAs,
   test,
   text,
 } from '../support/browser.ts';
@@ -21,7 +21,7 @@ async function openPanel(page, world) {
 test('acceptance 10: fixed-line request progress', async ({ page, world, given }) => {
   const company = await given.company();
   const request = await given.feed('fixedLineRequests', aRequest(company.id));
-  await signIn(page, await given.managerOf(company.id));
+  await openAs(page, await given.managerOf(company.id));
   await counter(page, 'Open requests 1').click();
   const step = (name) => page.getByRole('listitem', { name, exact: true });
   await expect(step('Received, current step, 2 Jan 2027')).toBeVisible();
@@ -82,7 +82,7 @@ test("a manager's Home follows the pool, the payment method and the promotions",
   await submit('Shared pool', "Set the pool's use", '100%');
   await submit('Promotion', 'Publish promotion', 'Published');
 
-  await signIn(page, await given.managerOf(companyId));
+  await openAs(page, await given.managerOf(companyId));
   await expect(heading(page, 'Officina Prova S.r.l.')).toBeVisible();
   await expect(text(page, 'Used up')).toBeVisible();
   await expect(button(page, '347 666 0001 2 GB')).toBeVisible();
@@ -122,7 +122,7 @@ test("a manager's Home follows the pool, the payment method and the promotions",
 
 test('a manager sees how each device is paid, and opens its line', async ({ page, given }) => {
   const { companyId, id: lineId } = await given.line({ number: '3476660002' });
-  await signIn(page, await given.managerOf(companyId));
+  await openAs(page, await given.managerOf(companyId));
   await button(page, 'Devices').click();
   await expect(heading(page, 'No devices')).toBeVisible();
 

@@ -5,7 +5,7 @@ import {
   expect,
   expectAccessible,
   heading,
-  signIn,
+  openAs,
   test,
   text,
 } from '../support/browser.ts';
@@ -46,7 +46,7 @@ test('an employee searches an address, switches layers and taps the map', async 
   const requested = [];
   page.on('request', (request) => requested.push(request.url()));
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  await signIn(page, await given.employee());
+  await openAs(page, await given.employee());
   await expect(button(page, 'Coverage')).toBeVisible();
   expect(requested.join()).not.toMatch(/coverage/i);
 
@@ -78,7 +78,7 @@ test('search and card work with no WebGL and no location', async ({ page, contex
   await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
   await context.grantPermissions([]);
   const { companyId } = await given.line();
-  await signIn(page, await given.managerOf(companyId), '/coverage');
+  await openAs(page, await given.managerOf(companyId), '/coverage');
   await expect(heading(page, 'The map cannot be shown')).toBeVisible();
 
   await button(page, 'Use my location').click();

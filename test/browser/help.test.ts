@@ -3,7 +3,7 @@ import {
   expect,
   expectAccessible,
   heading,
-  signIn,
+  openAs,
   test,
   text,
 } from '../support/browser.ts';
@@ -12,7 +12,7 @@ test('an employee browses a topic, asks in their own words and reaches the scree
   page,
   given,
 }) => {
-  await signIn(page, await given.employee({ simType: 'standard' }), '/help');
+  await openAs(page, await given.employee({ simType: 'standard' }), '/help');
 
   await page.getByRole('radio', { name: 'Top-ups' }).click();
   await expect(page).toHaveURL('/help?topic=top-up');
@@ -38,7 +38,7 @@ test('an employee browses a topic, asks in their own words and reaches the scree
 
 test("a manager's answer about one line leads to the list of lines", async ({ page, given }) => {
   const { companyId } = await given.line();
-  await signIn(page, await given.managerOf(companyId), '/help');
+  await openAs(page, await given.managerOf(companyId), '/help');
 
   await page.getByRole('searchbox').fill('cheaper plan for an employee');
   await button(page, 'Choose a line').click();

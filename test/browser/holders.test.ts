@@ -1,6 +1,6 @@
 import { readSheet } from 'read-excel-file/node';
 
-import { button, expect, expectAccessible, field, signIn, test, text } from '../support/browser.ts';
+import { button, expect, expectAccessible, field, openAs, test, text } from '../support/browser.ts';
 import { givenFleet, name } from '../support/fleet.ts';
 
 test("a manager names a new hire's line, and finds it by name", async ({ page, world }) => {
@@ -9,7 +9,7 @@ test("a manager names a new hire's line, and finds it by name", async ({ page, w
     { number: '3478810002' },
   ]);
   await name(manager, lines[0], { holderName: 'Anna Neri', costCentre: 'Qualità' });
-  await signIn(page, manager, '/lines');
+  await openAs(page, manager, '/lines');
 
   await text(page, '347 881 0002').click();
   await text(page, 'Holder and cost centre').click();
@@ -34,7 +34,7 @@ test('a manager previews a spreadsheet, applies it and exports a cost centre', a
 }) => {
   const { manager } = await givenFleet(world, [{ number: '3478820001' }, { number: '3478820002' }]);
   await page.setViewportSize({ width: 1300, height: 800 });
-  await signIn(page, manager, '/lines');
+  await openAs(page, manager, '/lines');
   await button(page, 'Import or export').click();
   await text(page, 'Import holders').click();
 

@@ -6,7 +6,7 @@ import {
   expectAccessible,
   field,
   heading,
-  signIn,
+  openAs,
   test,
   text,
 } from '../support/browser.ts';
@@ -17,7 +17,7 @@ const listed = (page, { number }) => page.getByRole('button', { name: number });
 test('acceptance 8: invoice send validation', async ({ page, world }) => {
   const manager = await givenManager(world);
   const invoice = await givenInvoice(world, manager.companyId);
-  await signIn(page, manager, '/invoices');
+  await openAs(page, manager, '/invoices');
   await listed(page, invoice).click();
 
   const sheet = page.getByRole('dialog');
@@ -59,7 +59,7 @@ test('at a desk: the list beside its detail, what is missing, the rows and the f
   const manager = await givenManager(world, { number: '3479990401' });
   const { companyId, line } = manager;
   await page.setViewportSize({ width: 1300, height: 800 });
-  await signIn(page, manager, '/invoices');
+  await openAs(page, manager, '/invoices');
   await expect(heading(page, 'No invoices issued yet')).toBeVisible();
 
   const whole = await givenInvoice(world, companyId, {
@@ -129,7 +129,7 @@ test('the panel issues and pays an invoice, and a send outlasts its mail outage'
   await expect(text(panel, 'Mail will wait.')).toBeVisible();
 
   const [{ id, number }] = (await manager.read('/invoices')).items;
-  await signIn(page, manager, `/invoices/${id}`);
+  await openAs(page, manager, `/invoices/${id}`);
   await button(page, 'Send').click();
   await field(page, 'Recipients').fill('anna@attesa.example, nobody@refused.example');
   await page.keyboard.press('Enter');

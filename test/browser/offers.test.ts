@@ -3,7 +3,7 @@ import {
   expect,
   expectAccessible,
   heading,
-  signIn,
+  openAs,
   test,
   text,
 } from '../support/browser.ts';
@@ -28,7 +28,7 @@ test('acceptance 3: top-up on standard SIM', async ({ page, given }) => {
   const employee = await given.employee({ simType: 'standard' });
   const path = `/lines/${employee.line.id}`;
   const controls = page.getByRole('button', { name: /top.up|change offer/i });
-  await signIn(page, employee);
+  await openAs(page, employee);
   await expect(text(page, 'Data left')).toBeVisible();
   await expect(controls).toHaveCount(0);
 
@@ -51,7 +51,7 @@ test('acceptance 9: option activation', async ({ page, given, world }) => {
   const line = await given.line({ simType: 'standard' });
   const sheet = page.getByRole('dialog');
   await page.setViewportSize({ width: 1300, height: 800 });
-  await signIn(page, await given.managerOf(line.companyId), `/lines/${line.id}`);
+  await openAs(page, await given.managerOf(line.companyId), `/lines/${line.id}`);
 
   await row(page, 'Offer and options').click();
   await row(page, 'Giga Extra').click();
@@ -89,7 +89,7 @@ test('an employee compares offers, is rejected once, and moves', async ({ page, 
   const { line } = employee;
   await given.feed('usage', aUsage(line, { date: '2026-12-10', dataMb: 6144 }));
   const card = (name) => page.getByRole('group', { name, exact: true });
-  await signIn(page, employee, `/lines/${line.id}/offer/change`);
+  await openAs(page, employee, `/lines/${line.id}/offer/change`);
 
   await expect(card('Piccola')).toContainText(/€5,00 less than now.*DataNot enough2\sGB/);
   await expect(card('Grande')).toContainText(/Covers the usage.*€6,00 more than now/);

@@ -4,7 +4,7 @@ import {
   expectAccessible,
   field,
   heading,
-  signIn,
+  openAs,
   test,
   text,
 } from '../support/browser.ts';
@@ -15,7 +15,7 @@ const credit = (page, amount) => page.getByRole('group', { name: `Credit ${amoun
 const rows = (page, name) => page.getByRole('button', { name });
 
 test('acceptance 4: successful top-up', async ({ page, given }) => {
-  await signIn(page, await given.employee());
+  await openAs(page, await given.employee());
   await expect(credit(page, '€3,00')).toBeVisible();
   await openPaymentSheet(page, '€10,00');
 
@@ -46,7 +46,7 @@ test('acceptance 4: successful top-up', async ({ page, given }) => {
 });
 
 test('acceptance 5: declined top-up', async ({ page, given }) => {
-  await signIn(page, await given.employee());
+  await openAs(page, await given.employee());
   await button(page, 'Top-ups').click();
   await expect(heading(page, 'No top-ups yet')).toBeVisible();
 
@@ -66,7 +66,7 @@ test('€5 twice is two top-ups, but a retry after a lost reply is not a third',
   given,
 }) => {
   const ledger = await watchLedger(world);
-  await signIn(page, await given.employee());
+  await openAs(page, await given.employee());
   await payWith(page, cards.approved, '€5,00');
   await expect(heading(page, 'Top-up succeeded')).toBeVisible();
   await button(page, 'Close').click();
@@ -98,7 +98,7 @@ test('a pending top-up survives closing the app, and follows the bank', async ({
 }) => {
   const ledger = await watchLedger(world);
   const pending = rows(page, 'Top-up of €10,00 in progress');
-  await signIn(page, await given.employee());
+  await openAs(page, await given.employee());
   await payWith(page, cards.needsApproval);
   await expect(heading(page, 'Top-up in progress')).toBeVisible();
 
@@ -129,7 +129,7 @@ test("a manager filters the company's top-ups by line", async ({ page, given }) 
   const first = await given.line({ number: '3476660001' });
   const second = await given.line({ number: '3476660002', companyId: first.companyId });
   await given.feed('topUps', aStoreTopUp(first), aStoreTopUp(second, { channel: 'auto' }));
-  await signIn(page, await given.managerOf(first.companyId), '/top-ups');
+  await openAs(page, await given.managerOf(first.companyId), '/top-ups');
   await expect(rows(page, 'Succeeded')).toHaveCount(2);
 
   await button(page, 'Filter by line').click();

@@ -1,4 +1,4 @@
-import { button, expect, expectAccessible, signIn, test, text } from '../support/browser.ts';
+import { button, expect, expectAccessible, openAs, test, text } from '../support/browser.ts';
 import { aCharge } from '../support/charges.ts';
 import { aUsage } from '../support/records.ts';
 
@@ -39,7 +39,7 @@ test('an employee is warned, touches a day and looks back a month', async ({ pag
     /At this pace your data ends on Thursday,? 21 January/,
     /Your credit will not cover the renewal on Monday,? 1 February: it is €6,99 short/,
   ];
-  await signIn(page, await givenHistory(given));
+  await openAs(page, await givenHistory(given));
   for (const forecast of forecasts) await expect(text(page, forecast)).toBeVisible();
 
   await button(page, 'Usage and charges').click();
@@ -67,7 +67,7 @@ test('an employee is warned, touches a day and looks back a month', async ({ pag
 test('a manager reads the chart by mouse, by keyboard and in words', async ({ page, given }) => {
   const { line } = await givenHistory(given);
   await page.setViewportSize({ width: 1300, height: 900 });
-  await signIn(page, await given.managerOf(line.companyId), `/lines/${line.id}/usage`);
+  await openAs(page, await given.managerOf(line.companyId), `/lines/${line.id}/usage`);
 
   const chart = chartOf(page);
   await page.mouse.move(...(await barAbroad(page)));

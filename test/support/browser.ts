@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 
+import { startSignedIn } from '../../dev/signed-in-page.ts';
 import { PASSWORD } from './given.ts';
 import { startTestWorld } from './test-world.ts';
 
@@ -77,7 +78,13 @@ export const text = (page, content) =>
     .filter({ visible: true })
     .and(page.locator(':not([aria-label="New notification"] *)'));
 
-/** Signs in through the screens, as `given.employee()` or `given.managerOf()`, to reach `path`. */
+/** Opens `path` already signed in, as `given.employee()` or `given.managerOf()`. */
+export async function openAs(page, session, path = '/') {
+  await startSignedIn(page, session, { keepsReplies: true });
+  await page.goto(path);
+}
+
+/** The same, through the sign-in screens. */
 export async function signIn(page, { user }, path = '/') {
   await page.goto(path);
   await button(page, `Offer family ${user.offerFamily}`).click();

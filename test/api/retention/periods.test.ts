@@ -58,7 +58,7 @@ test('an alert stays while its condition holds, and a removed one never comes ba
   const lasting = aPromotion({ companyId, validUntil: '2029-12-31' });
   async function feedAll() {
     await world.billing.publish('fixedLineRequests', [request]);
-    await world.billing.publish('invoices', [overdue, paidLate]);
+    await given.feed('invoices', overdue, paidLate);
     await world.billing.publish('promotions', [lasting, aPromotion({ companyId })]);
     await world.billing.publish('paymentMethods', [{ companyId, kind: 'card', valid: false }]);
     await world.billing.publish('sharedPools', [{ companyId, totalMb: 100, usedMb: 85 }]);
