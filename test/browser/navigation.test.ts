@@ -4,6 +4,7 @@ import {
   expectAccessible,
   field,
   heading,
+  openAs,
   signIn,
   test,
   text,
@@ -85,4 +86,30 @@ test('Back, a reload and a mistyped address, with a long list on a phone', async
   await page.reload();
   await button(page, 'Back').click();
   await expect(page).toHaveURL('/lines');
+});
+
+test('a list that is scrolled to its end during a refresh goes on afterwards', async ({
+  page,
+  world,
+}) => {
+  const numbers = Array.from({ length: 51 }, (_, index) => `347 558 ${1000 + index}`);
+  const { manager } = await givenFleet(
+    world,
+    numbers.map((number) => ({ number })),
+  );
+  const scrollTo = (number) =>
+    expect(async () => {
+      await page.mouse.wheel(0, 1500);
+      await expect(row(page, number)).toBeInViewport({ timeout: 100 });
+    }).toPass({ intervals: [0], timeout: 20_000 });
+  await openAs(page, manager, '/lines');
+  await row(page, numbers[0]).waitFor();
+
+  const refresh = Promise.withResolvers();
+  await page.route(/api\/lines\b/, (route) => refresh.promise.then(() => route.continue()));
+  await button(page, 'Refresh').click();
+  await row(page, numbers[0]).hover();
+  await scrollTo(numbers[49]);
+  refresh.resolve();
+  await scrollTo(numbers[50]);
 });

@@ -1,12 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer, type NavigationState, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense, useState, type ComponentType, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 
 import { fontFamilies } from '../device/fonts';
 import { APP_NAME } from '../ui/Brand';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
-import { Spinner } from '../ui/Spinner';
 import { Stack } from '../ui/Stack';
 import { useColors, useIsWide, useTheme } from '../ui/theme';
 import { FocusScope } from './FocusScope';
@@ -87,13 +86,10 @@ function TabNavigator({ tabs }: { tabs: TabDefinition[] }) {
   );
 }
 
-/** Most screens load on first use, which can take a moment or fail. */
 function guardScreen({ children }: { children: ReactNode }, subject?: string) {
   return (
     <FocusScope key={subject}>
-      <ErrorBoundary>
-        <Suspense fallback={<Spinner fill />}>{children}</Suspense>
-      </ErrorBoundary>
+      <ErrorBoundary>{children}</ErrorBoundary>
     </FocusScope>
   );
 }

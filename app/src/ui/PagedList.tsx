@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../device/network';
@@ -81,12 +81,18 @@ export function PagedList<Item extends { id: string }>({
 }
 
 /** What makes a `VirtualList` fetch the next page near its end. */
-export function usePaging(query: UseInfiniteQueryResult) {
+export function usePaging(query: UseInfiniteQueryResult<unknown[]>) {
+  const { data, hasNextPage, isFetching, isFetchingNextPage, isError, fetchNextPage } = query;
+  // The list tells of its end only once, which may be while it is being refreshed.
+  const [endReachedAt, setEndReachedAt] = useState<number>();
+  const isDue = endReachedAt === data?.length && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (isDue) void fetchNextPage({ cancelRefetch: false });
+  }, [isDue, fetchNextPage]);
+
   return {
-    ListFooterComponent: (
-      <Footer hasMore={query.hasNextPage} isLoading={query.isFetchingNextPage} />
-    ),
-    onEndReached: () => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false }),
+    ListFooterComponent: <Footer hasMore={hasNextPage} isLoading={isFetchingNextPage} />,
+    onEndReached: () => setEndReachedAt(data?.length),
   };
 }
 

@@ -12,8 +12,8 @@ export function connectionOptions(url: string, timeoutMs?: number) {
   return {
     connectionString: url,
     connectionTimeoutMillis: Math.min(timeoutMs ?? Infinity, 10_000),
-    // Starting parallel workers takes longer than the page that they would help to read.
-    options: '-c max_parallel_workers_per_gather=0',
+    // Compiling a statement, or starting workers for it, takes longer than it saves here.
+    options: '-c jit=off -c max_parallel_workers_per_gather=0',
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     statement_timeout: timeoutMs,

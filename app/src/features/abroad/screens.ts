@@ -1,6 +1,6 @@
 import { customers } from '@telecom/contract/route';
-import { lazy } from 'react';
 
+import { lazyScreen } from '../../navigation/lazy-screen';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -16,13 +16,13 @@ export const abroadScreens: ScreenDefinition[] = [
     name: 'Abroad',
     path: 'abroad',
     audiences: customers,
-    component: lazy(() => import('./AbroadScreen')),
+    component: lazyScreen(() => import('./AbroadScreen')),
   },
   {
     name: 'Country',
     path: 'abroad/:iso2',
     audiences: customers,
     // The same module, so that a country opens offline once the list has.
-    component: lazy(() => import('./AbroadScreen')),
+    component: lazyScreen(() => import('./AbroadScreen')),
   },
 ];

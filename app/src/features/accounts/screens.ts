@@ -1,8 +1,8 @@
 import { msg } from '@lingui/core/macro';
 import { roles } from '@telecom/contract/route';
 import Settings from 'lucide-react-native/icons/settings';
-import { lazy } from 'react';
 
+import { lazyScreen } from '../../navigation/lazy-screen';
 import type { ScreenDefinition } from '../../navigation/screen';
 import FamilyPickerScreen from './FamilyPickerScreen';
 import type { CodeStepParams } from './use-code-step';
@@ -29,50 +29,50 @@ export const accountScreens: ScreenDefinition[] = [
     name: 'SignIn',
     path: 'sign-in',
     audiences: ['signedOut'],
-    component: lazy(() => import('./SignInScreen')),
+    component: lazyScreen(() => import('./SignInScreen')),
   },
   {
     name: 'CodeSignIn',
     path: 'sign-in/code',
     audiences: ['signedOut'],
-    component: lazy(() => import('./CodeSignInScreen')),
+    component: lazyScreen(() => import('./CodeSignInScreen')),
   },
   {
     name: 'SmsReset',
     path: 'reset/employee',
     audiences: ['signedOut'],
-    component: lazy(() => import('./SmsResetScreen')),
+    component: lazyScreen(() => import('./SmsResetScreen')),
   },
   {
     name: 'MailReset',
     path: 'reset/manager',
     audiences: ['signedOut'],
-    component: lazy(() => import('./MailResetScreen')),
+    component: lazyScreen(() => import('./MailResetScreen')),
   },
   {
     name: 'Register',
     path: 'register',
     audiences: ['signedOut'],
-    component: lazy(() => import('./RegisterScreen')),
+    component: lazyScreen(() => import('./RegisterScreen')),
   },
   {
     name: 'AgentSignIn',
     // The console's own addresses, so that signing in leads back to the same place.
     path: 'agent/:threadId?',
     audiences: ['newcomer', 'signedOut'],
-    component: lazy(() => import('./AgentSignInScreen')),
+    component: lazyScreen(() => import('./AgentSignInScreen')),
   },
   {
     name: 'OtherFamily',
     path: 'other-family',
     audiences: ['otherFamily'],
-    component: lazy(() => import('./OtherFamilyScreen')),
+    component: lazyScreen(() => import('./OtherFamilyScreen')),
   },
   {
     name: 'Settings',
     path: 'settings',
     audiences: roles,
     tab: { label: msg`Settings`, icon: Settings },
-    component: lazy(() => import('./SettingsScreen')),
+    component: lazyScreen(() => import('./SettingsScreen')),
   },
 ];

@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-
+import { lazyScreen } from '../../navigation/lazy-screen';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -13,6 +12,6 @@ export const activityScreens: ScreenDefinition[] = [
     name: 'Activity',
     path: 'activity',
     audiences: ['manager'],
-    component: lazy(() => import('./ActivityScreen')),
+    component: lazyScreen(() => import('./ActivityScreen')),
   },
 ];

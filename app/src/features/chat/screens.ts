@@ -1,8 +1,8 @@
 import { msg } from '@lingui/core/macro';
 import { customers } from '@telecom/contract/route';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { lazy } from 'react';
 
+import { lazyScreen } from '../../navigation/lazy-screen';
 import type { ScreenDefinition } from '../../navigation/screen';
 // Loaded with the app, so that a session which never opens the chat still wipes it.
 import './unsent-store';
@@ -23,19 +23,19 @@ export const chatScreens: ScreenDefinition[] = [
     path: 'chat',
     above: 'Help',
     audiences: customers,
-    component: lazy(() => import('./ChatScreen')),
+    component: lazyScreen(() => import('./ChatScreen')),
   },
   {
     name: 'Queue',
     path: 'agent',
     audiences: ['agent'],
     tab: { label: msg`Chats`, icon: MessagesSquare },
-    component: lazy(() => import('./console/QueueScreen')),
+    component: lazyScreen(() => import('./console/QueueScreen')),
   },
   {
     name: 'AgentChat',
     path: 'agent/:threadId',
     audiences: ['agent'],
-    component: lazy(() => import('./console/AgentChatScreen')),
+    component: lazyScreen(() => import('./console/AgentChatScreen')),
   },
 ];

@@ -1,7 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import House from 'lucide-react-native/icons/house';
-import { lazy } from 'react';
 
+import { lazyScreen } from '../../navigation/lazy-screen';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -19,12 +19,12 @@ export const companyScreens: ScreenDefinition[] = [
     path: '',
     audiences: ['manager'],
     tab: { label: msg`Home`, icon: House },
-    component: lazy(() => import('./ManagerHomeScreen')),
+    component: lazyScreen(() => import('./ManagerHomeScreen')),
   },
   {
     name: 'Promotion',
     path: 'promotions/:promotionId',
     audiences: ['manager'],
-    component: lazy(() => import('./PromotionScreen')),
+    component: lazyScreen(() => import('./PromotionScreen')),
   },
 ];

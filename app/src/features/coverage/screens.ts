@@ -1,6 +1,6 @@
 import { customers } from '@telecom/contract/route';
-import { lazy } from 'react';
 
+import { lazyScreen } from '../../navigation/lazy-screen';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -14,6 +14,6 @@ export const coverageScreens: ScreenDefinition[] = [
     name: 'Coverage',
     path: 'coverage',
     audiences: customers,
-    component: lazy(() => import('./CoverageScreen')),
+    component: lazyScreen(() => import('./CoverageScreen')),
   },
 ];

@@ -1,6 +1,6 @@
 import { customers } from '@telecom/contract/route';
-import { lazy } from 'react';
 
+import { lazyScreen } from '../../navigation/lazy-screen';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -15,12 +15,12 @@ export const custodyScreens: ScreenDefinition[] = [
     name: 'LostOrStolen',
     path: 'lines/:lineId/lost-or-stolen',
     audiences: customers,
-    component: lazy(() => import('./LostOrStolenScreen')),
+    component: lazyScreen(() => import('./LostOrStolenScreen')),
   },
   {
     name: 'LineAccess',
     path: 'lines/:lineId/access',
     audiences: ['manager'],
-    component: lazy(() => import('./LineAccessScreen')),
+    component: lazyScreen(() => import('./LineAccessScreen')),
   },
 ];

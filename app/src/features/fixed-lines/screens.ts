@@ -1,6 +1,6 @@
 import type { RequestState } from '@telecom/contract/features/fixed-lines/rules';
-import { lazy } from 'react';
 
+import { lazyScreen } from '../../navigation/lazy-screen';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -15,12 +15,12 @@ export const fixedLineScreens: ScreenDefinition[] = [
     name: 'FixedLineRequests',
     path: 'fixed-line-requests',
     audiences: ['manager'],
-    component: lazy(() => import('./RequestsScreen')),
+    component: lazyScreen(() => import('./RequestsScreen')),
   },
   {
     name: 'FixedLineRequest',
     path: 'fixed-line-requests/:requestId',
     audiences: ['manager'],
-    component: lazy(() => import('./RequestScreen')),
+    component: lazyScreen(() => import('./RequestScreen')),
   },
 ];

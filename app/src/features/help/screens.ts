@@ -1,8 +1,8 @@
 import { msg } from '@lingui/core/macro';
 import { customers } from '@telecom/contract/route';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import { lazy } from 'react';
 
+import { lazyScreen } from '../../navigation/lazy-screen';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -17,6 +17,6 @@ export const helpScreens: ScreenDefinition[] = [
     path: 'help',
     audiences: customers,
     tab: { label: msg`Help`, icon: LifeBuoy },
-    component: lazy(() => import('./HelpScreen')),
+    component: lazyScreen(() => import('./HelpScreen')),
   },
 ];

@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-
+import { lazyScreen } from '../../navigation/lazy-screen';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -14,6 +13,6 @@ export const holderScreens: ScreenDefinition[] = [
     path: 'holders/import',
     above: 'Lines',
     audiences: ['manager'],
-    component: lazy(() => import('./ImportScreen')),
+    component: lazyScreen(() => import('./ImportScreen')),
   },
 ];

@@ -1,8 +1,8 @@
 import { msg } from '@lingui/core/macro';
 import type { InvoiceCategory, InvoiceStatus } from '@telecom/contract/features/invoices/rules';
 import FileText from 'lucide-react-native/icons/file-text';
-import { lazy } from 'react';
 
+import { lazyScreen } from '../../navigation/lazy-screen';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -22,18 +22,18 @@ export const invoiceScreens: ScreenDefinition[] = [
     path: 'invoices',
     audiences: ['manager'],
     tab: { label: msg`Invoices`, icon: FileText },
-    component: lazy(() => import('./InvoicesScreen')),
+    component: lazyScreen(() => import('./InvoicesScreen')),
   },
   {
     name: 'Invoice',
     path: 'invoices/:invoiceId',
     audiences: ['manager'],
-    component: lazy(() => import('./InvoiceScreen')),
+    component: lazyScreen(() => import('./InvoiceScreen')),
   },
   {
     name: 'InvoiceRows',
     path: 'invoices/:invoiceId/rows',
     audiences: ['manager'],
-    component: lazy(() => import('./InvoiceRowsScreen')),
+    component: lazyScreen(() => import('./InvoiceRowsScreen')),
   },
 ];

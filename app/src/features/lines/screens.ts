@@ -1,8 +1,8 @@
 import { msg } from '@lingui/core/macro';
 import { customers } from '@telecom/contract/route';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { lazy } from 'react';
 
+import { lazyScreen } from '../../navigation/lazy-screen';
 import type { ScreenDefinition } from '../../navigation/screen';
 import type { LinesParams } from './listing';
 
@@ -21,12 +21,12 @@ export const lineScreens: ScreenDefinition[] = [
     path: 'lines',
     audiences: ['manager'],
     tab: { label: msg`Lines`, icon: Smartphone },
-    component: lazy(() => import('./LinesScreen')),
+    component: lazyScreen(() => import('./LinesScreen')),
   },
   {
     name: 'Line',
     path: 'lines/:lineId',
     audiences: customers,
-    component: lazy(() => import('./LineScreen')),
+    component: lazyScreen(() => import('./LineScreen')),
   },
 ];

@@ -1,6 +1,6 @@
 import { customers } from '@telecom/contract/route';
-import { lazy } from 'react';
 
+import { lazyScreen } from '../../navigation/lazy-screen';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -15,12 +15,12 @@ export const notificationScreens: ScreenDefinition[] = [
     name: 'Inbox',
     path: 'notifications',
     audiences: customers,
-    component: lazy(() => import('./InboxScreen')),
+    component: lazyScreen(() => import('./InboxScreen')),
   },
   {
     name: 'Thresholds',
     path: 'lines/:lineId/thresholds',
     audiences: ['employee'],
-    component: lazy(() => import('./ThresholdsScreen')),
+    component: lazyScreen(() => import('./ThresholdsScreen')),
   },
 ];

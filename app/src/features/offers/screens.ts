@@ -1,6 +1,6 @@
 import { customers } from '@telecom/contract/route';
-import { lazy } from 'react';
 
+import { lazyScreen } from '../../navigation/lazy-screen';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -15,12 +15,12 @@ export const offerScreens: ScreenDefinition[] = [
     name: 'Offer',
     path: 'lines/:lineId/offer',
     audiences: customers,
-    component: lazy(() => import('./OfferScreen')),
+    component: lazyScreen(() => import('./OfferScreen')),
   },
   {
     name: 'ChangeOffer',
     path: 'lines/:lineId/offer/change',
     audiences: customers,
-    component: lazy(() => import('./ChangeOfferScreen')),
+    component: lazyScreen(() => import('./ChangeOfferScreen')),
   },
 ];

@@ -1,6 +1,6 @@
 import { customers } from '@telecom/contract/route';
-import { lazy } from 'react';
 
+import { lazyScreen } from '../../navigation/lazy-screen';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -15,12 +15,12 @@ export const simScreens: ScreenDefinition[] = [
     name: 'Sim',
     path: 'lines/:lineId/sim',
     audiences: customers,
-    component: lazy(() => import('./SimScreen')),
+    component: lazyScreen(() => import('./SimScreen')),
   },
   {
     name: 'LinkedSims',
     path: 'sims',
     audiences: ['employee'],
-    component: lazy(() => import('./LinkedSimsScreen')),
+    component: lazyScreen(() => import('./LinkedSimsScreen')),
   },
 ];

@@ -1,6 +1,6 @@
 import type { Grouping, LineCause } from '@telecom/contract/features/spend/rules';
-import { lazy } from 'react';
 
+import { lazyScreen } from '../../navigation/lazy-screen';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -15,12 +15,12 @@ export const spendScreens: ScreenDefinition[] = [
     name: 'Spend',
     path: 'spend',
     audiences: ['manager'],
-    component: lazy(() => import('./SpendScreen')),
+    component: lazyScreen(() => import('./SpendScreen')),
   },
   {
     name: 'CauseLines',
     path: 'invoices/:invoiceId/difference/:cause',
     audiences: ['manager'],
-    component: lazy(() => import('./CauseLinesScreen')),
+    component: lazyScreen(() => import('./CauseLinesScreen')),
   },
 ];

@@ -1,6 +1,6 @@
 import { customers } from '@telecom/contract/route';
-import { lazy } from 'react';
 
+import { lazyScreen } from '../../navigation/lazy-screen';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -18,24 +18,24 @@ export const topUpScreens: ScreenDefinition[] = [
     name: 'TopUp',
     path: 'lines/:lineId/top-up',
     audiences: customers,
-    component: lazy(() => import('./TopUpScreen')),
+    component: lazyScreen(() => import('./TopUpScreen')),
   },
   {
     name: 'TopUps',
     path: 'lines/:lineId/top-ups',
     audiences: customers,
-    component: lazy(() => import('./TopUpsScreen')),
+    component: lazyScreen(() => import('./TopUpsScreen')),
   },
   {
     name: 'TopUpDetail',
     path: 'top-ups/:topUpId',
     audiences: customers,
-    component: lazy(() => import('./TopUpDetailScreen')),
+    component: lazyScreen(() => import('./TopUpDetailScreen')),
   },
   {
     name: 'CompanyTopUps',
     path: 'top-ups',
     audiences: ['manager'],
-    component: lazy(() => import('./CompanyTopUpsScreen')),
+    component: lazyScreen(() => import('./CompanyTopUpsScreen')),
   },
 ];

@@ -1,6 +1,6 @@
 import { customers } from '@telecom/contract/route';
-import { lazy } from 'react';
 
+import { lazyScreen } from '../../navigation/lazy-screen';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -14,6 +14,6 @@ export const usageScreens: ScreenDefinition[] = [
     name: 'Usage',
     path: 'lines/:lineId/usage',
     audiences: customers,
-    component: lazy(() => import('./UsageScreen')),
+    component: lazyScreen(() => import('./UsageScreen')),
   },
 ];

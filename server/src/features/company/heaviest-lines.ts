@@ -39,8 +39,6 @@ export const rankPoolLines: Sweep = {
 function rankHeaviestLines(db: Db, today: string): Promise<void> {
   return db.transaction().execute(async (tx) => {
     await lock(tx, rankPoolLines.name);
-    // Compiling the statement would take longer than running it.
-    await sql`set local jit = off`.execute(tx);
     await rank(tx, today);
   });
 }

@@ -16,8 +16,6 @@ export function inLoad<Result>(context: LoadContext, work: (load: Load) => Promi
   return transactionWithCopy(context.pool, async (tx, copy) => {
     await lock(tx, 'feed');
     await sql`
-      -- Compiling these statements takes longer than running them.
-      set local jit = off;
       -- A batch sorts best in memory, and a small sample tells the planner enough about it.
       set local work_mem = '64MB';
       set local default_statistics_target = 1;

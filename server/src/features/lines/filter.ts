@@ -1,3 +1,4 @@
+import { lineKinds, lineStatuses } from '@telecom/contract/features/lines/rules';
 import type { LineFilter } from '@telecom/contract/features/lines/schemas';
 import { withoutSeparators } from '@telecom/contract/phone';
 import { expressionBuilder, sql } from 'kysely';
@@ -33,14 +34,19 @@ function matchesSearch(typed: string) {
 
 function matchesNumber(digits: string) {
   if ('+39'.startsWith(digits)) return eb.lit(true);
-  if (digits.startsWith('+39')) {
-    return startsAWord(digits.slice(3)).and('lineDirectory.number', 'like', `${digits}%`);
-  }
+  if (digits.startsWith('+39')) return startsTheNumber(digits);
   if (digits.startsWith('+')) return eb.lit(false);
 
   // 39 and 0039 may be the country code, or just digits from within a number.
   const [, national] = /^(?:00)?39(\d{3,})$/.exec(digits) ?? [];
   return national ? contains(digits).or(startsAWord(national)) : contains(digits);
+}
+
+/** Listing every kind and status lets the index by number serve, since they come first in it. */
+function startsTheNumber(digits: string) {
+  return eb('lineDirectory.number', 'like', `${digits}%`)
+    .and('lineDirectory.kind', 'in', lineKinds)
+    .and('lineDirectory.status', 'in', lineStatuses);
 }
 
 function contains(text: string) {

@@ -14,7 +14,7 @@ export function inAnalysis<Result>(db: Db, read: (tx: Tx) => Promise<Result>): P
     });
 }
 
-/** Compiling these statements takes longer than running them, and they group best in memory. */
+/** These statements group best in memory. */
 export async function tuneForAnalysis(tx: Tx): Promise<void> {
-  await sql`set local jit = off; set local work_mem = '64MB'`.execute(tx);
+  await sql`set local work_mem = '64MB'`.execute(tx);
 }
