@@ -9,7 +9,7 @@ import { Spinner } from '../ui/Spinner';
  */
 export function lazyScreen<Props extends object>(
   load: () => Promise<{ default: ComponentType<Props> }>,
-): ComponentType<Props> {
+) {
   const useCode = create<{ Screen?: ComponentType<Props>; error?: unknown }>(() => ({}));
   const loadCode = () =>
     load().then(
@@ -17,7 +17,7 @@ export function lazyScreen<Props extends object>(
       (error: unknown) => useCode.setState({ error }),
     );
 
-  return function LazyScreen(props) {
+  return function LazyScreen(props: Props) {
     const { Screen, error } = useCode();
     useEffect(() => {
       if (!Screen) void loadCode();
