@@ -2,10 +2,13 @@ import { defineConfig } from '@playwright/test';
 
 import { chromiumOptions } from './dev/chromium.ts';
 
+const { executablePath, args } = chromiumOptions();
+
 export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/support/template-database.ts',
-  workers: 2,
+  // A test spends part of its time waiting, so three keep two cores busy.
+  workers: 3,
   fullyParallel: true,
   // Node runs these as they are.
   build: { external: ['**/{contract,server,dev}/**'] },
@@ -14,7 +17,11 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
-    launchOptions: chromiumOptions(),
+    // No page lives long enough to repay optimising its code.
+    launchOptions: {
+      executablePath,
+      args: [...args, '--js-flags=--max-lazy --no-opt --no-maglev'],
+    },
     actionTimeout: 20_000,
     viewport: { width: 360, height: 740 },
     locale: 'en-GB',

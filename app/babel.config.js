@@ -1,4 +1,9 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  plugins: ['@lingui/babel-plugin-lingui-macro'],
+  overrides: [
+    {
+      exclude: (file) => file?.includes('node_modules'),
+      plugins: ['@lingui/babel-plugin-lingui-macro'],
+    },
+  ],
 };

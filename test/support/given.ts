@@ -7,8 +7,10 @@ import { aCompany, aLine, anOffer } from './records.ts';
 
 export const PASSWORD = 'tramontana27';
 
-// The hourly ones are slow, and would heal what a load ought to have done.
-const promptSweeps = sweeps.filter(({ every }) => every !== 'hour');
+// The others follow the clock. They take time, and might heal what a load ought to have done.
+const followingLoads = sweeps.filter(({ name }) =>
+  /^(sync|alert-new|rank|analyse|reconcile)-/.test(name),
+);
 
 /** Sets the scene the way it comes about in production: through billing's feed and the API. */
 export function createGiven(world, { api, internal }) {
@@ -18,7 +20,7 @@ export function createGiven(world, { api, internal }) {
     /** Publishes records and waits until the server has loaded them. Gives back the first. */
     async feed(kind, ...records) {
       await world.billing.publish(kind, records);
-      await world.settle(promptSweeps);
+      await world.settle(followingLoads);
       return records[0];
     },
 
