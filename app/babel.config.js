@@ -1,9 +1,4 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  overrides: [
-    {
-      exclude: (file) => file?.includes('node_modules'),
-      plugins: ['@lingui/babel-plugin-lingui-macro'],
-    },
-  ],
+  plugins: ['@lingui/babel-plugin-lingui-macro'],
 };

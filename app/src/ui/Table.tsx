@@ -60,6 +60,8 @@ function Rows<Item extends { id: string }, Sort>(props: RowsProps<Item, Sort>) {
   const items = query.data ?? [];
   const [stop, setStop] = useState({ index: 0, takesFocus: false });
   const stopIndex = Math.max(0, Math.min(stop.index, items.length - 1));
+  // The next page's first row takes the focus when it comes.
+  const canMoveTo = (index: number) => index in items || (index > 0 && query.hasNextPage);
 
   const keepStopInSight = useCallback<OnSight>(({ viewableItems }) => {
     const inSight = viewableItems.flatMap(({ index }) => index ?? []);
@@ -85,7 +87,7 @@ function Rows<Item extends { id: string }, Sort>(props: RowsProps<Item, Sort>) {
           isTabStop={index === stopIndex}
           takesFocus={index === stopIndex && stop.takesFocus}
           onFocus={() => setStop({ index, takesFocus: false })}
-          onMove={(to) => to in items && setStop({ index: to, takesFocus: true })}
+          onMove={(to) => canMoveTo(to) && setStop({ index: to, takesFocus: true })}
           onOpen={() => onOpen(item)}
         />
       )}
