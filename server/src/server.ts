@@ -36,6 +36,8 @@ export async function startServer({ settings, operator, clock, logStream }: Serv
   // Closes what has started, in reverse order: at once if a later step fails, or else in `close`.
   await using starting = new AsyncDisposableStack();
   const log = createLog(settings.logLevel, logStream);
+  // Left to the process's exit, pino would retry for ever on a pipe whose reader has gone.
+  starting.defer(() => new Promise<void>((done) => log.flush(() => done())));
 
   const { databaseUrl, timeouts } = settings;
   const onConnectionLost = (err: Error) => log.warn({ err }, 'database connection lost');

@@ -70,6 +70,13 @@ test('two processes start together on an empty database, sync by themselves and 
   }
 });
 
+test('it stops even if the reader of its log has gone', async () => {
+  const { child, result } = await startOn(await emptyDatabase());
+  child.stdout.destroy();
+  child.kill('SIGTERM');
+  expect((await result).exitCode).toBe(0);
+});
+
 test('serves the web app at every screen address, compressed and cacheable', async () => {
   const { url } = await startOn(await emptyDatabase());
 
