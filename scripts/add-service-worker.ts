@@ -35,8 +35,6 @@ const { warnings } = await generateSW({
   swDest: join(folder, 'sw.js'),
   globDirectory: folder,
   globPatterns: ['index.html', 'favicon.ico', 'manifest.json', '**/*.{js,css,woff2}', 'icons/*'],
-  // The map is as large as the rest together, and has no tiles offline.
-  globIgnores: ['**/CoverageMap-*'],
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
   directoryIndex: null,
   runtimeCaching: [screens],

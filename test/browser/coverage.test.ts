@@ -50,6 +50,11 @@ test('an employee searches an address, switches layers and taps the map', async 
   await expect(button(page, 'Coverage')).toBeVisible();
   expect(requested.join()).not.toMatch(/coverage/i);
 
+  await page.route('**/map-library', (route) => route.abort('internetdisconnected'), { times: 1 });
+  await button(page, 'Coverage').click();
+  await expect(heading(page, 'The map cannot be shown')).toBeVisible();
+  await button(page, 'Back').click();
+
   const baseTile = page.waitForResponse('**/base-tiles/**', { timeout: 60_000 });
   await button(page, 'Coverage').click();
   expect((await baseTile).status()).toBe(200);

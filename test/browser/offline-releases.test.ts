@@ -62,7 +62,7 @@ test('the app installs, starts without its server, and moves to a new release', 
   });
   const paths = (await cachedPaths(page)).join();
   expect(paths).toContain('CoverageScreen');
-  expect(paths).not.toMatch(/CoverageMap|maplibre/);
+  expect(paths).not.toMatch(/map-library|maplibre/);
 
   await page.goto(`${url}/api/broken`);
   await expect(text(page, 'Bad gateway')).toBeVisible();

@@ -1,8 +1,8 @@
 import { expect } from './browser.ts';
 
-/** The stream never ends, and the map asks for its worker and tiles as it draws. */
+/** The stream never ends, and the map asks for its scripts and tiles as it draws. */
 const isRead = ({ pathname }) =>
-  pathname.startsWith('/api/') && !/\/(health|stream)$|tiles|map-worker/.test(pathname);
+  pathname.startsWith('/api/') && !/\/(health|stream)$|tiles|\/map-/.test(pathname);
 
 const loading = (page) => page.getByRole('progressbar', { name: 'Loading' });
 

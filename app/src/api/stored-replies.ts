@@ -64,6 +64,7 @@ const decisions: Record<ReadName, 'stored' | 'never'> = {
   // Files and links.
   getBaseTile: 'never',
   getCoverageTile: 'never',
+  getMapLibrary: 'never',
   getMapWorker: 'never',
   getPortals: 'never',
   openInvoicePdf: 'never',

@@ -1,1 +1,1 @@
-export const publicEndpoints = ['getCoverageTile', 'getBaseTile', 'getMapWorker'];
+export const publicEndpoints = ['getCoverageTile', 'getBaseTile', 'getMapLibrary', 'getMapWorker'];

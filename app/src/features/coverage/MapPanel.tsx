@@ -21,7 +21,7 @@ import { Spinner } from '../../ui/Spinner';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { radius, useColors, useIsWide, useTheme } from '../../ui/theme';
-import { LazyMap } from './map/LazyMap';
+import CoverageMap from './map/CoverageMap';
 import { qualityNames } from './quality';
 import type { Spot } from './spot';
 
@@ -50,7 +50,7 @@ export function MapPanel({ spot, onTap }: { spot: Spot | null; onTap: (at: Posit
         <>
           <Segmented label={t`Layer of the map`} choices={layers} value={tech} onChange={setTech} />
           <View style={[styles.frame, { borderColor: colors.line }]}>
-            <LazyMap
+            <CoverageMap
               origin={serverOrigin()}
               layer={{ grid, tech, theme }}
               spot={spot}

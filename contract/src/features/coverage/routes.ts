@@ -12,5 +12,6 @@ export const coverageRoutes = {
     access: 'public',
   },
   getBaseTile: { method: 'GET', path: '/coverage/base-tiles/{z}/{x}/{y}', access: 'public' },
+  getMapLibrary: { method: 'GET', path: '/coverage/map-library', access: 'public' },
   getMapWorker: { method: 'GET', path: '/coverage/map-worker/{version}', access: 'public' },
 } as const satisfies Routes;

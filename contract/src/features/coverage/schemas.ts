@@ -70,8 +70,9 @@ export const coverageSchemas = {
     params: tileAddress(BASE_MAP_MAX_ZOOM),
     produces: 'application/vnd.mapbox-vector-tile',
   },
+  getMapLibrary: { summary: 'Give MapLibre, as an ES module', produces: 'text/javascript' },
   getMapWorker: {
-    summary: "Give the script of MapLibre's worker, in the app's version of MapLibre",
+    summary: "Give the script of MapLibre's worker, for that version of MapLibre",
     params: z.object({ version: text(64) }),
     produces: 'text/javascript',
   },

@@ -3,7 +3,7 @@ import type { coverageRoutes } from '@telecom/contract/features/coverage/routes'
 import type { HandlersFor } from '../../http/handler.ts';
 import { askGeography } from './ask-geography.ts';
 import { getCoverage, getCoverageGrid } from './look-up.ts';
-import { getBaseTile, getCoverageTile, getMapWorker } from './map-files.ts';
+import { getBaseTile, getCoverageTile, getMapLibrary, getMapWorker } from './map-files.ts';
 
 export const coverageHandlers: HandlersFor<typeof coverageRoutes> = {
   getCoverage,
@@ -14,5 +14,6 @@ export const coverageHandlers: HandlersFor<typeof coverageRoutes> = {
   getCoverageGrid,
   getCoverageTile,
   getBaseTile,
+  getMapLibrary,
   getMapWorker,
 };

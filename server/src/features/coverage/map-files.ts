@@ -14,11 +14,13 @@ import { toImageData, toPng } from './png.ts';
 
 const FOREVER = 'public, max-age=31536000, immutable';
 const FOR_A_WEEK = 'public, max-age=604800';
+const FOR_A_DAY = 'public, max-age=86400';
 
 const compress = promisify(gzip);
 const gzipped = { 'content-encoding': 'gzip' };
 const blank = toImageData(new Uint8Array(COVERAGE_TILE_SIZE ** 2));
-let worker: Buffer | undefined;
+let library: Promise<Buffer> | undefined;
+let worker: Promise<Buffer> | undefined;
 
 export async function getCoverageTile({ db }: Context, { params }: Request<'getCoverageTile'>) {
   const { version, tech, theme, z, x, y } = params;
@@ -41,13 +43,21 @@ export async function getBaseTile(_context: Context, { params }: Request<'getBas
   return { content, headers: { ...headersFor(FOR_A_WEEK), ...gzipped } };
 }
 
+export async function getMapLibrary() {
+  library ??= readScript('maplibre-gl.mjs');
+  return { content: await library, headers: { ...headersFor(FOR_A_DAY), ...gzipped } };
+}
+
 export async function getMapWorker(_context: Context, { params }: Request<'getMapWorker'>) {
   if (params.version !== maplibre.version) throw new Refusal('notFound');
-  const file = new URL(import.meta.resolve('maplibre-gl/dist/maplibre-gl-worker.mjs'));
-  worker ??= await compress(await readFile(file));
+  worker ??= readScript('maplibre-gl-worker.mjs');
   // A worker obeys the policy that it came with, and this one fetches the base tiles.
   const policy = { 'content-security-policy': "default-src 'none'; connect-src 'self'" };
-  return { content: worker, headers: { ...headersFor(FOREVER), ...gzipped, ...policy } };
+  return { content: await worker, headers: { ...headersFor(FOREVER), ...gzipped, ...policy } };
+}
+
+async function readScript(name: string) {
+  return compress(await readFile(new URL(import.meta.resolve(`maplibre-gl/dist/${name}`))));
 }
 
 /** On a phone the map is a page inside the app, so it asks from another origin. */

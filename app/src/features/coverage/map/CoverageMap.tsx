@@ -5,7 +5,7 @@ import { IS_DOM, type DOMProps } from 'expo/dom';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { MapLibreMap } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { loadFonts } from '../../../device/fonts';
@@ -13,11 +13,12 @@ import { IconButton } from '../../../ui/Button';
 import { radius, space, useColors } from '../../../ui/theme';
 import type { Spot } from '../spot';
 import { createMap } from './create-map';
+import { loadMapLibre, type MapLibre } from './load-maplibre';
 import { mapStyle, type Layer } from './style';
 
 const TOWN_ZOOM = 9.5;
 
-export interface CoverageMapProps {
+interface Props {
   origin: string;
   layer: Layer;
   spot: Spot | null;
@@ -29,14 +30,24 @@ export interface CoverageMapProps {
 
 if (IS_DOM) void loadFonts();
 
-export default function CoverageMap(props: CoverageMapProps) {
-  const { origin, layer, spot, words } = props;
+export default function CoverageMap(props: Props) {
+  const [library, setLibrary] = useState<MapLibre>();
+  const onStatus = useEffectEvent(props.onStatus);
+  useEffect(() => {
+    loadMapLibre(props.origin).then(setLibrary, () => onStatus('failed'));
+  }, [props.origin]);
+
+  return library ? <DrawnMap {...props} library={library} /> : null;
+}
+
+function DrawnMap(props: Props & { library: MapLibre }) {
+  const { library, origin, layer, spot, words } = props;
   const colors = useColors();
   const container = useRef<HTMLDivElement>(null);
   const map = useRef<MapLibreMap>(undefined);
   const onTap = useEffectEvent(props.onTap);
   const onStatus = useEffectEvent(props.onStatus);
-  const open = useEffectEvent(() => createMap(container.current!, origin, words.map));
+  const open = useEffectEvent(() => createMap(library, container.current!, words.map));
 
   useEffect(() => {
     try {

@@ -1,11 +1,10 @@
 import { italyBounds, mapBounds } from '@telecom/contract/features/coverage/rules';
-import { getVersion, MapLibreMap, setWorkerUrl, type LngLatBoundsLike } from 'maplibre-gl';
+import type { LngLatBoundsLike } from 'maplibre-gl';
 
-import { addressOf } from './style';
+import type { MapLibre } from './load-maplibre';
 
 /** A flat, north-up map of Italy with no style yet. It throws where there is no WebGL. */
-export function createMap(container: HTMLElement, origin: string, title: string): MapLibreMap {
-  setWorkerUrl(addressOf(origin, 'getMapWorker', { version: getVersion() }));
+export function createMap({ MapLibreMap }: MapLibre, container: HTMLElement, title: string) {
   const map = new MapLibreMap({
     container,
     bounds: corners(italyBounds),
