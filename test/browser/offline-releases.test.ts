@@ -61,7 +61,7 @@ test('the app installs, starts without its server, and moves to a new release', 
     errors: [],
   });
   const paths = (await cachedPaths(page)).join();
-  expect(paths).toContain('CoverageScreen');
+  expect(paths).toContain('/customer-');
   expect(paths).not.toMatch(/map-library|maplibre/);
 
   await page.goto(`${url}/api/broken`);

@@ -16,7 +16,7 @@ import { CountryDetail } from './CountryDetail';
 import { CountryList } from './CountryList';
 
 /** The list, or the country in the address. A wide window shows them side by side. */
-export default function AbroadScreen({ route: { params }, navigation }: ScreenProps<'Abroad'>) {
+export function AbroadScreen({ route: { params }, navigation }: ScreenProps<'Abroad'>) {
   const { t } = useLingui();
   const isWide = useIsWide();
   const query = useQuery(apiQuery('getRoaming'));

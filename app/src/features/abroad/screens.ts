@@ -1,6 +1,6 @@
 import { customers } from '@telecom/contract/route';
 
-import { lazyScreen } from '../../navigation/lazy-screen';
+import { customerScreen } from '../../bundles/lazy';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -16,13 +16,12 @@ export const abroadScreens: ScreenDefinition[] = [
     name: 'Abroad',
     path: 'abroad',
     audiences: customers,
-    component: lazyScreen(() => import('./AbroadScreen')),
+    component: customerScreen('AbroadScreen'),
   },
   {
     name: 'Country',
     path: 'abroad/:iso2',
     audiences: customers,
-    // The same module, so that a country opens offline once the list has.
-    component: lazyScreen(() => import('./AbroadScreen')),
+    component: customerScreen('AbroadScreen'),
   },
 ];

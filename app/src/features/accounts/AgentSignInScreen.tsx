@@ -7,7 +7,7 @@ import { EmailField, PasswordField } from './fields';
 import { SessionEndNotice } from './SessionEndNotice';
 import { signIn } from './sign-in';
 
-export default function AgentSignInScreen() {
+export function AgentSignInScreen() {
   const { t } = useLingui();
   const form = useForm({
     defaultValues: { email: '', password: '' },

@@ -13,7 +13,7 @@ import { ConsentSheet } from './ConsentSheet';
 import { CodeField } from './fields';
 import { SmsEntryScreen } from './SmsEntryScreen';
 
-export default function CodeSignInScreen({ route }: ScreenProps<'CodeSignIn'>) {
+export function CodeSignInScreen({ route }: ScreenProps<'CodeSignIn'>) {
   const { t } = useLingui();
   const describeFailure = useDescribeFailure();
   return (

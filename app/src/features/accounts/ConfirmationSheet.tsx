@@ -8,7 +8,7 @@ import { Sheet } from '../../ui/Sheet';
 import { CodeField } from './fields';
 import { OwnCodeSteps } from './OwnCodeSteps';
 
-export default function ConfirmationSheet() {
+export function ConfirmationSheet() {
   const { t } = useLingui();
   const form = useForm({
     defaultValues: { code: '' },

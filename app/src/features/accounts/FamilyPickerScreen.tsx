@@ -11,7 +11,7 @@ import { EntryScreen } from './EntryScreen';
 
 const icons = { A: BriefcaseBusiness, B: Building };
 
-export default function FamilyPickerScreen() {
+export function FamilyPickerScreen() {
   const { t } = useLingui();
   return (
     <EntryScreen welcomes title={t`Choose your offer`}>

@@ -12,7 +12,7 @@ import { EntryScreen } from './EntryScreen';
 import { EmailField } from './fields';
 import { useCodeStep } from './use-code-step';
 
-export default function MailResetScreen() {
+export function MailResetScreen() {
   const { t } = useLingui();
   const [email, setEmail] = useCodeStep(isEmail);
   const sendCode = (to: string) => call('sendResetMail', { body: { email: to } });

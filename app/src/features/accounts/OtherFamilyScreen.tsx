@@ -6,7 +6,7 @@ import { Button } from '../../ui/Button';
 import { EntryScreen } from './EntryScreen';
 import { signOut } from './sign-out';
 
-export default function OtherFamilyScreen() {
+export function OtherFamilyScreen() {
   const { t } = useLingui();
   const { offerFamily: family, companyName } = useUser();
   return (

@@ -7,7 +7,7 @@ import { useForm } from '../../ui/form/use-form';
 import { CodeField, ConsentField, NewPasswordField } from './fields';
 import { SmsEntryScreen } from './SmsEntryScreen';
 
-export default function RegisterScreen() {
+export function RegisterScreen() {
   const { t } = useLingui();
   return (
     <SmsEntryScreen

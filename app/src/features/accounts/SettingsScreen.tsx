@@ -7,7 +7,7 @@ import { AccountSection } from './settings/AccountSection';
 import { LanguageSection } from './settings/LanguageSection';
 import { LeavingSection } from './settings/LeavingSection';
 
-export default function SettingsScreen() {
+export function SettingsScreen() {
   const { t } = useLingui();
   const audience = useAudience();
   return (

@@ -20,7 +20,7 @@ import { openPortal } from './open-portal';
 import { SessionEndNotice } from './SessionEndNotice';
 import { signIn } from './sign-in';
 
-export default function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>) {
+export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>) {
   const { t } = useLingui();
   const role = route.params?.role === 'manager' ? 'manager' : 'employee';
   const family = usePreferences((state) => state.offerFamily ?? '');

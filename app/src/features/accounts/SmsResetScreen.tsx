@@ -5,7 +5,7 @@ import { beginSession } from '../../api/session';
 import { CodeAndPasswordForm } from './CodeAndPasswordForm';
 import { SmsEntryScreen } from './SmsEntryScreen';
 
-export default function SmsResetScreen() {
+export function SmsResetScreen() {
   const { t } = useLingui();
   return (
     <SmsEntryScreen

@@ -2,9 +2,9 @@ import { msg } from '@lingui/core/macro';
 import { roles } from '@telecom/contract/route';
 import Settings from 'lucide-react-native/icons/settings';
 
-import { lazyScreen } from '../../navigation/lazy-screen';
+import { accountScreen } from '../../bundles/lazy';
 import type { ScreenDefinition } from '../../navigation/screen';
-import FamilyPickerScreen from './FamilyPickerScreen';
+import { FamilyPickerScreen } from './FamilyPickerScreen';
 import type { CodeStepParams } from './use-code-step';
 
 declare module '../../navigation/screen' {
@@ -29,50 +29,50 @@ export const accountScreens: ScreenDefinition[] = [
     name: 'SignIn',
     path: 'sign-in',
     audiences: ['signedOut'],
-    component: lazyScreen(() => import('./SignInScreen')),
+    component: accountScreen('SignInScreen'),
   },
   {
     name: 'CodeSignIn',
     path: 'sign-in/code',
     audiences: ['signedOut'],
-    component: lazyScreen(() => import('./CodeSignInScreen')),
+    component: accountScreen('CodeSignInScreen'),
   },
   {
     name: 'SmsReset',
     path: 'reset/employee',
     audiences: ['signedOut'],
-    component: lazyScreen(() => import('./SmsResetScreen')),
+    component: accountScreen('SmsResetScreen'),
   },
   {
     name: 'MailReset',
     path: 'reset/manager',
     audiences: ['signedOut'],
-    component: lazyScreen(() => import('./MailResetScreen')),
+    component: accountScreen('MailResetScreen'),
   },
   {
     name: 'Register',
     path: 'register',
     audiences: ['signedOut'],
-    component: lazyScreen(() => import('./RegisterScreen')),
+    component: accountScreen('RegisterScreen'),
   },
   {
     name: 'AgentSignIn',
     // The console's own addresses, so that signing in leads back to the same place.
     path: 'agent/:threadId?',
     audiences: ['newcomer', 'signedOut'],
-    component: lazyScreen(() => import('./AgentSignInScreen')),
+    component: accountScreen('AgentSignInScreen'),
   },
   {
     name: 'OtherFamily',
     path: 'other-family',
     audiences: ['otherFamily'],
-    component: lazyScreen(() => import('./OtherFamilyScreen')),
+    component: accountScreen('OtherFamilyScreen'),
   },
   {
     name: 'Settings',
     path: 'settings',
     audiences: roles,
     tab: { label: msg`Settings`, icon: Settings },
-    component: lazyScreen(() => import('./SettingsScreen')),
+    component: accountScreen('SettingsScreen'),
   },
 ];

@@ -12,7 +12,7 @@ import { Screen } from '../../ui/Screen';
 import { LineFilter } from '../top-ups/LineFilter';
 import { EntryRow } from './EntryRow';
 
-export default function ActivityScreen({ route, navigation }: ScreenProps<'Activity'>) {
+export function ActivityScreen({ route, navigation }: ScreenProps<'Activity'>) {
   const { t } = useLingui();
   const formatDate = useFormatDate();
   const { companyName } = useUser();

@@ -1,4 +1,4 @@
-import { lazyScreen } from '../../navigation/lazy-screen';
+import { managerScreen } from '../../bundles/lazy';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -12,6 +12,6 @@ export const activityScreens: ScreenDefinition[] = [
     name: 'Activity',
     path: 'activity',
     audiences: ['manager'],
-    component: lazyScreen(() => import('./ActivityScreen')),
+    component: managerScreen('ActivityScreen'),
   },
 ];

@@ -20,10 +20,7 @@ import { Screen } from '../../ui/Screen';
 import { Progress } from './Progress';
 import { obstacleName, outcomes } from './words';
 
-export default function BulkChangeScreen({
-  route: { params },
-  navigation,
-}: ScreenProps<'BulkChange'>) {
+export function BulkChangeScreen({ route: { params }, navigation }: ScreenProps<'BulkChange'>) {
   const { t } = useLingui();
   const formatDate = useFormatDate();
   const { bulkChangeId } = params;

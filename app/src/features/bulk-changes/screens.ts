@@ -1,6 +1,6 @@
 import type { LineOutcome } from '@telecom/contract/features/bulk-changes/rules';
 
-import { lazyScreen } from '../../navigation/lazy-screen';
+import { managerScreen } from '../../bundles/lazy';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -15,6 +15,6 @@ export const bulkChangeScreens: ScreenDefinition[] = [
     path: 'bulk-changes/:bulkChangeId',
     above: 'Lines',
     audiences: ['manager'],
-    component: lazyScreen(() => import('./BulkChangeScreen')),
+    component: managerScreen('BulkChangeScreen'),
   },
 ];

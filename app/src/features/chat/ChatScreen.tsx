@@ -12,7 +12,7 @@ import { QuickReplies } from './QuickReplies';
 import { StatusBanner } from './StatusBanner';
 import { useChat } from './use-chat';
 
-export default function ChatScreen() {
+export function ChatScreen() {
   const { t } = useLingui();
   const chat = useChat({ lineId: useChosenLineId() ?? undefined });
   const state = chat.query.data?.state;

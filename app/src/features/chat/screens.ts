@@ -2,7 +2,7 @@ import { msg } from '@lingui/core/macro';
 import { customers } from '@telecom/contract/route';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 
-import { lazyScreen } from '../../navigation/lazy-screen';
+import { agentScreen, customerScreen } from '../../bundles/lazy';
 import type { ScreenDefinition } from '../../navigation/screen';
 // Loaded with the app, so that a session which never opens the chat still wipes it.
 import './unsent-store';
@@ -23,19 +23,19 @@ export const chatScreens: ScreenDefinition[] = [
     path: 'chat',
     above: 'Help',
     audiences: customers,
-    component: lazyScreen(() => import('./ChatScreen')),
+    component: customerScreen('ChatScreen'),
   },
   {
     name: 'Queue',
     path: 'agent',
     audiences: ['agent'],
     tab: { label: msg`Chats`, icon: MessagesSquare },
-    component: lazyScreen(() => import('./console/QueueScreen')),
+    component: agentScreen('QueueScreen'),
   },
   {
     name: 'AgentChat',
     path: 'agent/:threadId',
     audiences: ['agent'],
-    component: lazyScreen(() => import('./console/AgentChatScreen')),
+    component: agentScreen('AgentChatScreen'),
   },
 ];

@@ -15,7 +15,7 @@ import { InvalidPaymentNotice, PaymentMethodSection } from './PaymentMethod';
 import { PoolSection } from './PoolSection';
 import { Promotions } from './Promotions';
 
-export default function ManagerHomeScreen() {
+export function ManagerHomeScreen() {
   const { t } = useLingui();
   const query = useQuery(apiQuery('getCompany'));
   const promotions = useQuery(apiQuery('listPromotions', { query: {} })).data?.items ?? [];

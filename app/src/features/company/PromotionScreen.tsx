@@ -14,7 +14,7 @@ import { Text } from '../../ui/Text';
 import { AskInChat } from '../chat/AskInChat';
 import { PromotionTerms } from './Promotions';
 
-export default function PromotionScreen({ route }: ScreenProps<'Promotion'>) {
+export function PromotionScreen({ route }: ScreenProps<'Promotion'>) {
   const { t } = useLingui();
   const query = useQuery(apiQuery('getPromotion', { params: route.params }));
   // A link to a promotion outlives it.

@@ -1,7 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import House from 'lucide-react-native/icons/house';
 
-import { lazyScreen } from '../../navigation/lazy-screen';
+import { managerScreen } from '../../bundles/lazy';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -19,12 +19,12 @@ export const companyScreens: ScreenDefinition[] = [
     path: '',
     audiences: ['manager'],
     tab: { label: msg`Home`, icon: House },
-    component: lazyScreen(() => import('./ManagerHomeScreen')),
+    component: managerScreen('ManagerHomeScreen'),
   },
   {
     name: 'Promotion',
     path: 'promotions/:promotionId',
     audiences: ['manager'],
-    component: lazyScreen(() => import('./PromotionScreen')),
+    component: managerScreen('PromotionScreen'),
   },
 ];

@@ -11,7 +11,7 @@ import { MapPanel } from './MapPanel';
 import { PlaceSearch } from './PlaceSearch';
 import type { Spot } from './spot';
 
-export default function CoverageScreen() {
+export function CoverageScreen() {
   const { t } = useLingui();
   const isWide = useIsWide();
   const [spot, setSpot] = useState<Spot | null>(null);

@@ -1,6 +1,6 @@
 import { customers } from '@telecom/contract/route';
 
-import { lazyScreen } from '../../navigation/lazy-screen';
+import { customerScreen } from '../../bundles/lazy';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -14,6 +14,6 @@ export const coverageScreens: ScreenDefinition[] = [
     name: 'Coverage',
     path: 'coverage',
     audiences: customers,
-    component: lazyScreen(() => import('./CoverageScreen')),
+    component: customerScreen('CoverageScreen'),
   },
 ];

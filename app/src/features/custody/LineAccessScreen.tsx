@@ -11,7 +11,7 @@ import { useLine } from '../lines/queries';
 import { HandOver } from './HandOver';
 import { WhoHasAccess } from './WhoHasAccess';
 
-export default function LineAccessScreen({ route }: ScreenProps<'LineAccess'>) {
+export function LineAccessScreen({ route }: ScreenProps<'LineAccess'>) {
   const { t } = useLingui();
   const { lineId } = route.params;
   const hasCeased = useLine(lineId).data?.status === 'ceased';

@@ -17,7 +17,7 @@ import { BlockNotices } from './BlockNotices';
 import { BlockSheet } from './BlockSheet';
 import { StatePanel } from './StatePanel';
 
-export default function LostOrStolenScreen({ route }: ScreenProps<'LostOrStolen'>) {
+export function LostOrStolenScreen({ route }: ScreenProps<'LostOrStolen'>) {
   const { t } = useLingui();
   const { lineId } = route.params;
   const query = useQuery(apiQuery('getSimBlock', { params: { lineId } }));

@@ -1,6 +1,6 @@
 import { customers } from '@telecom/contract/route';
 
-import { lazyScreen } from '../../navigation/lazy-screen';
+import { customerScreen, managerScreen } from '../../bundles/lazy';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -15,12 +15,12 @@ export const custodyScreens: ScreenDefinition[] = [
     name: 'LostOrStolen',
     path: 'lines/:lineId/lost-or-stolen',
     audiences: customers,
-    component: lazyScreen(() => import('./LostOrStolenScreen')),
+    component: customerScreen('LostOrStolenScreen'),
   },
   {
     name: 'LineAccess',
     path: 'lines/:lineId/access',
     audiences: ['manager'],
-    component: lazyScreen(() => import('./LineAccessScreen')),
+    component: managerScreen('LineAccessScreen'),
   },
 ];

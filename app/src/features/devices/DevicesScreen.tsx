@@ -18,7 +18,7 @@ import { Touchable } from '../../ui/Touchable';
 import { describeLine } from '../holders/describe';
 import { DeviceRow, payStatusLooks } from './DeviceRow';
 
-export default function DevicesScreen({ route, navigation }: ScreenProps<'Devices'>) {
+export function DevicesScreen({ route, navigation }: ScreenProps<'Devices'>) {
   const { t } = useLingui();
   const payStatus = payStatuses.find((status) => status === route.params?.payStatus);
   const query = useInfiniteQuery(pagedQuery('listDevices', { query: { payStatus } }));

@@ -1,6 +1,6 @@
 import type { PayStatus } from '@telecom/contract/features/devices/rules';
 
-import { lazyScreen } from '../../navigation/lazy-screen';
+import { managerScreen } from '../../bundles/lazy';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -14,6 +14,6 @@ export const deviceScreens: ScreenDefinition[] = [
     name: 'Devices',
     path: 'devices',
     audiences: ['manager'],
-    component: lazyScreen(() => import('./DevicesScreen')),
+    component: managerScreen('DevicesScreen'),
   },
 ];

@@ -23,7 +23,7 @@ const standings = {
   cancelled: msg`This request was cancelled, so no line will be activated.`,
 };
 
-export default function RequestScreen({ route }: ScreenProps<'FixedLineRequest'>) {
+export function RequestScreen({ route }: ScreenProps<'FixedLineRequest'>) {
   const { t } = useLingui();
   const formatDate = useFormatDate();
   const query = useQuery(apiQuery('getFixedLineRequest', { params: route.params }));

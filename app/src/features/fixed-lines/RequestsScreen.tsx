@@ -16,7 +16,7 @@ import { Segmented } from '../../ui/Segmented';
 import { Stack } from '../../ui/Stack';
 import { Stepper } from './Stepper';
 
-export default function RequestsScreen({ route, navigation }: ScreenProps<'FixedLineRequests'>) {
+export function RequestsScreen({ route, navigation }: ScreenProps<'FixedLineRequests'>) {
   const { t } = useLingui();
   const state = route.params?.show === 'closed' ? 'closed' : 'open';
   const query = useInfiniteQuery(pagedQuery('listFixedLineRequests', { query: { state } }));

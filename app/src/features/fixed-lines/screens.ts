@@ -1,6 +1,6 @@
 import type { RequestState } from '@telecom/contract/features/fixed-lines/rules';
 
-import { lazyScreen } from '../../navigation/lazy-screen';
+import { managerScreen } from '../../bundles/lazy';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -15,12 +15,12 @@ export const fixedLineScreens: ScreenDefinition[] = [
     name: 'FixedLineRequests',
     path: 'fixed-line-requests',
     audiences: ['manager'],
-    component: lazyScreen(() => import('./RequestsScreen')),
+    component: managerScreen('RequestsScreen'),
   },
   {
     name: 'FixedLineRequest',
     path: 'fixed-line-requests/:requestId',
     audiences: ['manager'],
-    component: lazyScreen(() => import('./RequestScreen')),
+    component: managerScreen('RequestScreen'),
   },
 ];

@@ -12,7 +12,7 @@ import { Section } from '../../ui/Section';
 import { FaqMatches } from './FaqMatches';
 import { FaqsByCategory } from './FaqsByCategory';
 
-export default function HelpScreen({ route, navigation }: ScreenProps<'Help'>) {
+export function HelpScreen({ route, navigation }: ScreenProps<'Help'>) {
   const { t } = useLingui();
   const isOnline = useIsOnline();
   const [q, setQ] = useState('');

@@ -2,7 +2,7 @@ import { msg } from '@lingui/core/macro';
 import { customers } from '@telecom/contract/route';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 
-import { lazyScreen } from '../../navigation/lazy-screen';
+import { customerScreen } from '../../bundles/lazy';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -17,6 +17,6 @@ export const helpScreens: ScreenDefinition[] = [
     path: 'help',
     audiences: customers,
     tab: { label: msg`Help`, icon: LifeBuoy },
-    component: lazyScreen(() => import('./HelpScreen')),
+    component: customerScreen('HelpScreen'),
   },
 ];

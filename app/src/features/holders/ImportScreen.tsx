@@ -18,7 +18,7 @@ import { useIsWide } from '../../ui/theme';
 import { ImportRows } from './ImportRows';
 import { useImport, type Upload } from './use-import';
 
-export default function ImportScreen() {
+export function ImportScreen() {
   const { t } = useLingui();
   const navigation = useNavigation();
   const { upload, chooseFile, previewing, applying } = useImport();

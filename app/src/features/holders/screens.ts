@@ -1,4 +1,4 @@
-import { lazyScreen } from '../../navigation/lazy-screen';
+import { managerScreen } from '../../bundles/lazy';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -13,6 +13,6 @@ export const holderScreens: ScreenDefinition[] = [
     path: 'holders/import',
     above: 'Lines',
     audiences: ['manager'],
-    component: lazyScreen(() => import('./ImportScreen')),
+    component: managerScreen('ImportScreen'),
   },
 ];

@@ -9,7 +9,7 @@ import { useChosenLineId } from '../sims/chosen-line';
 import { SimSwitcher } from '../sims/SimSwitcher';
 import { useTravelKit } from './use-travel-kit';
 
-export default function HomeScreen() {
+export function HomeScreen() {
   const { t } = useLingui();
   const { companyName } = useUser();
   const query = useLineOverview(useChosenLineId() ?? '');

@@ -1,7 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import House from 'lucide-react-native/icons/house';
 
-import { lazyScreen } from '../../navigation/lazy-screen';
+import { customerScreen } from '../../bundles/lazy';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -16,6 +16,6 @@ export const homeScreens: ScreenDefinition[] = [
     path: '',
     audiences: ['employee'],
     tab: { label: msg`Home`, icon: House },
-    component: lazyScreen(() => import('./HomeScreen')),
+    component: customerScreen('HomeScreen'),
   },
 ];

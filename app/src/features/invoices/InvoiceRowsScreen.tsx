@@ -19,10 +19,7 @@ import { useInvoice } from './queries';
 import { RowsNotice } from './RowsNotice';
 import { categoryNames, invoiceTitle } from './words';
 
-export default function InvoiceRowsScreen({
-  route: { params },
-  navigation,
-}: ScreenProps<'InvoiceRows'>) {
+export function InvoiceRowsScreen({ route: { params }, navigation }: ScreenProps<'InvoiceRows'>) {
   const { t } = useLingui();
   const { invoiceId } = params;
   const category = invoiceCategories.find((known) => known === params.category);

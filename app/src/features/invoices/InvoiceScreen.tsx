@@ -7,7 +7,7 @@ import { InvoiceDetail } from './InvoiceDetail';
 import { useInvoice } from './queries';
 import { invoiceTitle } from './words';
 
-export default function InvoiceScreen({ route, navigation }: ScreenProps<'Invoice'>) {
+export function InvoiceScreen({ route, navigation }: ScreenProps<'Invoice'>) {
   const { t } = useLingui();
   const { invoiceId, start } = route.params;
   const { data: invoice } = useInvoice(invoiceId);

@@ -17,7 +17,7 @@ import { Stack } from '../../ui/Stack';
 import { InvoiceDetail } from './InvoiceDetail';
 import { InvoiceListItem } from './InvoiceListItem';
 
-export default function InvoicesScreen({ route: { params }, navigation }: ScreenProps<'Invoices'>) {
+export function InvoicesScreen({ route: { params }, navigation }: ScreenProps<'Invoices'>) {
   const { t } = useLingui();
   const { companyName } = useUser();
   const hasPane = useHasPane();

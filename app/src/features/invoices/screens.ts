@@ -2,7 +2,7 @@ import { msg } from '@lingui/core/macro';
 import type { InvoiceCategory, InvoiceStatus } from '@telecom/contract/features/invoices/rules';
 import FileText from 'lucide-react-native/icons/file-text';
 
-import { lazyScreen } from '../../navigation/lazy-screen';
+import { managerScreen } from '../../bundles/lazy';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -22,18 +22,18 @@ export const invoiceScreens: ScreenDefinition[] = [
     path: 'invoices',
     audiences: ['manager'],
     tab: { label: msg`Invoices`, icon: FileText },
-    component: lazyScreen(() => import('./InvoicesScreen')),
+    component: managerScreen('InvoicesScreen'),
   },
   {
     name: 'Invoice',
     path: 'invoices/:invoiceId',
     audiences: ['manager'],
-    component: lazyScreen(() => import('./InvoiceScreen')),
+    component: managerScreen('InvoiceScreen'),
   },
   {
     name: 'InvoiceRows',
     path: 'invoices/:invoiceId/rows',
     audiences: ['manager'],
-    component: lazyScreen(() => import('./InvoiceRowsScreen')),
+    component: managerScreen('InvoiceRowsScreen'),
   },
 ];

@@ -7,7 +7,7 @@ import { LineDevices, useLineDevices } from '../devices/LineDevices';
 import { describeHolder } from '../holders/describe';
 import { LineOverview, useLineOverview } from './LineOverview';
 
-export default function LineScreen({ route }: ScreenProps<'Line'>) {
+export function LineScreen({ route }: ScreenProps<'Line'>) {
   const { t } = useLingui();
   const { lineId } = route.params;
   const query = useLineOverview(lineId);

@@ -23,7 +23,7 @@ import { readListing } from './listing';
 import { useLines } from './queries';
 import { useLineColumns } from './use-line-columns';
 
-export default function LinesScreen({ route: { params }, navigation }: ScreenProps<'Lines'>) {
+export function LinesScreen({ route: { params }, navigation }: ScreenProps<'Lines'>) {
   const { t } = useLingui();
   const { companyName } = useUser();
   const { filter, listing } = readListing(params);

@@ -2,7 +2,7 @@ import { msg } from '@lingui/core/macro';
 import { customers } from '@telecom/contract/route';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 
-import { lazyScreen } from '../../navigation/lazy-screen';
+import { customerScreen, managerScreen } from '../../bundles/lazy';
 import type { ScreenDefinition } from '../../navigation/screen';
 import type { LinesParams } from './listing';
 
@@ -21,12 +21,12 @@ export const lineScreens: ScreenDefinition[] = [
     path: 'lines',
     audiences: ['manager'],
     tab: { label: msg`Lines`, icon: Smartphone },
-    component: lazyScreen(() => import('./LinesScreen')),
+    component: managerScreen('LinesScreen'),
   },
   {
     name: 'Line',
     path: 'lines/:lineId',
     audiences: customers,
-    component: lazyScreen(() => import('./LineScreen')),
+    component: customerScreen('LineScreen'),
   },
 ];

@@ -24,7 +24,7 @@ import { PermissionBanner } from './PermissionBanner';
 import { useInbox, useUnreadCount } from './queries';
 import { useOpen } from './use-open';
 
-export default function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
+export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
   const { t } = useLingui();
   const formatDate = useFormatDate();
   const empty = (

@@ -22,7 +22,7 @@ import { useLine } from '../lines/queries';
 import { PermissionBanner } from './PermissionBanner';
 import { SavedSwitch } from './SavedSwitch';
 
-export default function ThresholdsScreen({ route }: ScreenProps<'Thresholds'>) {
+export function ThresholdsScreen({ route }: ScreenProps<'Thresholds'>) {
   const { t } = useLingui();
   const { lineId } = route.params;
   const line = useLine(lineId).data;

@@ -1,6 +1,6 @@
 import { customers } from '@telecom/contract/route';
 
-import { lazyScreen } from '../../navigation/lazy-screen';
+import { customerScreen } from '../../bundles/lazy';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -15,12 +15,12 @@ export const notificationScreens: ScreenDefinition[] = [
     name: 'Inbox',
     path: 'notifications',
     audiences: customers,
-    component: lazyScreen(() => import('./InboxScreen')),
+    component: customerScreen('InboxScreen'),
   },
   {
     name: 'Thresholds',
     path: 'lines/:lineId/thresholds',
     audiences: ['employee'],
-    component: lazyScreen(() => import('./ThresholdsScreen')),
+    component: customerScreen('ThresholdsScreen'),
   },
 ];

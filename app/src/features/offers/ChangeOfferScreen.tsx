@@ -17,7 +17,7 @@ import { UsageFigures } from '../usage/UsageFigures';
 import { OfferCard } from './OfferCard';
 import { useComparison } from './queries';
 
-export default function ChangeOfferScreen({ route }: ScreenProps<'ChangeOffer'>) {
+export function ChangeOfferScreen({ route }: ScreenProps<'ChangeOffer'>) {
   const { lineId } = route.params;
   const { t } = useLingui();
   const query = useComparison(lineId);

@@ -12,7 +12,7 @@ import { LineOrders } from './LineOrders';
 import { Options } from './Options';
 import { useLatestOrders, usePlan } from './queries';
 
-export default function OfferScreen({ route }: ScreenProps<'Offer'>) {
+export function OfferScreen({ route }: ScreenProps<'Offer'>) {
   const { t } = useLingui();
   const { lineId } = route.params;
   const lineQuery = useLine(lineId);

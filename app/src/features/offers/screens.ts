@@ -1,6 +1,6 @@
 import { customers } from '@telecom/contract/route';
 
-import { lazyScreen } from '../../navigation/lazy-screen';
+import { customerScreen } from '../../bundles/lazy';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -15,12 +15,12 @@ export const offerScreens: ScreenDefinition[] = [
     name: 'Offer',
     path: 'lines/:lineId/offer',
     audiences: customers,
-    component: lazyScreen(() => import('./OfferScreen')),
+    component: customerScreen('OfferScreen'),
   },
   {
     name: 'ChangeOffer',
     path: 'lines/:lineId/offer/change',
     audiences: customers,
-    component: lazyScreen(() => import('./ChangeOfferScreen')),
+    component: customerScreen('ChangeOfferScreen'),
   },
 ];

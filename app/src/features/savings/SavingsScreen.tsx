@@ -21,7 +21,7 @@ import { kindNames } from './words';
 
 type Show = NonNullable<StackParams['Savings']>['show'];
 
-export default function SavingsScreen({ route: { params }, navigation }: ScreenProps<'Savings'>) {
+export function SavingsScreen({ route: { params }, navigation }: ScreenProps<'Savings'>) {
   const { t } = useLingui();
   const kind = savingKinds.find((known) => known === params?.show);
   const showsKept = params?.show === 'kept';

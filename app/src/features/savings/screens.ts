@@ -1,6 +1,6 @@
 import type { SavingKind } from '@telecom/contract/features/savings/rules';
 
-import { lazyScreen } from '../../navigation/lazy-screen';
+import { managerScreen } from '../../bundles/lazy';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -14,6 +14,6 @@ export const savingScreens: ScreenDefinition[] = [
     name: 'Savings',
     path: 'savings',
     audiences: ['manager'],
-    component: lazyScreen(() => import('./SavingsScreen')),
+    component: managerScreen('SavingsScreen'),
   },
 ];

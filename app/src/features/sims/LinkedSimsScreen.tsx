@@ -23,7 +23,7 @@ import { EndLinkButton } from './EndLinkButton';
 import { Linkers } from './Linkers';
 import { useSimLinks } from './queries';
 
-export default function LinkedSimsScreen() {
+export function LinkedSimsScreen() {
   const { t } = useLingui();
   const query = useSimLinks();
   return (

@@ -16,7 +16,7 @@ import { useLine } from '../lines/queries';
 import { useSim } from './queries';
 import { SimCodes } from './SimCodes';
 
-export default function SimScreen({ route }: ScreenProps<'Sim'>) {
+export function SimScreen({ route }: ScreenProps<'Sim'>) {
   const { t } = useLingui();
   const { lineId } = route.params;
   const describeFailure = useDescribeFailure();

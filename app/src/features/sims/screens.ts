@@ -1,6 +1,6 @@
 import { customers } from '@telecom/contract/route';
 
-import { lazyScreen } from '../../navigation/lazy-screen';
+import { customerScreen } from '../../bundles/lazy';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -15,12 +15,12 @@ export const simScreens: ScreenDefinition[] = [
     name: 'Sim',
     path: 'lines/:lineId/sim',
     audiences: customers,
-    component: lazyScreen(() => import('./SimScreen')),
+    component: customerScreen('SimScreen'),
   },
   {
     name: 'LinkedSims',
     path: 'sims',
     audiences: ['employee'],
-    component: lazyScreen(() => import('./LinkedSimsScreen')),
+    component: customerScreen('LinkedSimsScreen'),
   },
 ];

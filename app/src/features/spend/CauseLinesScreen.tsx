@@ -18,7 +18,7 @@ import { invoiceTitle } from '../invoices/words';
 import { useDifference } from './queries';
 import { causeNames, explain } from './words';
 
-export default function CauseLinesScreen({ route, navigation }: ScreenProps<'CauseLines'>) {
+export function CauseLinesScreen({ route, navigation }: ScreenProps<'CauseLines'>) {
   const { invoiceId, cause } = route.params;
   const { t } = useLingui();
   const { data: invoice } = useInvoice(invoiceId);

@@ -20,7 +20,7 @@ import { categoryNames } from '../invoices/words';
 import { MonthDetail } from './MonthDetail';
 import { SpendChart, type NamedMonth } from './SpendChart';
 
-export default function SpendScreen({ route: { params }, navigation }: ScreenProps<'Spend'>) {
+export function SpendScreen({ route: { params }, navigation }: ScreenProps<'Spend'>) {
   const { t } = useLingui();
   const by = params?.by === 'costCentre' ? 'costCentre' : 'category';
   const query = useQuery(apiQuery('getSpend', { query: { by } }));

@@ -1,6 +1,6 @@
 import type { Grouping, LineCause } from '@telecom/contract/features/spend/rules';
 
-import { lazyScreen } from '../../navigation/lazy-screen';
+import { managerScreen } from '../../bundles/lazy';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -15,12 +15,12 @@ export const spendScreens: ScreenDefinition[] = [
     name: 'Spend',
     path: 'spend',
     audiences: ['manager'],
-    component: lazyScreen(() => import('./SpendScreen')),
+    component: managerScreen('SpendScreen'),
   },
   {
     name: 'CauseLines',
     path: 'invoices/:invoiceId/difference/:cause',
     audiences: ['manager'],
-    component: lazyScreen(() => import('./CauseLinesScreen')),
+    component: managerScreen('CauseLinesScreen'),
   },
 ];

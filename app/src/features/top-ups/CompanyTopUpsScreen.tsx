@@ -8,7 +8,7 @@ import { Screen } from '../../ui/Screen';
 import { LineFilter } from './LineFilter';
 import { TopUpList } from './TopUpList';
 
-export default function CompanyTopUpsScreen({ route, navigation }: ScreenProps<'CompanyTopUps'>) {
+export function CompanyTopUpsScreen({ route, navigation }: ScreenProps<'CompanyTopUps'>) {
   const { t } = useLingui();
   const { companyName } = useUser();
   const lineId = route.params?.lineId;

@@ -7,7 +7,7 @@ import { Skeleton } from '../../ui/Skeleton';
 import { useTopUp } from './queries';
 import { Receipt } from './Receipt';
 
-export default function TopUpDetailScreen({ route }: ScreenProps<'TopUpDetail'>) {
+export function TopUpDetailScreen({ route }: ScreenProps<'TopUpDetail'>) {
   const { t } = useLingui();
   return (
     <Screen refreshable title={t`Top-up details`} width="form">

@@ -18,7 +18,7 @@ import { TopUpForm } from './TopUpForm';
 
 const loading = <Skeleton heights={[140, 220]} />;
 
-export default function TopUpScreen({ route, navigation }: ScreenProps<'TopUp'>) {
+export function TopUpScreen({ route, navigation }: ScreenProps<'TopUp'>) {
   const { t } = useLingui();
   const { lineId, topUpId } = route.params;
   const query = useLine(lineId);

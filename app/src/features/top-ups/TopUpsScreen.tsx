@@ -12,7 +12,7 @@ import { useLine } from '../lines/queries';
 import { TopUpButton } from './TopUpAction';
 import { TopUpList } from './TopUpList';
 
-export default function TopUpsScreen({ route }: ScreenProps<'TopUps'>) {
+export function TopUpsScreen({ route }: ScreenProps<'TopUps'>) {
   const { t } = useLingui();
   const { lineId } = route.params;
   const { data: line } = useLine(lineId);

@@ -1,6 +1,6 @@
 import { customers } from '@telecom/contract/route';
 
-import { lazyScreen } from '../../navigation/lazy-screen';
+import { customerScreen, managerScreen } from '../../bundles/lazy';
 import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -18,24 +18,24 @@ export const topUpScreens: ScreenDefinition[] = [
     name: 'TopUp',
     path: 'lines/:lineId/top-up',
     audiences: customers,
-    component: lazyScreen(() => import('./TopUpScreen')),
+    component: customerScreen('TopUpScreen'),
   },
   {
     name: 'TopUps',
     path: 'lines/:lineId/top-ups',
     audiences: customers,
-    component: lazyScreen(() => import('./TopUpsScreen')),
+    component: customerScreen('TopUpsScreen'),
   },
   {
     name: 'TopUpDetail',
     path: 'top-ups/:topUpId',
     audiences: customers,
-    component: lazyScreen(() => import('./TopUpDetailScreen')),
+    component: customerScreen('TopUpDetailScreen'),
   },
   {
     name: 'CompanyTopUps',
     path: 'top-ups',
     audiences: ['manager'],
-    component: lazyScreen(() => import('./CompanyTopUpsScreen')),
+    component: managerScreen('CompanyTopUpsScreen'),
   },
 ];

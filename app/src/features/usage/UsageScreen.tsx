@@ -15,7 +15,7 @@ import { DailyData } from './DailyData';
 import { ForecastNotices } from './ForecastNotices';
 import { useCharges, useCycleReport } from './queries';
 
-export default function UsageScreen({ route, navigation }: ScreenProps<'Usage'>) {
+export function UsageScreen({ route, navigation }: ScreenProps<'Usage'>) {
   const { lineId, month } = route.params;
   const { t } = useLingui();
   const isWide = useIsWide();

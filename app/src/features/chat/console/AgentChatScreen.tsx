@@ -25,7 +25,7 @@ import { Claim, Release } from './actions';
 import { customerName } from './customer-name';
 import { CustomerSummary } from './CustomerSummary';
 
-export default function AgentChatScreen({ route }: ScreenProps<'AgentChat'>) {
+export function AgentChatScreen({ route }: ScreenProps<'AgentChat'>) {
   const { t } = useLingui();
   const { threadId } = route.params;
   const chat = useChat({ threadId });

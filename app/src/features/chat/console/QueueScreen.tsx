@@ -21,7 +21,7 @@ const REFRESH_MS = 2000;
 const LONG_WAIT_MINUTES = 5;
 const PREVIEW_LENGTH = 80;
 
-export default function QueueScreen() {
+export function QueueScreen() {
   const { t } = useLingui();
   const query = useQuery({
     ...apiQuery('getQueue'),

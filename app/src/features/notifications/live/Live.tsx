@@ -4,7 +4,10 @@ import type { Audience } from '../../../navigation/screen';
 
 // If its script cannot be fetched the app goes on, and the user refreshes by hand.
 const LiveAlerts = lazy<ComponentType>(() =>
-  import('./LiveAlerts').catch(() => ({ default: () => null })),
+  import('../../../bundles/customer').then(
+    (bundle) => ({ default: bundle.LiveAlerts }),
+    () => ({ default: () => null }),
+  ),
 );
 
 export function Live({ audience }: { audience: Audience }) {

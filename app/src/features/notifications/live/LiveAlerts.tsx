@@ -11,7 +11,7 @@ import { AlertCard } from './AlertCard';
 import { useStream } from './use-stream';
 
 /** Shows what arrives: through the system where it may, and otherwise above the screen. */
-export default function LiveAlerts() {
+export function LiveAlerts() {
   const { t } = useLingui();
   const [shown, setShown] = useState<Alert>();
   const open = useOpen(followLink);

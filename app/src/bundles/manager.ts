@@ -1,0 +1,17 @@
+export { ActivityScreen } from '../features/activity/ActivityScreen';
+export { BulkChangeScreen } from '../features/bulk-changes/BulkChangeScreen';
+export { ManagerHomeScreen } from '../features/company/ManagerHomeScreen';
+export { PromotionScreen } from '../features/company/PromotionScreen';
+export { LineAccessScreen } from '../features/custody/LineAccessScreen';
+export { DevicesScreen } from '../features/devices/DevicesScreen';
+export { RequestScreen } from '../features/fixed-lines/RequestScreen';
+export { RequestsScreen } from '../features/fixed-lines/RequestsScreen';
+export { ImportScreen } from '../features/holders/ImportScreen';
+export { InvoiceRowsScreen } from '../features/invoices/InvoiceRowsScreen';
+export { InvoiceScreen } from '../features/invoices/InvoiceScreen';
+export { InvoicesScreen } from '../features/invoices/InvoicesScreen';
+export { LinesScreen } from '../features/lines/LinesScreen';
+export { SavingsScreen } from '../features/savings/SavingsScreen';
+export { CauseLinesScreen } from '../features/spend/CauseLinesScreen';
+export { SpendScreen } from '../features/spend/SpendScreen';
+export { CompanyTopUpsScreen } from '../features/top-ups/CompanyTopUpsScreen';
