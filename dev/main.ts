@@ -9,7 +9,7 @@ import { createDatabaseIfMissing } from './databases.ts';
 import { startDemo } from './demo/demo.ts';
 import { demoLogins, DEMO_PASSWORD, unregisteredNumbers } from './demo/logins.ts';
 import { startPanel } from './panel/panel.ts';
-import { startProxy } from './proxy.ts';
+import { requireFreePort, startProxy } from './proxy.ts';
 import { readDevVariables } from './variables.ts';
 import { startWorld } from './world.ts';
 
@@ -25,6 +25,7 @@ await runCommand(async () => {
   const variables = readDevVariables();
   const { HOST: host, PORT: port } = variables;
   await createDatabaseIfMissing(variables.DATABASE_URL);
+  await requireFreePort(host, port);
 
   // A proxy takes PORT once all else is ready, and gives app and API one origin as in production.
   const world = await startWorld(variables, {

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type IncomingMessage } from 'node:http';
+import { createServer, type IncomingMessage, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { API_BASE } from '@telecom/contract/route';
@@ -13,6 +13,12 @@ interface ProxyOptions {
   pages: string;
 }
 
+/** Says now, and not after the demo's long first start, that the proxy will not get its port. */
+export async function requireFreePort(host: string, port: number): Promise<void> {
+  await using server = createServer();
+  await listen(server, host, port);
+}
+
 /** One origin for the API and the bundler. Metro itself would drop the API's WebSockets. */
 export async function startProxy({ host, port, api, pages }: ProxyOptions) {
   const proxy = createProxyServer();
@@ -24,10 +30,14 @@ export async function startProxy({ host, port, api, pages }: ProxyOptions) {
 
   const server = createServer((request, response) => proxy.web(request, response, route(request)));
   server.on('upgrade', (request, socket, head) => proxy.ws(request, socket, head, route(request)));
-  await once(server.listen(port, host), 'listening').catch(explainBusyPort(port, 'PORT'));
+  await listen(server, host, port);
 
   return {
     url: `http://${host}:${(server.address() as AddressInfo).port}`,
     close: () => server.close().closeAllConnections(),
   };
+}
+
+function listen(server: Server, host: string, port: number) {
+  return once(server.listen(port, host), 'listening').catch(explainBusyPort(port, 'PORT'));
 }

@@ -15,6 +15,7 @@ export interface WorldOptions {
   now?: string;
   settings?: Partial<Settings>;
   logStream?: { write(line: string): void };
+  sweeps?: Sweep[];
 }
 
 /** The real server, with a stand-in for each of the operator's systems. */
@@ -42,6 +43,7 @@ export async function startWorld(variables: DevVariables, options: WorldOptions 
     operator,
     clock,
     logStream: options.logStream,
+    sweeps: options.sweeps,
   });
   starting.defer(close);
   addresses.server = url;

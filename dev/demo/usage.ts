@@ -46,6 +46,7 @@ export function isAbroad(line: DemoLine, date: string): boolean {
   if (isForgotten(line, date)) return false;
 
   const weekday = new Date(date).getUTCDay();
+  if (line.travels === 0 || weekday < 2) return false;
   const week = seededRandom('trip', line.id, addDays(date, -weekday));
-  return week.chance(line.travels) && weekday >= 2 && weekday <= week.int(3, 5);
+  return week.chance(line.travels) && weekday <= week.int(3, 5);
 }

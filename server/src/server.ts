@@ -7,14 +7,14 @@ import { openDatabase } from './db/database.ts';
 import { migrate } from './db/migrate.ts';
 import { findCaller } from './features/accounts/sessions.ts';
 import { handlers } from './features/handlers.ts';
-import { jobs, sweeps } from './features/jobs.ts';
+import { jobs, sweeps as allSweeps } from './features/jobs.ts';
 import { adoptSimKey } from './features/sims/keys.ts';
 import { createHttpServer } from './http/http-server.ts';
 import { createLimiter } from './http/limiter.ts';
 import { createTokens } from './http/tokens.ts';
 import { startWorker } from './jobs/job.ts';
 import { createQueue } from './jobs/queue.ts';
-import { scheduleSweep } from './jobs/sweep.ts';
+import { scheduleSweep, type Sweep } from './jobs/sweep.ts';
 import { watchConnections } from './live/connections.ts';
 import { openHub } from './live/hub.ts';
 import { createLog } from './log.ts';
@@ -30,9 +30,12 @@ interface ServerParts {
   clock: Clock;
   /** Standard output, unless given. */
   logStream?: DestinationStream;
+  /** Those that this process runs on their schedule: all, unless given. */
+  sweeps?: Sweep[];
 }
 
-export async function startServer({ settings, operator, clock, logStream }: ServerParts) {
+export async function startServer(parts: ServerParts) {
+  const { settings, operator, clock, logStream, sweeps = allSweeps } = parts;
   // Closes what has started, in reverse order: at once if a later step fails, or else in `close`.
   await using starting = new AsyncDisposableStack();
   const log = createLog(settings.logLevel, logStream);

@@ -1,6 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 
 import { startSignedIn } from '../../dev/signed-in-page.ts';
@@ -10,6 +10,8 @@ import { startTestWorld } from './test-world.ts';
 export { expect };
 
 export const webRoot = join(import.meta.dirname, '../../app/dist/web');
+
+const axeSource = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
 
 /** Chromium itself logs each refusal from the API, and each request made while offline. */
 const EXPECTED_BY_BROWSER =
@@ -57,15 +59,12 @@ export function watchForFaults(page) {
 /** Runs by itself on a test's last screen. Call it on the screens along the way. */
 export async function expectAccessible(page) {
   const tags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-  const { violations } = await new AxeBuilder({ page })
-    // The app has no frame from another origin, for which axe would open a second page.
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .withTags(tags)
-    .analyze();
-  expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual(
-    [],
-  );
+  if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(axeSource);
+  const faults = await page.evaluate(async (runOnly) => {
+    const { violations } = await globalThis.axe.run({ runOnly, resultTypes: ['violations'] });
+    return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  }, tags);
+  expect(faults).toEqual([]);
 }
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });

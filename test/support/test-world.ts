@@ -1,4 +1,3 @@
-import { sweeps } from '@telecom/server/features/jobs';
 import { defaultLimits } from '@telecom/server/limits';
 
 import { createScratchDatabase } from '../../dev/databases.ts';
@@ -25,9 +24,9 @@ export async function startTestWorld({ limits, ...settings } = {}) {
       now: NOW,
       settings: { limits: { ...defaultLimits, ...limits }, ...settings },
       logStream: { write: (line) => logs.push(line) },
+      sweeps: [],
     },
   );
-  for (const { name } of sweeps) await world.context.queue.offWork(name, { wait: true });
 
   const panel = await startPanel(world, { host: '127.0.0.1', port: 0 });
 
