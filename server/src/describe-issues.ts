@@ -3,7 +3,7 @@ import type { z } from 'zod';
 const MOST_ISSUES = 10;
 
 /** For `safeParse`: says "is missing" in place of "expected string, received undefined". */
-export const plainWords = {
+export const readableIssues = {
   error: (issue: z.core.$ZodRawIssue) => (issue.input === undefined ? 'is missing' : undefined),
 };
 

@@ -36,7 +36,7 @@ interface SmtpFailure {
 }
 
 /** Sends a message to these of its recipients, and sorts them by outcome. */
-export async function handOver(
+export async function deliverMail(
   { mailer, settings, log }: { mailer: Mailer; settings: Settings; log: Logger },
   message: SendMailOptions,
   addresses: string[],

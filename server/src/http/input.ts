@@ -3,7 +3,7 @@ import type { EndpointSchema } from '@telecom/contract/schema';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
-import { describeIssues, plainWords } from '../describe-issues.ts';
+import { describeIssues, readableIssues } from '../describe-issues.ts';
 import { addressRange } from './address-range.ts';
 import type { Client } from './handler.ts';
 import { Refusal } from './refusal.ts';
@@ -20,7 +20,7 @@ export function inputReader(endpoint: EndpointSchema) {
   return (request: FastifyRequest) => {
     const input: Record<string, unknown> = {};
     for (const { part, schema } of parsers) {
-      const { data, error } = schema.safeParse(request[part], plainWords);
+      const { data, error } = schema.safeParse(request[part], readableIssues);
       // An id of the wrong shape names nothing.
       if (error && part === 'params') throw new Refusal('notFound');
       if (error) throw new Refusal('invalidInput', { detail: describeIssues(error) });

@@ -81,6 +81,14 @@ test('two devices on two servers write at once, and each gets everything once an
   expect(messages).toHaveLength(50);
   expect([...earlier.messages, ...messages].map(({ seq }) => seq)).toEqual(upTo(56));
 
+  // As retention leaves a thread.
+  await world.db
+    .deleteFrom('chatMessages')
+    .where('threadId', '=', threadId)
+    .where('seq', '<=', 4)
+    .execute();
+  expect(seqsOf(await ownRoom(world, employee))).toEqual(upTo(56).slice(4));
+
   await other.close();
   expect(await onlyListens.closed).toMatchObject({ code: 1001 });
 });

@@ -151,3 +151,13 @@ test('on a generated fleet, all planted waste is found and nothing else', async 
     { numRuns: 3, endOnFailure: true },
   );
 });
+
+test("a line that joins the company is not judged by its former owner's usage", async () => {
+  const former = await givenFleet(world, [{ cycles: idle }]);
+  expect((await former.read('/savings')).items).toHaveLength(1);
+  const { id: companyId } = await world.given.company();
+  await world.given.feed('lines', { ...former.lines[0], companyId });
+
+  const manager = await world.given.managerOf(companyId);
+  expect((await manager.read('/savings')).items).toEqual([]);
+});

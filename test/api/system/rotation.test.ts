@@ -25,7 +25,7 @@ async function restartWith(changes) {
 }
 
 test('a spare session secret or internal token works until it is removed', async () => {
-  const { token, line } = await given.employee();
+  const { token, line, deviceKey } = await given.employee();
   const renewed = { SESSION_SECRET: NEW, INTERNAL_TOKEN: NEW };
   const statuses = async (server, session, internal) => [
     (await server.as(session).get('/lines')).status,
@@ -38,7 +38,12 @@ test('a spare session secret or internal token works until it is removed', async
     SPARE_INTERNAL_TOKEN: old.INTERNAL_TOKEN,
   });
   expect(await statuses(during, token, old.INTERNAL_TOKEN)).toEqual([200, 200]);
-  const login = await during.as().post('/auth/login', { phone: line.number, password: PASSWORD });
+  // A device key made under the old secret still tells its owner from a guesser.
+  const signIn = (password, headers) =>
+    during.as().post('/auth/login', { phone: line.number, password }, headers);
+  for (let guess = 0; guess < 10; guess++) await signIn('wrong');
+  expect((await signIn(PASSWORD)).status).toBe(429);
+  const login = await signIn(PASSWORD, { 'device-key': deviceKey });
 
   await using after = await restartWith(renewed);
   expect(await statuses(after, token, old.INTERNAL_TOKEN)).toEqual([401, 401]);

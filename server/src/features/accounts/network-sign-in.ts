@@ -17,8 +17,8 @@ export async function signInByNetwork(
   if (!number) throw new Refusal('numberNotRecognised');
 
   return context.db.transaction().execute(async (tx) => {
-    await holdLineWithNumber(tx, number);
-    const line = await trustedLineWithNumber(tx, number).executeTakeFirst();
+    await holdLineWithNumber(tx, context.clock, number);
+    const line = await trustedLineWithNumber(tx, context.clock, number).executeTakeFirst();
     if (!line) throw new Refusal('numberNotRecognised');
 
     const userId = await ensureHolder(tx, line, { consent, now: context.clock.now() });

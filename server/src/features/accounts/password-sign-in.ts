@@ -1,5 +1,6 @@
 import { toE164 } from '@telecom/contract/phone';
 
+import type { Clock } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
 import type { Request } from '../../http/handler.ts';
@@ -12,10 +13,10 @@ export async function signInWithPassword(
   context: Context,
   { body, headers, client }: Request<'signInWithPassword'>,
 ) {
-  const { db, limiter } = context;
+  const { db, clock, limiter } = context;
   const [name, findLogin] =
     'email' in body ? [body.email, findByEmail] : [toE164(body.phone) ?? '', findEmployee];
-  const login = await findLogin(db, name);
+  const login = await findLogin(db, name, clock);
 
   // Guesses are counted for each guesser, never for the login alone, so a stranger cannot lock
   // its owner out. The owner's devices are told apart even behind the stranger's own address.
@@ -33,7 +34,7 @@ export async function signInWithPassword(
 
   return db.transaction().execute(async (tx) => {
     // Read again under lock: the password may have changed, or the line ceased, while hashing.
-    const current = await findLogin(tx, name);
+    const current = await findLogin(tx, name, clock);
     if (current?.passwordHash !== login.passwordHash) throw new Refusal('wrongCredentials');
     const { id, role } = login;
     if (role !== 'agent') return startSession(context, tx, id);
@@ -51,8 +52,8 @@ function findByEmail(db: Db, email: string) {
     .executeTakeFirst();
 }
 
-function findEmployee(db: Db, number: string) {
-  return mobileLineWithNumber(db, number)
+function findEmployee(db: Db, number: string, clock: Clock) {
+  return mobileLineWithNumber(db, clock, number)
     .innerJoin('simLinks', 'simLinks.lineId', 'lines.id')
     .innerJoin('users', 'users.id', 'simLinks.userId')
     .where('simLinks.isPrimary', '=', true)

@@ -5,6 +5,7 @@ import type { Language } from '@telecom/contract/language';
 import { formatPhone, toE164 } from '@telecom/contract/phone';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 
+import type { Clock } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Db, Tx } from '../../db/database.ts';
 import type { Client } from '../../http/handler.ts';
@@ -43,7 +44,7 @@ export interface SmsCodeUse {
 
 /** A number that is no customer's goes through every step but the SMS, so replies reveal nothing. */
 export async function sendSmsCode(context: Context, client: Client, use: SmsCodeUse) {
-  const line = await lineFor(context.db, use).executeTakeFirst();
+  const line = await lineFor(context.db, context.clock, use).executeTakeFirst();
   const binding = bindingOf(use, line);
   const code = await issueCode(context, binding, client.addressRange);
   if (!line) return codeSent;
@@ -60,11 +61,11 @@ export async function spendSmsCode<Result>(
   { code, ...use }: SmsCodeUse & { code: string },
   work: (tx: Tx, line: { id: string; companyId: string; cycleStart: string }) => Promise<Result>,
 ): Promise<Result> {
-  const binding = bindingOf(use, await lineFor(context.db, use).executeTakeFirst());
+  const binding = bindingOf(use, await lineFor(context.db, context.clock, use).executeTakeFirst());
 
   return spendCode(context, { ...binding, code }, async (tx) => {
-    await holdLineWithNumber(tx, binding.recipient);
-    const line = await lineFor(tx, use).executeTakeFirst();
+    await holdLineWithNumber(tx, context.clock, binding.recipient);
+    const line = await lineFor(tx, context.clock, use).executeTakeFirst();
     if (!line || bindingOf(use, line).subject !== binding.subject) throw new Refusal('wrongCode');
     return work(tx, line);
   });
@@ -78,8 +79,10 @@ function bindingOf(
   return { recipient: requireMobileNumber(phone), purpose, subject };
 }
 
-function lineFor(db: Db, { phone, onlyLine = {} }: SmsCodeUse) {
-  return trustedLineWithNumber(db, requireMobileNumber(phone)).where((eb) => eb.and(onlyLine));
+function lineFor(db: Db, clock: Clock, { phone, onlyLine = {} }: SmsCodeUse) {
+  return trustedLineWithNumber(db, clock, requireMobileNumber(phone)).where((eb) =>
+    eb.and(onlyLine),
+  );
 }
 
 function requireMobileNumber(typed: string): string {

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
 import type { Request } from '../../http/handler.ts';
-import { pageNewestFirst } from '../../http/newest-first.ts';
+import { instant, readPage } from '../../http/paging.ts';
 import { requireLine } from '../lines/require-line.ts';
 import { orderTargetName } from '../orders/read-orders.ts';
 
@@ -20,7 +20,11 @@ export async function listActivity({ db }: Context, { caller, query }: Request<'
     const line = await requireLine(db, caller, query.lineId);
     entries = entries.where(concerns(line.id));
   }
-  const page = await pageNewestFirst(entries, { table: 'activity', id: entryId }, query);
+  const page = await readPage(entries, query, {
+    table: 'activity',
+    by: { createdAt: instant, id: entryId },
+    direction: 'desc',
+  });
   return { ...page, items: page.items.map((entry) => ({ ...entry, status: statusOf(entry) })) };
 }
 

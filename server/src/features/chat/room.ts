@@ -7,7 +7,7 @@ import {
 } from '@telecom/contract/features/chat/schemas';
 
 import type { Context } from '../../context.ts';
-import { describeIssues, plainWords } from '../../describe-issues.ts';
+import { describeIssues, readableIssues } from '../../describe-issues.ts';
 import type { Request } from '../../http/handler.ts';
 import { Refusal } from '../../http/refusal.ts';
 import type { SocketRoom } from '../../live/socket.ts';
@@ -37,8 +37,9 @@ export async function joinChat(
       const { lastSeq, state, stateVersion } = thread;
       while (sent.seq < lastSeq) {
         const unsent = messagesOf(db, thread).where('seq', '>', sent.seq).orderBy('seq');
-        for (const row of await unsent.limit(MESSAGES_PER_PAGE).execute()) await sendMessage(row);
-        sent.seq = Math.min(sent.seq + MESSAGES_PER_PAGE, lastSeq);
+        const rows = await unsent.limit(MESSAGES_PER_PAGE).execute();
+        for (const row of rows) await sendMessage(row);
+        sent.seq = rows.at(-1)?.seq ?? lastSeq;
       }
       if (stateVersion !== sent.stateVersion) await send({ type: 'state', state, stateVersion });
       sent.stateVersion = stateVersion;
@@ -58,7 +59,7 @@ export async function joinChat(
 
     return {
       async receive(text) {
-        const { data: frame, error } = chatFrame.safeParse(parseJson(text), plainWords);
+        const { data: frame, error } = chatFrame.safeParse(parseJson(text), readableIssues);
         if (error)
           return send({ type: 'refusal', code: 'invalidInput', detail: describeIssues(error) });
         if (frame.type === 'read') return markRead(db, caller, frame.seq);

@@ -1,29 +1,19 @@
 import { billingId } from '@telecom/contract/schema';
 import { sql } from 'kysely';
-import { z } from 'zod';
 
 import { todayInRome } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Caller, Request } from '../../http/handler.ts';
-import { readCursor, toPage } from '../../http/paging.ts';
+import { readPage } from '../../http/paging.ts';
 import { found } from '../../http/refusal.ts';
 import { date } from '../feed/fields.ts';
 
-const sortKey = z.tuple([date, billingId]);
-
-export async function listPromotions(
-  context: Context,
-  { caller, query }: Request<'listPromotions'>,
-) {
-  let promotions = validPromotions(context, caller)
-    .orderBy('validUntil')
-    .orderBy('id')
-    .limit(query.limit + 1);
-  if (query.cursor) {
-    const [validUntil, id] = readCursor(query.cursor, sortKey);
-    promotions = promotions.where(sql<boolean>`(valid_until, id) > (${validUntil}, ${id})`);
-  }
-  return toPage(await promotions.execute(), query.limit, ({ validUntil, id }) => [validUntil, id]);
+export function listPromotions(context: Context, { caller, query }: Request<'listPromotions'>) {
+  return readPage(validPromotions(context, caller), query, {
+    table: 'promotions',
+    by: { validUntil: date, id: billingId },
+    direction: 'asc',
+  });
 }
 
 export async function getPromotion(context: Context, { caller, params }: Request<'getPromotion'>) {

@@ -1,6 +1,7 @@
 // A code or the network shows who has a SIM in hand, which means nothing if it is a leaver or a thief.
 import { sql } from 'kysely';
 
+import type { Clock } from '../../clock.ts';
 import type { Db, Tx } from '../../db/database.ts';
 import { mobileLineWithNumber } from '../lines/numbers.ts';
 
@@ -16,8 +17,8 @@ const custodyChanges = sql<number>`
   + (select count(*) from sim_blocks where line_id = lines.id)
 `;
 
-export function trustedLineWithNumber(db: Db, number: string) {
-  return mobileLineWithNumber(db, number)
+export function trustedLineWithNumber(db: Db, clock: Clock, number: string) {
+  return mobileLineWithNumber(db, clock, number)
     .where(isSimTrusted)
     .select(['lines.id', 'lines.companyId', 'lines.cycleStart'])
     .select(custodyChanges.as('custodyChanges'));
@@ -27,6 +28,6 @@ export function trustedLineWithNumber(db: Db, number: string) {
  * Keeps the line from ceasing, closing or being blocked until the transaction ends. Read it after
  * this: a statement that waited for the lock would not see the block that it waited for.
  */
-export async function holdLineWithNumber(tx: Tx, number: string): Promise<void> {
-  await mobileLineWithNumber(tx, number).select('lines.id').forShare('lines').execute();
+export async function holdLineWithNumber(tx: Tx, clock: Clock, number: string): Promise<void> {
+  await mobileLineWithNumber(tx, clock, number).select('lines.id').forShare('lines').execute();
 }

@@ -1,17 +1,14 @@
 import { billingId, text } from '@telecom/contract/schema';
 import { sql } from 'kysely';
-import { z } from 'zod';
 
 import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
 import type { Caller, Request } from '../../http/handler.ts';
-import { readCursor, toPage } from '../../http/paging.ts';
+import { readPage } from '../../http/paging.ts';
 import { holderNameOf } from '../holders/holder-of.ts';
 import { requireLine } from '../lines/require-line.ts';
 
 type Listing = Request<'listDevices'>['query'] & { lineId?: string };
-
-const sortKey = z.tuple([text(100), billingId]);
 
 export function listDevices({ db }: Context, { caller, query }: Request<'listDevices'>) {
   return pageOfDevices(db, caller, query);
@@ -26,8 +23,8 @@ export async function listLineDevices(
 }
 
 async function pageOfDevices(db: Db, { companyId }: Caller, listing: Listing) {
-  const { lineId, payStatus, cursor, limit } = listing;
-  let devices = db
+  const { lineId, payStatus } = listing;
+  const devices = db
     .selectFrom('devices')
     // A line can pass to another company and leave its device behind.
     .leftJoin('lines', (join) =>
@@ -46,14 +43,11 @@ async function pageOfDevices(db: Db, { companyId }: Caller, listing: Listing) {
       'instalmentsTotal',
       'instalmentsPaid',
       'payStatus',
-    ])
-    .orderBy('model')
-    .orderBy('devices.id')
-    .limit(limit + 1);
+    ]);
 
-  if (cursor) {
-    const [model, id] = readCursor(cursor, sortKey);
-    devices = devices.where(sql<boolean>`(model, devices.id) > (${model}, ${id})`);
-  }
-  return toPage(await devices.execute(), limit, ({ model, id }) => [model, id]);
+  return readPage(devices, listing, {
+    table: 'devices',
+    by: { model: text(100), id: billingId },
+    direction: 'asc',
+  });
 }

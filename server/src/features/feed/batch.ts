@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { toCopyText } from '../../db/copy.ts';
-import { describeIssues, plainWords } from '../../describe-issues.ts';
+import { describeIssues, readableIssues } from '../../describe-issues.ts';
 import type { FeedKind, LoadContext } from './kind.ts';
 
 export const BATCH_SIZE = 50_000;
@@ -43,7 +43,7 @@ export async function validateBatch(context: LoadContext, kind: FeedKind, entrie
       return '';
     }
     const record = respell(given);
-    const { data, error } = kind.record.safeParse(record, plainWords);
+    const { data, error } = kind.record.safeParse(record, readableIssues);
     if (error) {
       batch.rejections.push({ position, record, reason: describeIssues(error) });
       return '';

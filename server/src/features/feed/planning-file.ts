@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { readCsv, UnreadableCsv, type CsvRow } from '../../csv.ts';
 import { lock, queryBuilderOn, type Tx } from '../../db/database.ts';
-import { describeIssues, plainWords } from '../../describe-issues.ts';
+import { describeIssues, readableIssues } from '../../describe-issues.ts';
 import type { Importer, ImportStep } from './importer.ts';
 
 const MOST_REJECTIONS = 100;
@@ -54,7 +54,7 @@ export function planningImporter<Schema extends z.ZodObject>(file: PlanningFile<
     function keepValid(rows: CsvRow[]) {
       const valid: PlanningRow<z.output<Schema>>[] = [];
       for (const { position, cells, isTooLong } of rows) {
-        const { data, error } = schema.safeParse(cells, plainWords);
+        const { data, error } = schema.safeParse(cells, readableIssues);
         if (isTooLong) reject(position, TOO_LONG);
         else if (error) reject(position, describeIssues(error));
         else valid.push({ position, record: data });

@@ -1,31 +1,24 @@
 import { billingId } from '@telecom/contract/schema';
 import { sql, type InferResult } from 'kysely';
-import { z } from 'zod';
 
 import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
 import type { Caller, Request } from '../../http/handler.ts';
-import { readCursor, toPage } from '../../http/paging.ts';
+import { instant, readPage } from '../../http/paging.ts';
 import { found } from '../../http/refusal.ts';
 import { stepsOf, type Reached } from './progress.ts';
-
-const sortKey = z.tuple([z.iso.datetime().pipe(z.coerce.date()), billingId]);
 
 export async function listFixedLineRequests(
   { db }: Context,
   { caller, query }: Request<'listFixedLineRequests'>,
 ) {
-  let requests = companyRequests(db, caller)
-    .where('isOpen', '=', query.state === 'open')
-    .orderBy('updatedAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(query.limit + 1);
-  if (query.cursor) {
-    const [updatedAt, id] = readCursor(query.cursor, sortKey);
-    requests = requests.where(sql<boolean>`(updated_at, id) < (${updatedAt}, ${id})`);
-  }
-  const rows = (await requests.execute()).map(withSteps);
-  return toPage(rows, query.limit, ({ updatedAt, id }) => [updatedAt, id]);
+  const requests = companyRequests(db, caller).where('isOpen', '=', query.state === 'open');
+  const page = await readPage(requests, query, {
+    table: 'fixedLineRequests',
+    by: { updatedAt: instant, id: billingId },
+    direction: 'desc',
+  });
+  return { ...page, items: page.items.map(withSteps) };
 }
 
 export async function getFixedLineRequest(

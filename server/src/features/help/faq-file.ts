@@ -4,7 +4,7 @@ import { text } from '@telecom/contract/schema';
 import { isSeq, LineCounter, parseDocument, type Document, type ParsedNode } from 'yaml';
 import { z } from 'zod';
 
-import { describeIssues, plainWords } from '../../describe-issues.ts';
+import { describeIssues, readableIssues } from '../../describe-issues.ts';
 import type { ImportStep } from '../feed/importer.ts';
 
 /** What the assistant can look up, or do, in place of the written answer. */
@@ -70,7 +70,7 @@ export function readFaqFile(source: string) {
 /** Gives the FAQ, or the reason why it cannot be used. */
 function readEntry(node: ParsedNode, document: Document): FaqEntry | string {
   try {
-    const { data, error } = faqEntry.safeParse(node.toJS(document), plainWords);
+    const { data, error } = faqEntry.safeParse(node.toJS(document), readableIssues);
     return error ? describeIssues(error) : data;
   } catch (error) {
     // The parser finds a wrong alias only here.

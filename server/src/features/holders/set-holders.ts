@@ -37,7 +37,7 @@ export async function setHolders(tx: Tx, changes: HolderChange[], now: Date): Pr
   await sql`select refresh_line_directory(${lineIds})`.execute(tx);
 }
 
-/** A day keeps only its last move, so a slip that is mended at once leaves no trace. */
+/** A day keeps only its last move, so a wrong move that is mended at once leaves no trace. */
 async function noteCostCentres(
   tx: Tx,
   lineIds: Expression<string[]>,

@@ -7,7 +7,7 @@ import type { Db } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 import type { Job } from '../../jobs/job.ts';
 import type { Sweep } from '../../jobs/sweep.ts';
-import { handOver } from '../../mail.ts';
+import { deliverMail } from '../../mail.ts';
 import { announceToManagers } from '../notifications/changes.ts';
 import { composeMail } from './compose-mail.ts';
 
@@ -32,7 +32,11 @@ export const deliverInvoice: Job<{ sendId: number }> = {
       throw error;
     });
 
-    const { accepted = [], refused = [], deferred = [] } = await handOver(context, mail, waiting);
+    const {
+      accepted = [],
+      refused = [],
+      deferred = [],
+    } = await deliverMail(context, mail, waiting);
     const sentAt = context.clock.now();
     await record(context, sendId, accepted, { status: 'sent', problem: null, sentAt });
     await record(context, sendId, refused, { status: 'failed', problem: 'refused' });

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { Context } from '../../context.ts';
 import type { Request } from '../../http/handler.ts';
-import { readCursor, toPage } from '../../http/paging.ts';
+import { readPage } from '../../http/paging.ts';
 import { matchesFilter } from '../lines/filter.ts';
 import { namedLine } from '../lines/named-line.ts';
 import { requireInvoice } from './require-invoice.ts';
@@ -19,9 +19,7 @@ export async function listInvoiceRows(
     .selectFrom('invoiceRows')
     .where('invoiceId', '=', invoice.id)
     .select(['position', 'category', 'description', 'netCents'])
-    .select([sql<string>`position::text`.as('id'), lineOfRow.as('line')])
-    .orderBy('position')
-    .limit(query.limit + 1);
+    .select([sql<string>`position::text`.as('id'), lineOfRow.as('line')]);
 
   if (query.category) rows = rows.where('category', '=', query.category);
   if (query.q) {
@@ -32,6 +30,9 @@ export async function listInvoiceRows(
       .select('lineId');
     rows = rows.where('lineId', 'in', matching);
   }
-  if (query.cursor) rows = rows.where('position', '>', readCursor(query.cursor, z.int32()));
-  return toPage(await rows.execute(), query.limit, (row) => row.position);
+  return readPage(rows, query, {
+    table: 'invoiceRows',
+    by: { position: z.int32() },
+    direction: 'asc',
+  });
 }

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
 import type { Request } from '../../http/handler.ts';
-import { readCursor, toPage } from '../../http/paging.ts';
+import { readPage } from '../../http/paging.ts';
 import { requireInvoice } from './require-invoice.ts';
 
 const RECENT_SENDS = 50;
@@ -43,12 +43,12 @@ export async function listInvoiceSends(
   { caller, params, query }: Request<'listInvoiceSends'>,
 ) {
   const invoice = await requireInvoice(db, caller, params.invoiceId);
-  let sends = selectSends(db, invoice)
-    .where('invoiceId', '=', invoice.id)
-    .limit(query.limit + 1);
-  if (query.cursor) sends = sends.where('id', '<', readCursor(query.cursor, z.int()));
-
-  const page = toPage(await sends.execute(), query.limit, (send) => send.id);
+  const sends = selectSends(db, invoice).where('invoiceId', '=', invoice.id).clearOrderBy();
+  const page = await readPage(sends, query, {
+    table: 'invoiceSends',
+    by: { id: z.int() },
+    direction: 'desc',
+  });
   return { ...page, items: page.items.map(describeSend) };
 }
 

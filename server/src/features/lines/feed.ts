@@ -12,7 +12,7 @@ import { defineKind, known } from '../feed/kind.ts';
 import { moment } from '../feed/moment.ts';
 import { releaseHolds } from '../orders/credit.ts';
 import { recountCycles } from '../usage/totals.ts';
-import { trackStagedNumbers } from './numbers.ts';
+import { numbersBeingLeft, trackStagedNumbers } from './numbers.ts';
 
 export const lines = defineKind({
   table: 'lines',
@@ -41,12 +41,13 @@ export const lines = defineKind({
     // First, while each record still has its own date.
     await liftBlocksOfActiveLines(tx, clock.now());
     const rescheduled = await linesWithNewCycleDay(tx);
+    const leftNumbers = await numbersBeingLeft(tx);
     await keepNewest(tx, 'status', 'statusAsOf');
     await keepNewest(tx, 'creditCents', 'creditAsOf');
     await noteNewCompanies(tx, todayInRome(clock));
     const changed = await replaceByKey();
     await releaseHolds(tx);
-    const regrouped = await trackStagedNumbers(tx);
+    const regrouped = await trackStagedNumbers(tx, leftNumbers);
     await followStagedLines(tx);
     await recountCycles(tx, [...rescheduled, ...regrouped]);
     return changed;

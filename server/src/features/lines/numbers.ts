@@ -1,24 +1,39 @@
 // A line is billing's id. Its number can move to another line, so each has it for a period.
 import { sql } from 'kysely';
 
+import { todayInRome, type Clock } from '../../clock.ts';
 import type { Db, Tx } from '../../db/database.ts';
 
 /** The mobile line that has this number now, if one does. */
-export function mobileLineWithNumber(db: Db, number: string) {
+export function mobileLineWithNumber(db: Db, clock: Clock, number: string) {
+  // Its latest line has it at once, unless billing has stated a day that is still to come.
+  const day = sql`(
+    select greatest(${todayInRome(clock)}::date, max(since) filter (where not since_is_stated))
+    from line_numbers
+    where number = ${number} and upper_inf(period)
+  )`;
   return db
     .selectFrom('lineNumbers')
     .innerJoin('lines', 'lines.id', 'lineNumbers.lineId')
     .where('lineNumbers.number', '=', number)
-    .where(sql<boolean>`upper_inf(line_numbers.period)`)
+    .where(sql<boolean>`line_numbers.period @> ${day}`)
     .where('lines.number', '=', number)
     .where('lines.kind', '=', 'mobile')
     .where('lines.status', '<>', 'ceased');
 }
 
+/** Ask before the staged lines are stored. */
+export async function numbersBeingLeft(tx: Tx): Promise<string[]> {
+  const { rows } = await sql<{ number: string }>`
+    select distinct lines.number from staged join lines using (id) where staged.number <> lines.number
+  `.execute(tx);
+  return rows.map((row) => row.number);
+}
+
 /** Gives the lines that gained or lost days of usage by it. */
-export async function trackStagedNumbers(tx: Tx): Promise<string[]> {
+export async function trackStagedNumbers(tx: Tx, leftNumbers: string[]): Promise<string[]> {
   await recordFirstDays(tx);
-  await divideIntoPeriods(tx);
+  await divideIntoPeriods(tx, leftNumbers);
   return moveEarlyUsage(tx);
 }
 
@@ -47,7 +62,7 @@ async function recordFirstDays(tx: Tx) {
       where earlier.number = line.number
         and earlier.line_id <> line.id
         and earlier.period @> used.date
-        and used.date > line.cycle_start
+        and used.date >= line.cycle_start
         and line.status <> 'ceased'
     ) as last_use on true
     order by ordinal
@@ -57,20 +72,24 @@ async function recordFirstDays(tx: Tx) {
 }
 
 /**
- * Each line has a number until the next one takes it, and a line still in service comes last.
- * The first also takes any earlier day, unless billing stated when it began.
+ * Each line has a number until the next one takes it, or until its stated first day with another.
+ * A line still in service comes last. The first also takes any earlier day, unless billing stated
+ * when it began.
  */
-async function divideIntoPeriods(tx: Tx) {
+async function divideIntoPeriods(tx: Tx, leftNumbers: string[]) {
   await sql`
     with turns as (
       select
         held.number,
         held.line_id,
         case when since_is_stated or row_number() over in_turn > 1 then since end as first_day,
-        min(since) over (in_turn rows between 1 following and unbounded following) as taken_on
+        least(
+          min(since) over (in_turn rows between 1 following and unbounded following),
+          case when lines.number <> held.number and number_since >= since then number_since end
+        ) as lost_on
       from line_numbers as held
       join lines on lines.id = held.line_id
-      where held.number in (select number from staged)
+      where held.number in (select number from staged union all select unnest(${leftNumbers}::text[]))
       window in_turn as (
         partition by held.number
         order by lines.status <> 'ceased' and lines.number = held.number, since, arrival
@@ -79,7 +98,7 @@ async function divideIntoPeriods(tx: Tx) {
       select
         number,
         line_id,
-        case when first_day > taken_on then 'empty' else daterange(first_day, taken_on) end as period
+        case when first_day > lost_on then 'empty' else daterange(first_day, lost_on) end as period
       from turns
     )
     update line_numbers as held set period = periods.period

@@ -1,9 +1,7 @@
-import { sql } from 'kysely';
-
 import type { Db } from '../../db/database.ts';
 import type { Caller } from '../../http/handler.ts';
 import { found, Refusal } from '../../http/refusal.ts';
-import { visibleLines } from './scope.ts';
+import { historyFrom, visibleLines } from './scope.ts';
 
 /** A line that the caller may see. Show them no itemised row dated before its `historyFrom`. */
 export type ScopedLine = Awaited<ReturnType<typeof requireLine>>;
@@ -13,7 +11,7 @@ export async function requireLine(db: Db, caller: Caller, lineId: string) {
     await visibleLines(db, caller)
       .where('lines.id', '=', lineId)
       .selectAll('lines')
-      .select(sql<string | null>`greatest(history_from, company_since)`.as('historyFrom'))
+      .select(historyFrom)
       .executeTakeFirst(),
   );
 }

@@ -9,10 +9,12 @@ type Viewer = {
   [Field in 'userId' | 'role' | 'companyId']: Caller[Field] | Expression<Caller[Field]>;
 };
 
-/**
- * Managers see their company's lines, and employees those linked to their login.
- * `simLinks.historyFrom` is the first day whose itemised rows they may see, or null for all.
- */
+/** For `visibleLines`: the first day whose itemised rows the caller may see, or null for all. */
+export const historyFrom = sql<string | null>`greatest(history_from, company_since)`.as(
+  'historyFrom',
+);
+
+/** Managers see their company's lines, and employees those linked to their login. */
 export function visibleLines(db: Db, { userId, role, companyId }: Viewer) {
   return db
     .selectFrom('lines')

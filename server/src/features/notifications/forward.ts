@@ -7,7 +7,7 @@ import pMap from 'p-map';
 import { fromNow } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Sweep } from '../../jobs/sweep.ts';
-import { handOver } from '../../mail.ts';
+import { deliverMail } from '../../mail.ts';
 import { describeUser } from '../accounts/users.ts';
 import { trustedLineWithNumber } from '../custody/trusted-sim.ts';
 import { settingsOf } from './settings.ts';
@@ -85,11 +85,11 @@ async function send(context: Context, userId: string, rows: InboxRow[]) {
   const { email, phone, primaryLineId } = await describeUser(db, userId);
   if (email) {
     const mail = { to: email, ...composeMail(language, rows) };
-    const { deferred } = await handOver(context, mail, [email]);
+    const { deferred } = await deliverMail(context, mail, [email]);
     if (deferred) throw new Error('The mail server has not taken the alert yet.');
   } else if (phone) {
     // A lost SIM, or the number of a line that has ceased, may be a stranger's by now.
-    const line = await trustedLineWithNumber(db, phone).executeTakeFirst();
+    const line = await trustedLineWithNumber(db, context.clock, phone).executeTakeFirst();
     if (line?.id !== primaryLineId) return;
     await operator.sms.send({ to: phone, text: composeSms(language, rows) });
   }

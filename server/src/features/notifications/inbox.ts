@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { Context } from '../../context.ts';
 import type { Caller, Request } from '../../http/handler.ts';
-import { readCursor, toPage } from '../../http/paging.ts';
+import { readPage } from '../../http/paging.ts';
 import { isAfter } from './arrivals.ts';
 import { describe } from './wording/describe.ts';
 
@@ -11,15 +11,12 @@ export async function listNotifications(
   { db }: Context,
   { caller, client, query }: Request<'listNotifications'>,
 ) {
-  let rows = db
-    .selectFrom('notifications')
-    .where('userId', '=', caller.userId)
-    .selectAll()
-    .orderBy('id', 'desc')
-    .limit(query.limit + 1);
-  if (query.cursor) rows = rows.where('id', '<', readCursor(query.cursor, z.int()));
-
-  const { items, nextCursor } = toPage(await rows.execute(), query.limit, ({ id }) => id);
+  const rows = db.selectFrom('notifications').where('userId', '=', caller.userId).selectAll();
+  const { items, nextCursor } = await readPage(rows, query, {
+    table: 'notifications',
+    by: { id: z.int() },
+    direction: 'desc',
+  });
   return { items: items.map((row) => describe(client.language, row)), nextCursor };
 }
 

@@ -1,8 +1,9 @@
 import type { orderRoutes } from '@telecom/contract/features/orders/routes';
 import { z } from 'zod';
 
+import { startOfDay } from '../../db/start-of-day.ts';
 import type { HandlersFor } from '../../http/handler.ts';
-import { pageNewestFirst, startOf } from '../../http/newest-first.ts';
+import { instant, readPage } from '../../http/paging.ts';
 import { requireLine } from '../lines/require-line.ts';
 import { ordersOf } from './read-orders.ts';
 
@@ -11,8 +12,12 @@ export const orderHandlers: HandlersFor<typeof orderRoutes> = {
     const line = await requireLine(db, caller, params.lineId);
     // A pending order is the line's present state, so it shows however old it is.
     const orders = ordersOf(db, line).where((is) =>
-      is('createdAt', '>=', startOf(line.historyFrom)).or('status', '=', 'pending'),
+      is('createdAt', '>=', startOfDay(line.historyFrom)).or('status', '=', 'pending'),
     );
-    return pageNewestFirst(orders, { table: 'orders', id: z.guid() }, query);
+    return readPage(orders, query, {
+      table: 'orders',
+      by: { createdAt: instant, id: z.guid() },
+      direction: 'desc',
+    });
   },
 };

@@ -47,7 +47,7 @@ export function establishedSims(companyId: string, today: Day) {
       from cycle_usage
       where line_id = lines.id and starts_on between first_day and open_from
     ) as used
-    where ${wasInServiceOnFirstDay}
+    where ${wasInServiceOnFirstDay} and coalesce(company_since, first_day) <= first_day
   `;
 }
 

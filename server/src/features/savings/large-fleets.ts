@@ -2,9 +2,9 @@
 import { sql } from 'kysely';
 
 import { todayInRome } from '../../clock.ts';
+import { tuneForAnalysis } from '../../db/analysis.ts';
 import { lock, type Db, type Tx } from '../../db/database.ts';
 import type { Sweep } from '../../jobs/sweep.ts';
-import { tuneForAnalysis } from '../spend/analysis.ts';
 import { judgeFleet, type Finding } from './findings.ts';
 
 export const MOST_SIMS_JUDGED_AT_A_READ = 1000;

@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { todayInRome } from '../../clock.ts';
 import type { Context } from '../../context.ts';
+import { inAnalysis } from '../../db/analysis.ts';
 import type { Db } from '../../db/database.ts';
 import type { Request } from '../../http/handler.ts';
 import { readCursor, toPage } from '../../http/paging.ts';
@@ -13,7 +14,6 @@ import { Refusal } from '../../http/refusal.ts';
 import { holderNameOf } from '../holders/holder-of.ts';
 import type { ScopedLine } from '../lines/require-line.ts';
 import { obstacleToAnyOffer, obstacleToAnyOption } from '../offers/eligibility.ts';
-import { inAnalysis } from '../spend/analysis.ts';
 import { fullCycles } from './evidence.ts';
 import { findingsOf } from './large-fleets.ts';
 

@@ -4,8 +4,8 @@ import { sql } from 'kysely';
 
 import { todayInRome } from '../../clock.ts';
 import type { Context } from '../../context.ts';
+import { inAnalysis } from '../../db/analysis.ts';
 import type { Request } from '../../http/handler.ts';
-import { inAnalysis } from '../spend/analysis.ts';
 import { findingsOf } from './large-fleets.ts';
 
 export async function getSavingsTotal(

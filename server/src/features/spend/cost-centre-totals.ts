@@ -1,8 +1,8 @@
 // Each invoice's net amount by cost centre.
 import { sql, type NotNull } from 'kysely';
 
+import { inAnalysis } from '../../db/analysis.ts';
 import type { Db, Tx } from '../../db/database.ts';
-import { inAnalysis } from './analysis.ts';
 import { rowsWithCostCentre } from './cost-centres.ts';
 
 /** For a query on `invoices`. */

@@ -4,11 +4,11 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 
 import type { Context } from '../../context.ts';
+import { inAnalysis } from '../../db/analysis.ts';
 import type { Request } from '../../http/handler.ts';
 import { readCursor, toPage } from '../../http/paging.ts';
 import { requireInvoice } from '../invoices/require-invoice.ts';
 import { namedLine } from '../lines/named-line.ts';
-import { inAnalysis } from './analysis.ts';
 import { causesIn, changesIn } from './changes.ts';
 import { comparisonOf } from './comparison.ts';
 

@@ -2,9 +2,9 @@ import { addDays } from '@telecom/contract/calendar';
 import { sql } from 'kysely';
 
 import { todayInRome } from '../../clock.ts';
+import { tuneForAnalysis } from '../../db/analysis.ts';
 import { lock, type Db } from '../../db/database.ts';
 import type { Sweep } from '../../jobs/sweep.ts';
-import { tuneForAnalysis } from './analysis.ts';
 import { storeChanges } from './changes.ts';
 import { comparisonOf, hasAllRows, storedCauses } from './comparison.ts';
 import { hasStoredTotals, storeTotals } from './cost-centre-totals.ts';

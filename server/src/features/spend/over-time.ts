@@ -3,11 +3,11 @@ import { sql } from 'kysely';
 
 import { todayInRome } from '../../clock.ts';
 import type { Context } from '../../context.ts';
+import { inAnalysis } from '../../db/analysis.ts';
 import type { Db } from '../../db/database.ts';
 import type { Request } from '../../http/handler.ts';
 import { visibleInvoices } from '../invoices/require-invoice.ts';
 import { statusOn } from '../invoices/status.ts';
-import { inAnalysis } from './analysis.ts';
 import { totalsByCostCentre } from './cost-centre-totals.ts';
 
 const MONTHS = 12;

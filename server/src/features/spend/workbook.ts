@@ -1,11 +1,11 @@
 import type { Language } from '@telecom/contract/language';
 import { sql } from 'kysely';
 
+import { inAnalysis } from '../../db/analysis.ts';
 import type { Db, Tx } from '../../db/database.ts';
 import { Refusal } from '../../http/refusal.ts';
 import { runOnThread } from '../../spreadsheets/threads.ts';
 import { holderNameOf } from '../holders/holder-of.ts';
-import { inAnalysis } from './analysis.ts';
 import { rowsWithCostCentre } from './cost-centres.ts';
 import type writeSpend from './workbook.thread.ts';
 

@@ -2,11 +2,12 @@ import { billingId } from '@telecom/contract/schema';
 import { sql } from 'kysely';
 
 import type { Db } from '../../db/database.ts';
+import { startOfDay } from '../../db/start-of-day.ts';
 import type { Caller, Request } from '../../http/handler.ts';
-import { pageNewestFirst, startOf } from '../../http/newest-first.ts';
+import { instant, readPage } from '../../http/paging.ts';
 import { holderNameOf } from '../holders/holder-of.ts';
 import { requireLine } from '../lines/require-line.ts';
-import { visibleLines } from '../lines/scope.ts';
+import { historyFrom, visibleLines } from '../lines/scope.ts';
 
 /** The top-ups that the caller may see, in the shape of the contract's `topUp`. */
 export function visibleTopUps(db: Db, caller: Caller) {
@@ -14,14 +15,14 @@ export function visibleTopUps(db: Db, caller: Caller) {
   // of a small company with all its top-ups.
   const line = visibleLines(db, caller)
     .where('lines.id', '=', sql.ref<string>('topUps.lineId'))
-    .select(['lines.number as lineNumber', 'simLinks.historyFrom'])
+    .select(['lines.number as lineNumber', historyFrom])
     .limit(1);
 
   return db
     .selectFrom('topUps')
     .crossJoinLateral(line.as('line'))
     .where('topUps.companyId', '=', caller.companyId)
-    .where('topUps.createdAt', '>=', startOf(sql.ref('line.historyFrom')))
+    .where('topUps.createdAt', '>=', startOfDay(sql.ref('line.historyFrom')))
     .select(['id', 'lineId', 'lineNumber', 'status', 'createdAt', 'refundedAt'])
     .select(['amountCents', 'channel', 'failureReason', 'paymentRef'])
     .select(holderNameOf(sql.ref('topUps.lineId'), caller.companyId).as('holderName'))
@@ -43,5 +44,9 @@ export async function listTopUps(db: Db, caller: Caller, filter: Filter) {
   }
   if (status) topUps = topUps.where('topUps.status', '=', status);
   if (channel) topUps = topUps.where('channel', '=', channel);
-  return pageNewestFirst(topUps, { table: 'topUps', id: billingId }, filter);
+  return readPage(topUps, filter, {
+    table: 'topUps',
+    by: { createdAt: instant, id: billingId },
+    direction: 'desc',
+  });
 }

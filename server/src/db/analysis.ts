@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import type { Db, Tx } from '../../db/database.ts';
+import type { Db, Tx } from './database.ts';
 
 /** For reads over a whole fleet. They see one snapshot, so their sums agree while a feed loads. */
 export function inAnalysis<Result>(db: Db, read: (tx: Tx) => Promise<Result>): Promise<Result> {
