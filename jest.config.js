@@ -19,6 +19,7 @@ export default {
     const preset = require(`jest-expo/${platform}/jest-preset`);
     const caller = { name: 'metro', bundler: 'metro', platform };
     return {
+      displayName: platform,
       preset: `jest-expo/${platform}`,
       roots: ['<rootDir>/test/phone'],
       testMatch: ['**/*.test.ts'],

@@ -14,7 +14,8 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
-    launchOptions: chromiumOptions(),
+    // A page lives for seconds, so compiling ahead and optimising cost more than they save.
+    launchOptions: chromiumOptions('--js-flags=--max-lazy,--no-maglev,--no-turbofan'),
     actionTimeout: 20_000,
     viewport: { width: 360, height: 740 },
     locale: 'en-GB',

@@ -29,7 +29,7 @@ const unwantedFeatures = [
 ].flat();
 
 /** Playwright's launch options for the Chromium that is already installed. */
-export function chromiumOptions() {
+export function chromiumOptions(...moreArgs: string[]) {
   const { CHROMIUM_PATH } = process.env;
   const executablePath = (CHROMIUM_PATH ? [CHROMIUM_PATH] : names)
     .map((name) => which.sync(name, { nothrow: true }))
@@ -46,6 +46,7 @@ export function chromiumOptions() {
       '--disable-component-update',
       '--disable-sync',
       `--disable-features=${unwantedFeatures.join()}`,
+      ...moreArgs,
     ],
   };
 }

@@ -15,8 +15,9 @@ interface ProxyOptions {
 
 /** Says now, and not after the demo's long first start, that the proxy will not get its port. */
 export async function requireFreePort(host: string, port: number): Promise<void> {
-  await using server = createServer();
+  const server = createServer();
   await listen(server, host, port);
+  await once(server.close(), 'close');
 }
 
 /** One origin for the API and the bundler. Metro itself would drop the API's WebSockets. */

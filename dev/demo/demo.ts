@@ -31,11 +31,11 @@ const parts: DemoPart[] = [
 ];
 
 /** Fills billing with the demo on the first start, and keeps it current from then on. */
-export async function startDemo(world: World): Promise<void> {
+export async function startDemo(world: World, { mostLines = Infinity } = {}): Promise<void> {
   const { store, clock } = world;
   const startedOn = await store.get<string>('demoFirstDay');
   const firstDay = startedOn ?? todayInRome(clock);
-  const demo = { firstDay, fleet: demoFleet(firstDay) };
+  const demo = { firstDay, fleet: demoFleet(firstDay).slice(0, mostLines) };
 
   let reporting = Promise.resolve();
   const report = () => reportNewDays(world, demo);

@@ -12,13 +12,7 @@ import { aUsage } from '../support/records.ts';
 
 const counter = (page, name) => page.getByRole('button', { name });
 
-async function openPanel(page, world) {
-  const panel = await page.context().newPage();
-  await panel.goto(world.panelUrl);
-  return panel;
-}
-
-test('acceptance 10: fixed-line request progress', async ({ page, world, given }) => {
+test('acceptance 10: fixed-line request progress', async ({ page, panel, given }) => {
   const company = await given.company();
   const request = await given.feed('fixedLineRequests', aRequest(company.id));
   await openAs(page, await given.managerOf(company.id));
@@ -29,11 +23,11 @@ test('acceptance 10: fixed-line request progress', async ({ page, world, given }
   await expectAccessible(page);
   await button(page, request.address).click();
 
-  const panel = (await openPanel(page, world)).getByRole('region', { name: 'Fixed-line requests' });
+  const requests = panel.getByRole('region', { name: 'Fixed-line requests' });
   async function moveTo(next) {
-    await panel.getByLabel('Step').selectOption(next);
-    await button(panel, 'Move request').click();
-    await expect(panel.getByRole('status')).toHaveText(`${request.address}: ${next}.`);
+    await requests.getByLabel('Step').selectOption(next);
+    await button(requests, 'Move request').click();
+    await expect(requests.getByRole('status')).toHaveText(`${request.address}: ${next}.`);
   }
 
   await moveTo('scheduled');
@@ -62,6 +56,7 @@ test('acceptance 10: fixed-line request progress', async ({ page, world, given }
 
 test("a manager's Home follows the pool, the payment method and the promotions", async ({
   page,
+  panel,
   world,
   given,
 }) => {
@@ -71,7 +66,6 @@ test("a manager's Home follows the pool, the payment method and the promotions",
   await given.feed('usage', aUsage(line, { dataMb: 2048 }));
   await given.feed('promotions', aPromotion({ companyId }));
 
-  const panel = await openPanel(page, world);
   async function submit(name, action, outcome) {
     const form = panel.getByRole('form', { name });
     await form.getByLabel('Company id').fill(companyId);
@@ -92,6 +86,7 @@ test("a manager's Home follows the pool, the payment method and the promotions",
   const portal = page.context().waitForEvent('page');
   await button(page, 'Update it').click();
   await expect(await portal).toHaveURL(`${world.panelUrl}/portal/A`);
+  await (await portal).close();
   await submit('Payment method', 'Restore it', 'is valid');
   await button(page, 'Refresh').click();
   await expect(page.getByRole('alert')).toBeHidden();

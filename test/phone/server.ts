@@ -1,4 +1,4 @@
-// The demo, with a session for each role and one of each thing that has a screen.
+// A small demo, with a session for each role and one of each thing that has a screen.
 import { once } from 'node:events';
 
 import { onStopSignal } from '@telecom/server/stop-signal';
@@ -13,7 +13,7 @@ const abandoned = once(process, 'disconnect');
 const world = await startTestWorld();
 onStopSignal(() => world.close());
 try {
-  await startDemo(world);
+  await startDemo(world, { mostLines: 20 });
   process.send(await setScene());
   await abandoned;
 } finally {

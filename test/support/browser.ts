@@ -29,6 +29,13 @@ export const test = base.extend({
   given: ({ world }, provide) => provide(world.given),
   baseURL: ({ world }, provide) => provide(world.url),
 
+  /** In a window of its own, since a tab behind another draws only once a second. */
+  panel: async ({ browser, world }, provide) => {
+    await using window = await browser.newPage();
+    await window.goto(world.panelUrl);
+    await provide(window);
+  },
+
   /** Fails its test on a console error, a request to another host or an axe violation. */
   page: async ({ page }, provide) => {
     const faults = watchForFaults(page);

@@ -23,7 +23,7 @@ test("a manager reads the year's spend, exports a month and opens a cause", asyn
 test("a manager reads a saving's evidence, and sees the price before ordering", async () => {
   await asManager();
   await press(/^Puoi risparmiare/);
-  await press(/^Basta Ricarica Pro 20/);
+  await press(/^Ricarica Pro 20 è sufficiente/);
   await expectText('Inclusi');
   await press('Cambia offerta');
   await expectText('€10,99');
