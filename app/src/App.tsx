@@ -51,9 +51,10 @@ function Screens() {
       {/* A cache for each session, so a late reply to one user can never reach the next. */}
       <QueryProvider key={token}>
         <InterruptedBy sheet={<ConfirmationPrompt />}>
-          <Navigator key={audience} audience={audience} screens={screens} />
+          <Navigator key={audience} audience={audience} screens={screens}>
+            <Live audience={audience} />
+          </Navigator>
         </InterruptedBy>
-        <Live audience={audience} />
         <ToastHost />
       </QueryProvider>
     </ErrorBoundary>

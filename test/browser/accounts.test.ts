@@ -112,13 +112,20 @@ test('after a sign-in under the other family, one tap switches', async ({ page, 
   await expect(text(page, 'Data left')).toBeVisible();
 });
 
-test('an expired session leads back to Sign-in', async ({ page, world, given }) => {
-  await signIn(page, await given.employee());
+test('an expired session leads back to Sign-in, and then to the screen that was asked for', async ({
+  page,
+  world,
+  given,
+}) => {
+  const employee = await given.employee();
+  await signIn(page, employee);
   await expect(text(page, 'Data left')).toBeVisible();
   await page.goto('about:blank');
   await world.clock.moveTo('2027-02-08T10:00Z');
-  await page.goto('/');
+  await page.goto(`/lines/${employee.line.id}/usage`);
   await expect(text(page, 'Your session has ended. Sign in again.')).toBeVisible();
+  await enterPassword(page, employee.user);
+  await expect(heading(page, 'Usage and charges')).toBeVisible();
 });
 
 test('signing out ends the session, and keeps the chosen language', async ({

@@ -97,6 +97,8 @@ test('an unsent message outlasts a restart but not the session, and one whose ac
   await expectAccessible(page);
 
   network = 'up';
+  await write(page, 'hello');
+  await expect(text(page, 'The automatic assistant is answering.')).toBeVisible();
   await page.reload();
   await write(page, 'When does the offer renew?');
   await expect(said(page, /renews on/)).toBeVisible();

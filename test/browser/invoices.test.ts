@@ -12,7 +12,8 @@ import {
 } from '../support/browser.ts';
 import { anInvoice, aRow, givenInvoice, givenManager } from '../support/invoices.ts';
 
-const listed = (page, { number }) => page.getByRole('button', { name: number });
+const listed = (page, { number }) =>
+  page.getByRole('button', { name: number }).or(page.getByRole('row', { name: number }));
 
 test('acceptance 8: invoice send validation', async ({ page, world }) => {
   const manager = await givenManager(world);
@@ -73,7 +74,18 @@ test('at a desk: the list beside its detail, what is missing, the rows and the f
   await expect(text(page, 'The PDF is not ready yet.')).toBeVisible();
   await expect(text(page, 'The items of this invoice are not available yet.')).toBeVisible();
 
-  await listed(page, partial).click();
+  const newest = page.getByRole('row').nth(1);
+  await newest.press('Tab');
+  await expect(page.getByRole('region', { name: 'Invoice' })).toBeFocused();
+  const newer = await givenInvoice(world, companyId);
+  await expect(newest).toContainText(newer.number);
+  await expect(text(page, 'The items of this invoice are not available yet.')).toBeVisible();
+  await expect(newest).toHaveAttribute('aria-current', 'false');
+
+  await page.getByRole('row').nth(2).press('ArrowDown');
+  await expect(listed(page, partial)).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(page).toHaveURL(`/invoices?invoiceId=${partial.id}`);
   await page.reload();
   await expect(
     text(page, 'One item is still missing. The items add up to €2,50 less'),
@@ -101,6 +113,7 @@ test('at a desk: the list beside its detail, what is missing, the rows and the f
     'content-type': 'application/pdf',
     'content-disposition': expect.stringMatching(/^inline/),
   });
+  await page.bringToFront();
   await expectAccessible(page);
 
   await page.getByRole('button', { name: 'Usage abroad' }).click();
@@ -116,11 +129,10 @@ test('at a desk: the list beside its detail, what is missing, the rows and the f
 
 test('the panel issues and pays an invoice, and a send outlasts its mail outage', async ({
   page,
+  panel,
   world,
 }) => {
   const manager = await givenManager(world, { company: { vatNumber: '99000440101' } });
-  const panel = await page.context().newPage();
-  await panel.goto(world.panelUrl);
   const invoices = panel.getByRole('region', { name: 'Invoices' });
   await invoices.getByLabel('VAT number').fill('99000440101');
   await button(invoices, 'Issue').click();

@@ -15,6 +15,13 @@ import { givenInvoice, givenManager } from '../support/invoices.ts';
 const tab = (page, name) => page.getByRole('link', { name, exact: true });
 const row = (page, name) => page.getByRole('button', { name });
 
+/** The browser's own button. `page.goBack` would wait for a change of address. */
+async function pressBrowserBack(page) {
+  const devTools = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await devTools.send('Page.getNavigationHistory');
+  await devTools.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}
+
 test("a manager's common jobs start on Home, and the keyboard never loses its place", async ({
   page,
   world,
@@ -39,7 +46,13 @@ test("a manager's common jobs start on Home, and the keyboard never loses its pl
   await button(page, 'Block a SIM').press('Enter');
   await row(page, '347 556 0001').press('Enter');
   await expect(page).toHaveURL(`/lines/${manager.line.id}/lost-or-stolen`);
-  await tab(page, 'Home').press('Enter');
+  await row(page, /^Block/).press('Enter');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await pressBrowserBack(page);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(heading(page, 'Lost or stolen')).toBeVisible();
+  await pressBrowserBack(page);
+  await expect(button(page, 'Block a SIM')).toBeFocused();
 
   await button(page, 'Send an invoice').press('Enter');
   await row(page, invoice.number).press('Enter');

@@ -80,7 +80,7 @@ test('acceptance 7: overdue invoice', async ({ page, world }) => {
     id: 'F/7 à',
     dueAt: '2027-01-08',
   });
-  await signIn(page, manager, '/invoices');
+  await signIn(page, manager, '/invoices?status=unpaid');
   await expect(row(page, invoice.number)).toContainText('Unpaid');
 
   await world.clock.moveTo('2027-01-09T06:00Z');
@@ -91,7 +91,8 @@ test('acceptance 7: overdue invoice', async ({ page, world }) => {
   await expect(page).toHaveURL('/invoices/F%2F7%20%C3%A0');
   await expect(text(page, /^Overdue$/)).toBeVisible();
 
-  await page.goBack();
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL('/invoices?status=unpaid');
   await expect(row(page, invoice.number)).toContainText('Overdue');
   await expect.poll(() => inboxOf(manager)).toMatchObject([{ readAt: expect.any(String) }]);
 });

@@ -78,6 +78,10 @@ test('€5 twice is two top-ups, but a retry after a lost reply is not a third',
   await enterCard(page, cards.approved);
   await button(page, 'Pay €5,00').click();
   await expect(button(page, 'Try again')).toBeVisible();
+  await button(page, 'Close').click();
+  await page.getByRole('radio', { name: '€50,00' }).click();
+  await button(page, 'Go to payment').click();
+  await expect(button(page, 'Pay €50,00')).toBeVisible();
 
   await page.goto('/');
   await payWith(page, cards.approved, '€5,00');

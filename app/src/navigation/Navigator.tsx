@@ -1,15 +1,23 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { NavigationContainer, type NavigationState, type Theme } from '@react-navigation/native';
+import {
+  getPathFromState,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type NavigationState,
+  type ParamListBase,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ComponentType, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 
+import { useSession } from '../api/session';
 import { fontFamilies } from '../device/fonts';
 import { APP_NAME } from '../ui/Brand';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { Stack } from '../ui/Stack';
 import { useColors, useIsWide, useTheme } from '../ui/theme';
 import { FocusScope } from './FocusScope';
-import { linkingFor, takeOpeningState } from './linking';
+import { linkingFor, returnAfterSignIn, takeOpeningState } from './linking';
 import { NotFoundScreen } from './NotFoundScreen';
 import type { Audience, ScreenDefinition, TabDefinition } from './screen';
 import { Sidebar, TabBar } from './TabMenu';
@@ -17,14 +25,15 @@ import { Sidebar, TabBar } from './TabMenu';
 const RootStack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 
-/** Tabs at the bottom of one stack: any screen opens any other, and Back returns to it. */
-export function Navigator({
-  audience,
-  screens,
-}: {
+interface Props {
   audience: Audience;
   screens: ScreenDefinition[];
-}) {
+  /** Drawn above every screen. */
+  children: ReactNode;
+}
+
+/** Tabs at the bottom of one stack: any screen opens any other, and Back returns to it. */
+export function Navigator({ audience, screens, children: overlay }: Props) {
   const ownScreens = screens.filter(({ audiences }) => audiences.includes(audience));
   const tabs = ownScreens.filter((screen) => screen.tab !== undefined);
   const stack = ownScreens.filter((screen) => screen.tab === undefined);
@@ -32,8 +41,17 @@ export function Navigator({
   const [initialState] = useState(() => takeOpeningState(linking, ownScreens));
   const hasSidebar = useIsWide() && tabs.length > 0;
 
+  const container = useNavigationContainerRef<ParamListBase>();
+  useEffect(() =>
+    useSession.subscribe(({ ending }, { session }) => {
+      const state = session && ending === 'expired' && container.getRootState();
+      if (state) returnAfterSignIn(getPathFromState(state, linking.config));
+    }),
+  );
+
   return (
     <NavigationContainer
+      ref={container}
       linking={linking}
       initialState={initialState}
       theme={useNavigationTheme()}
@@ -64,6 +82,7 @@ export function Navigator({
         ))}
         <RootStack.Screen name="NotFound" component={NotFoundScreen} />
       </RootStack.Navigator>
+      {overlay}
     </NavigationContainer>
   );
 }

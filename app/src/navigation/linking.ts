@@ -5,13 +5,18 @@ import {
 } from '@react-navigation/native';
 import { Platform } from 'react-native';
 
-import { linkSource, readOpeningPath } from '../device/follow-link';
+import { linkSource, readOpeningPath } from '../device/links';
 import type { ScreenDefinition } from './screen';
 
 let openingPath: string | undefined;
 
 export async function rememberOpeningLink(): Promise<void> {
   openingPath = await readOpeningPath();
+}
+
+/** Makes the next sign-in lead here. */
+export function returnAfterSignIn(path: string): void {
+  openingPath = path;
 }
 
 const pathsOf = (screens: ScreenDefinition[]) =>

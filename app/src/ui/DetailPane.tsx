@@ -4,14 +4,23 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { InPane } from './pane';
 import { space } from './theme';
 
+interface Props {
+  label: string;
+  /** The user has turned to it. */
+  onEnter?: () => void;
+  children: ReactNode;
+}
+
 /** A column of a phone's width beside a list, for what is chosen there. */
-export function DetailPane({ label, children }: { label: string; children: ReactNode }) {
+export function DetailPane({ label, onEnter, children }: Props) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       role="region"
       aria-label={label}
       tabIndex={0}
+      onFocus={onEnter}
+      onTouchStart={onEnter}
       style={styles.pane}
       contentContainerStyle={styles.content}
     >

@@ -1,15 +1,13 @@
-import { useLingui } from '@lingui/react/macro';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsOnline } from '../device/network';
 import { QueryView } from './QueryView';
 import { useSectionInset } from './Section';
-import { Spinner } from './Spinner';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { radius, space, useColors } from './theme';
+import { usePaging } from './use-paging';
 import { VirtualList } from './VirtualList';
 
 interface Props<Item> {
@@ -80,38 +78,6 @@ export function PagedList<Item extends { id: string }>({
   );
 }
 
-/** What makes a `VirtualList` fetch the next page near its end. */
-export function usePaging(query: UseInfiniteQueryResult<unknown[]>) {
-  const { data, hasNextPage, isFetching, isFetchingNextPage, isError, fetchNextPage } = query;
-  // The list tells of its end only once, which may be while it is being refreshed.
-  const [endReachedAt, setEndReachedAt] = useState<number>();
-  const isDue = endReachedAt === data?.length && hasNextPage && !isFetching && !isError;
-  useEffect(() => {
-    if (isDue) void fetchNextPage({ cancelRefetch: false });
-  }, [isDue, fetchNextPage]);
-
-  return {
-    ListFooterComponent: <Footer hasMore={hasNextPage} isLoading={isFetchingNextPage} />,
-    onEndReached: () => setEndReachedAt(data?.length),
-  };
-}
-
-function Footer({ hasMore, isLoading }: { hasMore: boolean; isLoading: boolean }) {
-  const { t } = useLingui();
-  const isCutShort = !useIsOnline() && hasMore;
-  return (
-    <View style={styles.footer}>
-      {isCutShort ? (
-        <Text variant="caption" tone="muted" align="center">
-          {t`The rest of the list needs a connection.`}
-        </Text>
-      ) : (
-        isLoading && <Spinner />
-      )}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   // It reaches into the screen's margins, so that it cuts neither a focus ring nor sliding chips.
   bleed: { flex: 1, marginHorizontal: -space.lg },
@@ -130,5 +96,4 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.section,
   },
   tall: { paddingTop: space.md, paddingBottom: space.lg },
-  footer: { minHeight: space.huge, justifyContent: 'center' },
 });

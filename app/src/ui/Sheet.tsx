@@ -5,6 +5,7 @@ import { use, useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useCloseOnBack } from '../device/back';
 import { IconButton } from './Button';
 import { InterruptionOutlet } from './Interruption';
 import { Stack } from './Stack';
@@ -20,7 +21,9 @@ interface Props {
 /** A bottom sheet on a phone and a dialog in a wide window. It is open for as long as it is mounted. */
 export function Sheet(props: Props) {
   const { title, onClose } = props;
-  // A link, an alert or a browser's Back can change the screen beneath it.
+  useCloseOnBack(onClose);
+
+  // A link or an alert can change the screen beneath it.
   const navigation = use(NavigationContext);
   useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
 

@@ -2,12 +2,12 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { usePaging } from './PagedList';
 import { QueryView } from './QueryView';
 import { Stack } from './Stack';
 import { TableHeader, type Sorting } from './TableHeader';
 import { TableRow, type Column } from './TableRow';
 import { radius, space, useColors } from './theme';
+import { usePaging } from './use-paging';
 import { VirtualList, type VirtualListProps } from './VirtualList';
 
 interface RowsProps<Item, Sort> {
@@ -24,8 +24,8 @@ interface RowsProps<Item, Sort> {
 interface Props<Item, Sort> extends RowsProps<Item, Sort> {
   label: string;
   empty: ReactNode;
-  sorting: Sorting<Sort>;
-  onSort: (sorting: Sorting<Sort>) => void;
+  sorting?: Sorting<Sort>;
+  onSort?: (sorting: Sorting<Sort>) => void;
   /** The rows go back to their top when this changes. */
   rowsKey: string;
 }

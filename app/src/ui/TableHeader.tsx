@@ -16,8 +16,8 @@ export interface Sorting<Sort> {
 
 interface Props<Sort> {
   columns: Column<never, Sort>[];
-  sorting: Sorting<Sort>;
-  onSort: (sorting: Sorting<Sort>) => void;
+  sorting?: Sorting<Sort>;
+  onSort?: (sorting: Sorting<Sort>) => void;
 }
 
 const orders = {
@@ -34,20 +34,25 @@ export function TableHeader<Sort>({ columns, sorting, onSort }: Props<Sort>) {
       aria-rowindex={1}
       style={[rowStyles.row, styles.header, { borderColor: colors.line }]}
     >
-      {columns.map(({ title, flex, sort }) => {
+      {columns.map(({ title, flex, isNumeric, sort }) => {
         const { aria, icon, tone, next } =
-          orders[sort === sorting.sort ? sorting.order : 'unsorted'];
+          orders[sorting && sort === sorting.sort ? sorting.order : 'unsorted'];
         const name = (
           <Text variant="label" tone={tone}>
             {title}
           </Text>
         );
         return (
-          <View key={title} role="columnheader" aria-sort={aria} style={[rowStyles.cell, { flex }]}>
+          <View
+            key={title}
+            role="columnheader"
+            aria-sort={aria}
+            style={[rowStyles.cell, isNumeric && rowStyles.numeric, { flex }]}
+          >
             {sort === undefined ? (
               name
             ) : (
-              <Touchable onPress={() => onSort({ sort, order: next })} style={styles.sorter}>
+              <Touchable onPress={() => onSort?.({ sort, order: next })} style={styles.sorter}>
                 {name}
                 <Icon icon={icon} tone={tone} size={16} />
               </Touchable>

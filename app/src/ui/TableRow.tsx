@@ -8,6 +8,7 @@ export interface Column<Item, Sort> {
   title: string;
   /** Its part of the table's width. */
   flex: number;
+  isNumeric?: boolean;
   sort?: Sort;
   cell: (item: Item) => ReactNode;
 }
@@ -75,8 +76,12 @@ export function TableRow<Item>(props: Props<Item>) {
         (isOpen || isSelected) && { backgroundColor: colors.accentSoft },
       ]}
     >
-      {columns.map(({ title, flex, cell }) => (
-        <View key={title} role="cell" style={[rowStyles.cell, { flex }]}>
+      {columns.map(({ title, flex, isNumeric, cell }) => (
+        <View
+          key={title}
+          role="cell"
+          style={[rowStyles.cell, isNumeric && rowStyles.numeric, { flex }]}
+        >
           {cell(item)}
         </View>
       ))}
@@ -89,4 +94,5 @@ export const rowStyles = StyleSheet.create({
   // The focus ring goes inside, where the list's edge does not cut it.
   inBody: { paddingVertical: space.md, outlineOffset: -2 },
   cell: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  numeric: { justifyContent: 'flex-end', paddingRight: space.lg },
 });

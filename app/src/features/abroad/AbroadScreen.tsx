@@ -33,7 +33,7 @@ export function AbroadScreen({ route: { params }, navigation }: ScreenProps<'Abr
 
   function choose(chosen: string) {
     if (isWide) navigation.setParams({ iso2: chosen });
-    else navigation.navigate('Country', { ...params, iso2: chosen });
+    else navigation.navigate('Country', { lineId: params?.lineId, iso2: chosen });
   }
 
   return (
@@ -42,7 +42,12 @@ export function AbroadScreen({ route: { params }, navigation }: ScreenProps<'Abr
         {({ countries }) =>
           showsList ? (
             <Stack row grow gap="xl" align="stretch">
-              <CountryList countries={countries} onChoose={choose} />
+              <CountryList
+                countries={countries}
+                typed={params?.q}
+                onSearch={(text) => navigation.setParams({ q: text || undefined })}
+                onChoose={choose}
+              />
               {isWide && (
                 <ScrollView tabIndex={0} style={styles.pane} contentContainerStyle={styles.detail}>
                   {detail}

@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import { searchCountries } from '@telecom/contract/features/abroad/matching';
 import type { RoamingCountry } from '@telecom/contract/features/abroad/schemas';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '../../i18n/language';
@@ -15,15 +14,16 @@ import { radius, space, useColors } from '../../ui/theme';
 
 interface Props {
   countries: RoamingCountry[];
+  typed?: string;
+  onSearch: (text: string) => void;
   onChoose: (iso2: string) => void;
 }
 
-export function CountryList({ countries, onChoose }: Props) {
+export function CountryList({ countries, typed = '', onSearch, onChoose }: Props) {
   const { t } = useLingui();
   const language = useLanguage();
   const colors = useColors();
   const paddingHorizontal = useSectionInset();
-  const [typed, setTyped] = useState('');
   const collator = new Intl.Collator(language);
   const inOrder = [...countries].sort((a, b) =>
     collator.compare(a.name[language], b.name[language]),
@@ -31,7 +31,12 @@ export function CountryList({ countries, onChoose }: Props) {
 
   return (
     <Stack grow gap="lg">
-      <SearchInput label={t`Country`} placeholder={t`Where to?`} onSearch={setTyped} />
+      <SearchInput
+        label={t`Country`}
+        placeholder={t`Where to?`}
+        defaultValue={typed}
+        onSearch={onSearch}
+      />
       <View style={[styles.list, { backgroundColor: colors.surface }]}>
         <FlatList
           // Each search starts from the top.

@@ -6,7 +6,7 @@ import type { ScreenDefinition } from '../../navigation/screen';
 declare module '../../navigation/screen' {
   interface StackParams {
     /** A wide window shows the country `iso2` beside the list. */
-    Abroad: { lineId?: string; iso2?: string } | undefined;
+    Abroad: { lineId?: string; iso2?: string; q?: string } | undefined;
     Country: { iso2: string; lineId?: string };
   }
 }

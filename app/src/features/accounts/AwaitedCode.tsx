@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 
-import { useAction, type Attempt } from '../../api/use-action';
+import { useAction } from '../../api/use-action';
+import type { Attempt } from '../../api/use-attempt';
 import { Button } from '../../ui/Button';
 import { FailureNotice } from '../../ui/form/SubmitButton';
 import { Notice } from '../../ui/Notice';

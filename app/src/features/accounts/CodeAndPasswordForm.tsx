@@ -1,4 +1,4 @@
-import type { Attempt } from '../../api/use-action';
+import type { Attempt } from '../../api/use-attempt';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { useForm } from '../../ui/form/use-form';
 import { CodeField, NewPasswordField } from './fields';

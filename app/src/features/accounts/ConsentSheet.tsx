@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 
-import type { Attempt } from '../../api/use-action';
+import type { Attempt } from '../../api/use-attempt';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { useForm } from '../../ui/form/use-form';
 import { Sheet } from '../../ui/Sheet';

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 
-import { useAction } from '../../api/use-action';
+import { useAttempt } from '../../api/use-attempt';
 import { chooseOfferFamily, usePreferences } from '../../device/preferences';
 import type { ScreenProps } from '../../navigation/screen';
 import { Button } from '../../ui/Button';
@@ -79,7 +79,7 @@ function EmployeeSignIn() {
 function ManagerSignIn() {
   const { t } = useLingui();
   const family = usePreferences((state) => state.offerFamily);
-  const portal = useAction(openPortal);
+  const portal = useAttempt(openPortal);
   const form = useForm({
     defaultValues: { email: '', password: '' },
     send: (values) => signIn(values),

@@ -3,7 +3,7 @@ import { CODE_LIFETIME_MINUTES } from '@telecom/contract/features/accounts/rules
 import { formatPhone, toE164 } from '@telecom/contract/phone';
 import type { ReactNode } from 'react';
 
-import type { Attempt } from '../../api/use-action';
+import type { Attempt } from '../../api/use-attempt';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { useForm } from '../../ui/form/use-form';
 import { AwaitedCode } from './AwaitedCode';

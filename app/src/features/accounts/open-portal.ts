@@ -1,7 +1,7 @@
 import type { OfferFamily } from '@telecom/contract/features/accounts/rules';
 
 import { call } from '../../api/call';
-import type { Attempt } from '../../api/use-action';
+import type { Attempt } from '../../api/use-attempt';
 import { openInBrowser } from '../../device/browser';
 
 /** Opens the family's web portal. Call it straight from a tap, through `useAction`. */

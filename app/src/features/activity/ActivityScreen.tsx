@@ -9,7 +9,7 @@ import type { ScreenProps } from '../../navigation/screen';
 import { Message } from '../../ui/Message';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
-import { LineFilter } from '../top-ups/LineFilter';
+import { FilterByLine } from '../lines/FilterByLine';
 import { EntryRow } from './EntryRow';
 
 export function ActivityScreen({ route, navigation }: ScreenProps<'Activity'>) {
@@ -28,7 +28,10 @@ export function ActivityScreen({ route, navigation }: ScreenProps<'Activity'>) {
 
   return (
     <Screen fixed refreshable title={t`Activity`} subtitle={companyName} width="reading">
-      <LineFilter lineId={lineId} onChange={(chosen) => navigation.setParams({ lineId: chosen })} />
+      <FilterByLine
+        lineId={lineId}
+        onChange={(chosen) => navigation.setParams({ lineId: chosen })}
+      />
       <PagedList
         key={lineId}
         query={query}

@@ -15,11 +15,13 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import Wallet from 'lucide-react-native/icons/wallet';
 
+import { orderNames } from '../offers/order-words';
+
 /** `screen` is where its result shows on the line. */
 export const actions = {
-  changeOffer: { label: msg`Offer change`, icon: Tag, screen: 'Offer' },
-  addOption: { label: msg`Activation`, icon: CirclePlus, screen: 'Offer' },
-  removeOption: { label: msg`Deactivation`, icon: CircleMinus, screen: 'Offer' },
+  changeOffer: { label: orderNames.changeOffer, icon: Tag, screen: 'Offer' },
+  addOption: { label: orderNames.addOption, icon: CirclePlus, screen: 'Offer' },
+  removeOption: { label: orderNames.removeOption, icon: CircleMinus, screen: 'Offer' },
   credit: { label: msg`Top-up`, icon: Wallet, screen: 'TopUps' },
   blockSim: { label: msg`SIM block`, icon: Lock, screen: 'LostOrStolen' },
   unblockSim: { label: msg`SIM unblock`, icon: LockOpen, screen: 'LostOrStolen' },

@@ -2,10 +2,10 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import type { ErrorCode } from '@telecom/contract/errors';
 
+import { orderStatuses } from '../offers/order-words';
+
 export const outcomes = {
-  pending: { label: msg({ message: 'Pending', context: 'order' }), mood: 'warning' },
-  done: { label: msg({ message: 'Done', context: 'order' }), mood: 'positive' },
-  rejected: { label: msg({ message: 'Rejected', context: 'order' }), mood: 'danger' },
+  ...orderStatuses,
   skipped: { label: msg`Left out`, mood: 'muted' },
 } as const;
 

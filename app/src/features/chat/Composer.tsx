@@ -72,6 +72,7 @@ function useDraft(threadId: string | undefined) {
 
   function keep(text: string) {
     setDraft(text);
+    client.setQueryDefaults(key, { gcTime: Infinity });
     client.setQueryData(key, text);
   }
   return [draft, keep] as const;

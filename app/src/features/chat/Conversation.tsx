@@ -5,7 +5,7 @@ import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { call } from '../../api/call';
-import { useAction } from '../../api/use-action';
+import { useAttempt } from '../../api/use-attempt';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { Skeleton } from '../../ui/Skeleton';
 import { useStamp } from '../../ui/stamps';
@@ -41,7 +41,7 @@ export function Conversation({ chat, side, opening, children }: Props) {
   const [hasReachedStart, setReachedStart] = useState(false);
   const hasEarlier = firstSeq > 1 && messages.length >= MESSAGES_PER_PAGE && !hasReachedStart;
 
-  const earlier = useAction(({ threadId }: Transcript) => {
+  const earlier = useAttempt(({ threadId }: Transcript) => {
     wentBackAt.current = newestId ?? null;
     const input = { params: { threadId }, query: { before: firstSeq } };
     return call('getTranscript', input).map((page) => {

@@ -53,3 +53,12 @@ export function discard({ id }: Unsent): void {
 export function noteAttempt({ id }: Unsent, attempt: UnsentStore['attempts'][string]): void {
   useUnsentStore.setState(({ attempts }) => ({ attempts: { ...attempts, [id]: attempt } }));
 }
+
+/** The messages stay unsent, but no longer say that the server is away. */
+export function forgetOutage(): void {
+  useUnsentStore.setState(({ attempts }) => ({
+    attempts: Object.fromEntries(
+      Object.entries(attempts).filter(([, attempt]) => attempt !== 'unreachable'),
+    ),
+  }));
+}

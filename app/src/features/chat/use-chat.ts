@@ -6,6 +6,7 @@ import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { useIsOnline } from '../../device/network';
 import { transcriptQuery } from './queries';
 import { joinRoom, type Room } from './room';
+import { forgetOutage } from './unsent-store';
 import { useOutbox } from './use-outbox';
 
 export type Chat = ReturnType<typeof useChat>;
@@ -38,7 +39,10 @@ export function useChat({ threadId, lineId }: { threadId?: string; lineId?: stri
         event.type === 'message'
           ? add({ messages: [event.message] })
           : add({ state: event.state, stateVersion: event.stateVersion }),
-      onReachable: setReachable,
+      onReachable(isBack) {
+        setReachable(isBack);
+        if (isBack) forgetOutage();
+      },
     });
     return () => {
       room.current?.leave();

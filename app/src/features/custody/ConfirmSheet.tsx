@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { isPassing } from '../../api/api-error';
-import type { Attempt } from '../../api/use-action';
+import type { Attempt } from '../../api/use-attempt';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { useForm, type Form } from '../../ui/form/use-form';
 import { Sheet } from '../../ui/Sheet';

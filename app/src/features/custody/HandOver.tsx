@@ -35,10 +35,16 @@ export function HandOver({ lineId, access }: { lineId: string; access: LineAcces
         text={describe()}
       >
         {!hasLogin && (
-          <Button icon={UserRoundPlus} label={t`Give to someone`} onPress={() => setStep('give')} />
+          <Button
+            needsNetwork
+            icon={UserRoundPlus}
+            label={t`Give to someone`}
+            onPress={() => setStep('give')}
+          />
         )}
         {!closedAt && (
           <Button
+            needsNetwork
             variant={hasLogin ? 'primary' : 'secondary'}
             icon={UserRoundX}
             label={t`End access`}

@@ -40,6 +40,7 @@ export function LostOrStolenScreen({ route }: ScreenProps<'LostOrStolen'>) {
               <StatePanel title={t(title)} text={t(text)}>
                 {state === 'none' && actions.includes('blockSim') && (
                   <Button
+                    needsNetwork
                     icon={actionWords.blockSim.icon}
                     label={t(actionWords.blockSim.label)}
                     onPress={() => choose('blockSim')}

@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { MAX_QUESTION_LENGTH } from '@telecom/contract/features/help/rules';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { useState } from 'react';
 
 import { useIsOnline } from '../../device/network';
 import type { ScreenProps } from '../../navigation/screen';
@@ -15,7 +14,7 @@ import { FaqsByCategory } from './FaqsByCategory';
 export function HelpScreen({ route, navigation }: ScreenProps<'Help'>) {
   const { t } = useLingui();
   const isOnline = useIsOnline();
-  const [q, setQ] = useState('');
+  const q = route.params?.q?.slice(0, MAX_QUESTION_LENGTH);
 
   return (
     <Screen title={t`Help`} width="reading">
@@ -34,7 +33,8 @@ export function HelpScreen({ route, navigation }: ScreenProps<'Help'>) {
           isOnline ? undefined : t`Searching needs a connection. You can still browse by topic.`
         }
         maxLength={MAX_QUESTION_LENGTH}
-        onSearch={setQ}
+        defaultValue={q}
+        onSearch={(text) => navigation.setParams({ q: text || undefined })}
       />
       {q && isOnline ? (
         <FaqMatches q={q} />

@@ -7,13 +7,13 @@ import { LineOverview, useLineOverview } from '../lines/LineOverview';
 import { InboxButton } from '../notifications/InboxButton';
 import { useChosenLineId } from '../sims/chosen-line';
 import { SimSwitcher } from '../sims/SimSwitcher';
-import { useTravelKit } from './use-travel-kit';
+import { usePrefetchForOffline } from './use-prefetch-for-offline';
 
 export function HomeScreen() {
   const { t } = useLingui();
   const { companyName } = useUser();
   const query = useLineOverview(useChosenLineId() ?? '');
-  useTravelKit();
+  usePrefetchForOffline();
   return (
     <Screen
       refreshable

@@ -14,19 +14,22 @@ import { PagedList } from '../../ui/PagedList';
 import { useHasPane } from '../../ui/pane';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
+import { Table } from '../../ui/Table';
 import { InvoiceDetail } from './InvoiceDetail';
 import { InvoiceListItem } from './InvoiceListItem';
+import { useInvoiceColumns } from './use-invoice-columns';
 
 export function InvoicesScreen({ route: { params }, navigation }: ScreenProps<'Invoices'>) {
   const { t } = useLingui();
   const { companyName } = useUser();
   const hasPane = useHasPane();
+  const columns = useInvoiceColumns();
 
   const status = invoiceStatuses.find((known) => known === params?.status);
   const query = useInfiniteQuery(pagedQuery('listInvoices', { query: { status } }));
-  const shownId = hasPane ? (params?.invoiceId ?? query.data?.[0]?.id) : undefined;
-  const open = (invoiceId: string) =>
-    hasPane ? navigation.setParams({ invoiceId }) : navigation.navigate('Invoice', { invoiceId });
+  const shownId = params?.invoiceId ?? query.data?.[0]?.id;
+  const show = (invoiceId: string) => navigation.setParams({ invoiceId });
+  const empty = <NoInvoices status={status} />;
 
   return (
     <Screen fixed refreshable title={t`Invoices`} subtitle={companyName}>
@@ -42,29 +45,45 @@ export function InvoicesScreen({ route: { params }, navigation }: ScreenProps<'I
         value={status}
         onChange={(chosen) => navigation.setParams({ status: chosen, invoiceId: undefined })}
       />
-      <Stack row grow gap="xl" align="stretch">
-        <Stack grow>
-          <PagedList
-            key={status}
-            query={query}
-            empty={<NoInvoices status={status} />}
-            groupOf={(invoice) => invoice.issuedAt.slice(0, 4)}
-          >
-            {(invoice) => (
-              <InvoiceListItem
-                invoice={invoice}
-                isSelected={invoice.id === shownId}
-                onPress={() => open(invoice.id)}
-              />
-            )}
-          </PagedList>
+      {hasPane ? (
+        <Stack row grow gap="xl" align="stretch">
+          <Stack grow>
+            <Table
+              label={t`Invoices`}
+              query={query}
+              columns={columns}
+              empty={empty}
+              rowsKey={status ?? ''}
+              openId={shownId}
+              onOpen={({ id }) => show(id)}
+            />
+          </Stack>
+          {shownId !== undefined && (
+            // Once it is in use, a newer invoice must not take its place.
+            <DetailPane
+              key={shownId}
+              label={t`Invoice`}
+              onEnter={() => params?.invoiceId ?? show(shownId)}
+            >
+              <InvoiceDetail invoiceId={shownId} hasTitle />
+            </DetailPane>
+          )}
         </Stack>
-        {shownId !== undefined && (
-          <DetailPane key={shownId} label={t`Invoice`}>
-            <InvoiceDetail invoiceId={shownId} hasTitle />
-          </DetailPane>
-        )}
-      </Stack>
+      ) : (
+        <PagedList
+          key={status}
+          query={query}
+          empty={empty}
+          groupOf={(invoice) => invoice.issuedAt.slice(0, 4)}
+        >
+          {(invoice) => (
+            <InvoiceListItem
+              invoice={invoice}
+              onPress={() => navigation.navigate('Invoice', { invoiceId: invoice.id })}
+            />
+          )}
+        </PagedList>
+      )}
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ import { Touchable } from '../../ui/Touchable';
 import { kindOf } from './kinds';
 import { PermissionBanner } from './PermissionBanner';
 import { useInbox, useUnreadCount } from './queries';
-import { useOpen } from './use-open';
+import { useOpenNotification } from './use-open-notification';
 
 export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
   const { t } = useLingui();
@@ -80,7 +80,7 @@ function Unread() {
 function InboxRow({ notification }: { notification: Notification }) {
   const { t } = useLingui();
   const formatDate = useFormatDate();
-  const open = useOpen(useLinkTo());
+  const open = useOpenNotification(useLinkTo());
   const { id, lineId, title, body, createdAt, readAt } = notification;
   const { icon, mood, path } = kindOf(notification);
   return (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import { useAction, type Attempt } from '../../api/use-action';
+import { useAction } from '../../api/use-action';
+import type { Attempt } from '../../api/use-attempt';
 import { useIsOnline } from '../../device/network';
 import { FailureNotice } from '../../ui/form/SubmitButton';
 import { SwitchRow } from '../../ui/SwitchRow';

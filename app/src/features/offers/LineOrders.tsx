@@ -1,4 +1,3 @@
-import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { dayInRome, daysBetween } from '@telecom/contract/calendar';
 import type { LineSummary } from '@telecom/contract/features/lines/schemas';
@@ -10,21 +9,10 @@ import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { orderNames, orderStatuses } from './order-words';
 import { useLatestOrders } from './queries';
 
 const DECISION_SHOWN_DAYS = 7;
-
-const types = {
-  changeOffer: msg`Offer change`,
-  addOption: msg`Activation`,
-  removeOption: msg`Deactivation`,
-};
-
-const statuses = {
-  pending: { label: msg({ message: 'Pending', context: 'order' }), mood: 'warning' },
-  done: { label: msg({ message: 'Done', context: 'order' }), mood: 'positive' },
-  rejected: { label: msg({ message: 'Rejected', context: 'order' }), mood: 'danger' },
-} as const;
 
 /** The line's pending and recently decided orders. Mostly, nothing. */
 export function LineOrders({ line }: { line: LineSummary }) {
@@ -49,14 +37,14 @@ export function LineOrders({ line }: { line: LineSummary }) {
 function OrderRow({ order }: { order: Order }) {
   const { t } = useLingui();
   const formatDate = useFormatDate();
-  const { label, mood } = statuses[order.status];
+  const { label, mood } = orderStatuses[order.status];
   const moment = formatDate(order.decidedAt ?? order.createdAt, 'moment');
 
   return (
     <Stack role="listitem">
       <Row
         title={order.targetName}
-        subtitle={`${t(types[order.type])} · ${moment}`}
+        subtitle={`${t(orderNames[order.type])} · ${moment}`}
         trailing={<Badge label={t(label)} mood={mood} />}
       />
       {order.status === 'rejected' && (

@@ -3,7 +3,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ComponentProps } from 'react';
 
 import { isPassing } from '../../api/api-error';
-import { useAction, type Attempt } from '../../api/use-action';
+import { useAction } from '../../api/use-action';
+import type { Attempt } from '../../api/use-attempt';
 import { Button } from '../../ui/Button';
 import { Facts } from '../../ui/Facts';
 import { FailureNotice } from '../../ui/form/SubmitButton';

@@ -2,7 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { useState } from 'react';
 
-import { useAction, type Attempt } from '../../api/use-action';
+import { useAction } from '../../api/use-action';
+import type { Attempt } from '../../api/use-attempt';
 import { IconButton } from '../../ui/Button';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { Sheet } from '../../ui/Sheet';

@@ -7,7 +7,7 @@ import { AppState } from 'react-native';
 
 import { call } from '../../api/call';
 import { useUser } from '../../api/session';
-import type { Attempt } from '../../api/use-action';
+import type { Attempt } from '../../api/use-attempt';
 import { Button } from '../../ui/Button';
 import { Figure } from '../../ui/Figure';
 import { SubmitButton } from '../../ui/form/SubmitButton';

@@ -5,7 +5,7 @@ import { pagedQuery } from '../../api/queries';
 import { useUser } from '../../api/session';
 import type { ScreenProps } from '../../navigation/screen';
 import { Screen } from '../../ui/Screen';
-import { LineFilter } from './LineFilter';
+import { FilterByLine } from '../lines/FilterByLine';
 import { TopUpList } from './TopUpList';
 
 export function CompanyTopUpsScreen({ route, navigation }: ScreenProps<'CompanyTopUps'>) {
@@ -16,7 +16,10 @@ export function CompanyTopUpsScreen({ route, navigation }: ScreenProps<'CompanyT
 
   return (
     <Screen fixed refreshable title={t`Company top-ups`} subtitle={companyName} width="reading">
-      <LineFilter lineId={lineId} onChange={(chosen) => navigation.setParams({ lineId: chosen })} />
+      <FilterByLine
+        lineId={lineId}
+        onChange={(chosen) => navigation.setParams({ lineId: chosen })}
+      />
       <TopUpList query={query} showsNumbers />
     </Screen>
   );

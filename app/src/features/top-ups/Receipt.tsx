@@ -38,6 +38,7 @@ export function Receipt({ topUp, note }: { topUp: TopUp; note?: string }) {
         {name === 'pending' && <Spinner />}
         {approvalUrl && (
           <Button
+            needsNetwork
             icon={Landmark}
             label={t`Approve with your bank`}
             onPress={() => openInBrowser(approvalUrl)}

@@ -6,7 +6,8 @@ import {
 } from 'react-hook-form';
 
 import type { FailureCode } from '../../api/api-error';
-import { useAction, type Attempt } from '../../api/use-action';
+import { useAction } from '../../api/use-action';
+import type { Attempt } from '../../api/use-attempt';
 import { useDescribeFailure } from '../../i18n/use-describe-failure';
 
 interface Options<Values extends FieldValues> {

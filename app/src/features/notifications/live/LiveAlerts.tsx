@@ -1,12 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
+import { useLinkTo } from '@react-navigation/native';
 import type { Arrivals } from '@telecom/contract/features/notifications/schemas';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { Alert } from '../../../device/alerts';
-import { followLink } from '../../../device/follow-link';
 import { systemAlerts } from '../../../device/notifications';
 import { kindOf } from '../kinds';
-import { useOpen } from '../use-open';
+import { useOpenNotification } from '../use-open-notification';
 import { AlertCard } from './AlertCard';
 import { useStream } from './use-stream';
 
@@ -14,7 +14,7 @@ import { useStream } from './use-stream';
 export function LiveAlerts() {
   const { t } = useLingui();
   const [shown, setShown] = useState<Alert>();
-  const open = useOpen(followLink);
+  const open = useOpenNotification(useLinkTo());
   const onTap = useEffectEvent(open);
   useEffect(() => systemAlerts.onTap((data) => onTap(data)), []);
 

@@ -28,6 +28,7 @@ const readsOf: Record<Refreshable, EndpointName[]> = {
     'listTopUps',
     'listCompanyTopUps',
     'listSavings',
+    'getSavingsTotal',
     'getCompany',
   ],
   usage: ['getLine', 'getUsage', 'listCharges', 'getCompany'],

@@ -7,7 +7,7 @@ import { chooseLine } from '../sims/chosen-line';
 import { refresh } from './live/refresh';
 
 /** Opens what a notification is about, on its SIM, and marks it as read. */
-export function useOpen(goTo: (path: string) => void) {
+export function useOpenNotification(goTo: (path: string) => void) {
   const queryClient = useQueryClient();
   const { role } = useUser();
   return ({ path, id, lineId }: Alert['data']) => {

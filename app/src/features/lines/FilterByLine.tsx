@@ -5,15 +5,15 @@ import { useState } from 'react';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Stack';
 import { describeLine } from '../holders/describe';
-import { LinePicker } from '../lines/LinePicker';
-import { useLine } from '../lines/queries';
+import { LinePicker } from './LinePicker';
+import { useLine } from './queries';
 
 interface Props {
   lineId: string | undefined;
   onChange: (lineId?: string) => void;
 }
 
-export function LineFilter({ lineId, onChange }: Props) {
+export function FilterByLine({ lineId, onChange }: Props) {
   const { t } = useLingui();
   const [isChoosing, setChoosing] = useState(false);
   const open = () => setChoosing(true);

@@ -8,7 +8,7 @@ import { useLanguage } from '../../i18n/language';
 import { faqsQuery } from '../help/queries';
 
 /** Stores the prices abroad and the FAQs once a day: they are first wanted where there is no network. */
-export function useTravelKit(): void {
+export function usePrefetchForOffline(): void {
   const queryClient = useQueryClient();
   const language = useLanguage();
   const isOnline = useIsOnline();
