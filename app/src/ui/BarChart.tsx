@@ -4,7 +4,9 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { BarPlot, useBarLayout, type BarData } from './BarPlot';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { radius, space, useSeriesColors } from './theme';
+import { radius, space, useSeriesColors, useTextScale } from './theme';
+
+const LEGEND_COLUMN = 208;
 
 interface Props extends BarData {
   /** What the chart shows, for screen readers. */
@@ -27,6 +29,7 @@ export function BarChart({ label, series, selected, onSelect, ignoresHover, ...d
   const colors = useSeriesColors();
   const [width, setWidth] = useState(0);
   const layout = useBarLayout(data, width);
+  const inColumn = { width: LEGEND_COLUMN * useTextScale(), flexGrow: 1 };
   const bar = bars[selected];
   const figures = series.map((name, index) => `${name} ${format(bar?.values[index] ?? 0)}`);
 
@@ -59,7 +62,12 @@ export function BarChart({ label, series, selected, onSelect, ignoresHover, ...d
         <Text variant="strong">{bar?.label}</Text>
         <Stack row wrap style={styles.legend}>
           {figures.map((figure, index) => (
-            <Stack key={series[index]} row gap="sm" style={styles.entry}>
+            <Stack
+              key={series[index]}
+              row
+              gap="sm"
+              style={[styles.entry, series.length > 2 && inColumn]}
+            >
               <View style={[styles.swatch, { backgroundColor: colors[index] }]} />
               <Text variant="caption">{keepMinus(figure)}</Text>
             </Stack>

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, IconDisc } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { useTextScale, radius, space, type Mood } from './theme';
+import { useColors, useTextScale, radius, space, type Mood } from './theme';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -18,10 +18,13 @@ interface Props {
   trailing?: ReactNode;
   /** Adds a chevron, and makes the whole row a button. */
   onPress?: () => void;
+  /** Its detail is showing beside the list. */
+  isOpen?: boolean;
 }
 
 /** A row of a section or a list. */
-export function Row({ title, subtitle, icon, mood, trailing, onPress }: Props) {
+export function Row({ title, subtitle, icon, mood, trailing, onPress, isOpen }: Props) {
+  const colors = useColors();
   // With less room than this for the words, what trails them moves beneath.
   const flexBasis = 100 * useTextScale();
   const content = (
@@ -43,7 +46,11 @@ export function Row({ title, subtitle, icon, mood, trailing, onPress }: Props) {
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable
+      aria-current={isOpen}
+      onPress={onPress}
+      style={[styles.row, isOpen && { backgroundColor: colors.accentSoft }]}
+    >
       {content}
       <Icon icon={ChevronRight} tone="muted" size={20} />
     </Touchable>

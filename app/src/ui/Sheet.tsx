@@ -64,7 +64,11 @@ function Panel({ title, onClose, children }: Props) {
         style={[
           styles.panel,
           isWide && styles.dialog,
-          { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+          {
+            backgroundColor: colors.surface,
+            borderColor: colors.line,
+            paddingBottom: insets.bottom,
+          },
         ]}
       >
         <Stack row justify="space-between" gap="sm" style={styles.header}>
@@ -96,7 +100,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: 2 * radius.section,
     borderTopRightRadius: 2 * radius.section,
   },
-  dialog: { marginBottom: space.xl, borderRadius: 2 * radius.section },
+  dialog: { marginBottom: space.xl, borderWidth: 1, borderRadius: 2 * radius.section },
   header: { paddingLeft: space.xl, padding: space.md },
   content: { gap: space.lg, padding: space.xl, paddingTop: space.xs },
 });

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { rowStyles, type Column } from './TableRow';
 import { Text } from './Text';
-import { radius, space, useColors } from './theme';
+import { radius, space, TOUCH_TARGET, useColors } from './theme';
 import { Touchable } from './Touchable';
 
 export interface Sorting<Sort> {
@@ -65,7 +65,7 @@ export function TableHeader<Sort>({ columns, sorting, onSort }: Props<Sort>) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: space.xs, borderBottomWidth: 1 },
+  header: { minHeight: TOUCH_TARGET + space.sm, paddingVertical: space.xs, borderBottomWidth: 1 },
   sorter: {
     flexDirection: 'row',
     alignItems: 'center',

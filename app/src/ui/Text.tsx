@@ -2,6 +2,9 @@ import { Text as NativeText, type TextProps } from 'react-native';
 
 import { LARGEST_TEXT_SCALE, useColors, useTypography, type Tone, type typography } from './theme';
 
+/** Any larger, and a word such as "Switzerland" breaks on a small phone. */
+const LARGEST_TITLE_SCALE = 1.5;
+
 interface Props extends Omit<TextProps, 'style'> {
   variant?: keyof typeof typography;
   tone?: Tone;
@@ -12,7 +15,8 @@ interface Props extends Omit<TextProps, 'style'> {
 
 export function Text({ variant = 'body', tone = 'ink', align, level, ...props }: Props) {
   const colors = useColors();
-  const largestScale = props.maxFontSizeMultiplier ?? LARGEST_TEXT_SCALE;
+  const largestScale =
+    props.maxFontSizeMultiplier ?? (variant === 'title' ? LARGEST_TITLE_SCALE : LARGEST_TEXT_SCALE);
   const font = useTypography(variant, largestScale);
   return (
     <NativeText

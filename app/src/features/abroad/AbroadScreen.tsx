@@ -44,6 +44,7 @@ export function AbroadScreen({ route: { params }, navigation }: ScreenProps<'Abr
             <Stack row grow gap="xl" align="stretch">
               <CountryList
                 countries={countries}
+                openIso2={country?.iso2}
                 typed={params?.q}
                 onSearch={(text) => navigation.setParams({ q: text || undefined })}
                 onChoose={choose}

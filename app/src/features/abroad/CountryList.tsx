@@ -14,12 +14,13 @@ import { radius, space, useColors } from '../../ui/theme';
 
 interface Props {
   countries: RoamingCountry[];
+  openIso2?: string;
   typed?: string;
   onSearch: (text: string) => void;
   onChoose: (iso2: string) => void;
 }
 
-export function CountryList({ countries, typed = '', onSearch, onChoose }: Props) {
+export function CountryList({ countries, openIso2, typed = '', onSearch, onChoose }: Props) {
   const { t } = useLingui();
   const language = useLanguage();
   const colors = useColors();
@@ -48,6 +49,7 @@ export function CountryList({ countries, typed = '', onSearch, onChoose }: Props
             <Row
               title={name[language]}
               subtitle={zone.name[language]}
+              isOpen={iso2 === openIso2}
               onPress={() => onChoose(iso2)}
             />
           )}

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { TopUp } from '@telecom/contract/features/top-ups/schemas';
 import { formatEuros } from '@telecom/contract/money';
+import { formatPhone } from '@telecom/contract/phone';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Store from 'lucide-react-native/icons/store';
@@ -17,7 +18,7 @@ import { useIsCramped } from '../../ui/pane';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { describeLine } from '../holders/describe';
+import { useIsWide } from '../../ui/theme';
 import { channelNames, stageOf } from './words';
 
 const channelIcons = { app: CreditCard, store: Store, auto: Repeat };
@@ -57,11 +58,14 @@ function TopUpRow({ topUp, showsNumber }: { topUp: TopUp; showsNumber?: boolean 
   const formatDate = useFormatDate();
   const { label, mood } = stageOf(topUp);
   const isBeneath = useIsCramped();
+  const separator = useIsWide() ? ' · ' : '\n';
   const channel = t(channelNames[topUp.channel]);
   const words = showsNumber
     ? {
-        title: describeLine(topUp.lineNumber, topUp.holderName),
-        subtitle: `${formatDate(topUp.createdAt, 'shortDay')} · ${channel}`,
+        title: formatPhone(topUp.lineNumber),
+        subtitle: [topUp.holderName, `${formatDate(topUp.createdAt, 'shortDay')} · ${channel}`]
+          .filter(Boolean)
+          .join(separator),
       }
     : { title: formatDate(topUp.createdAt, 'moment'), subtitle: channel };
 
