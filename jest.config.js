@@ -17,7 +17,7 @@ export default {
   workerGracefulExitTimeout: 10_000,
   projects: ['ios', 'android'].map((platform) => {
     const preset = require(`jest-expo/${platform}/jest-preset`);
-    const caller = { name: 'metro', bundler: 'metro', platform };
+    const caller = { name: 'metro', bundler: 'metro', engine: 'hermes', platform };
     return {
       displayName: platform,
       preset: `jest-expo/${platform}`,

@@ -6,7 +6,6 @@ export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/support/template-database.ts',
   workers: 2,
-  fullyParallel: true,
   // Node runs these as they are.
   build: { external: ['**/{contract,server,dev}/**'] },
   forbidOnly: true,
@@ -15,7 +14,9 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     // A page lives for seconds, so compiling ahead and optimising cost more than they save.
-    launchOptions: chromiumOptions('--js-flags=--max-lazy,--no-maglev,--no-turbofan'),
+    launchOptions: chromiumOptions(
+      '--js-flags=--max-lazy,--no-sparkplug,--no-maglev,--no-turbofan',
+    ),
     actionTimeout: 20_000,
     viewport: { width: 360, height: 740 },
     locale: 'en-GB',

@@ -4,7 +4,7 @@ import {
   expect,
   expectAccessible,
   heading,
-  signIn,
+  openAs,
   test,
   text,
 } from '../support/browser.ts';
@@ -25,7 +25,7 @@ test('a traveller with no network finds prices and answers that they never opene
 }) => {
   const employee = await given.employee({ offer: { roamingDataMb: 5120 } });
   await given.feed('usage', aUsage(employee.line, { roaming: true, dataMb: 2048 }));
-  await signIn(page, employee);
+  await openAs(page, employee);
   for (const reply of ['getLine', 'getRoaming', 'listFaqs']) await untilStored(page, reply);
   await page.route('**/api/**', (route) => route.abort('internetdisconnected'));
   await page.reload();
@@ -52,7 +52,7 @@ test('a traveller with no network finds prices and answers that they never opene
 test('a manager at a desk sees a country beside the list, with no SIM', async ({ page, given }) => {
   const { companyId } = await given.line();
   await page.setViewportSize({ width: 1300, height: 800 });
-  await signIn(page, await given.managerOf(companyId), '/abroad');
+  await openAs(page, await given.managerOf(companyId), '/abroad');
 
   await lookUp(page, 'moldavia', 'Moldova');
   await page.reload();

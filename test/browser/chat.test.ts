@@ -6,6 +6,7 @@ import {
   expectAccessible,
   field,
   heading,
+  openAs,
   signIn,
   test,
   text,
@@ -37,7 +38,7 @@ test('two windows: a real figure, the hand-off, the agent’s reply and the clos
   await button(desk, 'Sign in').click();
   await expect(heading(desk, 'Your chats')).toBeVisible();
 
-  await signIn(page, employee, '/help');
+  await openAs(page, employee, '/help');
   await page.getByRole('button', { name: /^Chat/ }).click();
   await button(page, 'How much credit do I have left?').click();
   await expect(said(page, 'is €4,27')).toBeVisible();
@@ -136,7 +137,7 @@ test('Send is disabled offline, and what the agent did meanwhile arrives after',
   const otherDevice = await ownRoom(world, employee);
   for (let turn = 1; turn <= 26; turn++) await otherDevice.ask(`credit (${turn})`);
 
-  await signIn(page, employee, '/chat');
+  await openAs(page, employee, '/chat');
   await expect(said(page, 'credit (26)')).toBeInViewport();
   await button(page, 'Show earlier messages').click();
   await expect(said(page, 'credit (1)')).toBeVisible();

@@ -1,13 +1,14 @@
 import { startSignedIn } from '../../dev/signed-in-page.ts';
 import {
-  test as base,
   button,
   enterPassword,
   expect,
   expectAccessible,
   field,
   heading,
+  openAs,
   signIn,
+  test as base,
   text,
   watchForFaults,
 } from '../support/browser.ts';
@@ -82,7 +83,7 @@ test('a leaver is out in one step, and Activity says who did it', async ({ page,
   await custodyOf(manager, line).give('Luca Bruno');
   const leaver = await given.holderOf(line);
   await given.link(await given.employee({ companyId: line.companyId }), line);
-  await signIn(page, leaver);
+  await openAs(page, leaver);
 
   await open(desk, manager, `/lines/${line.id}/access`);
   await expect(text(desk, 'Linked this SIM on 8 Jan 2027')).toBeVisible();

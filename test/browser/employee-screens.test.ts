@@ -1,5 +1,5 @@
 import { demoAbroad } from '../../dev/demo/abroad.ts';
-import { expect, text, signIn, test } from '../support/browser.ts';
+import { expect, openAs, test, text } from '../support/browser.ts';
 import { topUp } from '../support/payments.ts';
 import { anOffer, aSim } from '../support/records.ts';
 import { expectRequestsSideBySide } from '../support/requests.ts';
@@ -15,7 +15,7 @@ test("each of an employee's screens asks side by side, and is drawn at once on a
   const employee = await given.employee();
   const { body: paid } = await topUp(employee);
   await given.feed('sims', aSim(employee.line));
-  await signIn(page, employee);
+  await openAs(page, employee);
 
   const ofLine = [
     'usage',
@@ -51,7 +51,7 @@ test("text follows the browser's size, and the longest number stays on the scree
 }) => {
   const employee = await given.employee();
   const sim = await given.feed('sims', aSim(employee.line));
-  await signIn(page, employee, `/lines/${employee.line.id}/sim`);
+  await openAs(page, employee, `/lines/${employee.line.id}/sim`);
   const iccid = text(page, sim.iccid);
   await expect(iccid).toHaveCSS('font-size', '16px');
 

@@ -3,7 +3,7 @@ import {
   expect,
   expectAccessible,
   heading,
-  signIn,
+  openAs,
   test,
   text,
 } from '../support/browser.ts';
@@ -11,7 +11,7 @@ import { aLine, aUsage } from '../support/records.ts';
 
 test('acceptance 12: line visibility', async ({ page, given }) => {
   const theirs = await given.line({ number: '3479990012', offer: { name: 'Offerta Altrui' } });
-  await signIn(page, await given.employee());
+  await openAs(page, await given.employee());
 
   const reply = page.waitForResponse(`**/api/lines/${theirs.id}`);
   await page.goto(`/lines/${theirs.id}`);
@@ -34,7 +34,7 @@ test('a standard SIM shows no credit, and no bar for what is unlimited or not in
   });
   await given.feed('usage', aUsage(employee.line, { dataMb: 11_000, minutes: 740, sms: 1 }));
   await page.emulateMedia({ colorScheme: 'dark' });
-  await signIn(page, employee);
+  await openAs(page, employee);
 
   for (const words of [
     'Unlimited',
@@ -54,7 +54,7 @@ test('a line that does not load offers a retry', async ({ page, given }) => {
   await page.route(`**/api/lines/${employee.line.id}`, (route) =>
     route.abort('internetdisconnected'),
   );
-  await signIn(page, employee);
+  await openAs(page, employee);
   await expect(heading(page, 'This did not load')).toBeVisible();
 
   await page.unrouteAll();
@@ -70,7 +70,7 @@ test('a manager at a desk searches, sorts and opens lines, with the keyboard too
   const numbers = Array.from({ length: 120 }, (_, index) => `${3475550002 + index}`);
   await given.feed('lines', ...numbers.map((number) => aLine({ companyId, offerId, number })));
   await page.setViewportSize({ width: 1300, height: 800 });
-  await signIn(page, await given.managerOf(companyId), '/lines?status=suspended&sort=nonsense');
+  await openAs(page, await given.managerOf(companyId), '/lines?status=suspended&sort=nonsense');
   const row = (name) => page.getByRole('row', { name });
 
   await expect(row(/^347/)).toHaveCount(1);

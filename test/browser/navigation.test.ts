@@ -29,7 +29,7 @@ test("a manager's common jobs start on Home, and the keyboard never loses its pl
   const manager = await givenManager(world, { number: '3475560001' });
   const invoice = await givenInvoice(world, manager.companyId);
   await page.setViewportSize({ width: 1300, height: 800 });
-  await signIn(page, manager);
+  await openAs(page, manager);
 
   await button(page, 'Find a line').press('Enter');
   await expect(page.getByRole('searchbox')).toBeFocused();

@@ -3,6 +3,7 @@ import {
   expect,
   expectAccessible,
   heading,
+  openAs,
   signIn,
   test,
   text,
@@ -80,7 +81,7 @@ test('acceptance 7: overdue invoice', async ({ page, world }) => {
     id: 'F/7 à',
     dueAt: '2027-01-08',
   });
-  await signIn(page, manager, '/invoices?status=unpaid');
+  await openAs(page, manager, '/invoices?status=unpaid');
   await expect(row(page, invoice.number)).toContainText('Unpaid');
 
   await world.clock.moveTo('2027-01-09T06:00Z');
@@ -105,7 +106,7 @@ test("each of a manager's alerts opens its screen, and Home follows by itself", 
   const manager = await givenManager(world);
   const { companyId, line } = manager;
   await page.setViewportSize({ width: 1300, height: 900 });
-  await signIn(page, manager, '/settings');
+  await openAs(page, manager, '/settings');
   await flip(page, toggle(page, 'Overdue invoices'));
   await expectAccessible(page);
   await tab(page, 'Home').click();
@@ -149,7 +150,7 @@ test("an employee's app catches up after a gap, switches SIM, and leaves with it
   const offer = await given.feed('offers', anOffer());
   await given.link(employee, linked);
   const stream = page.waitForResponse('**/notifications/stream');
-  await signIn(page, employee);
+  await openAs(page, employee);
   await stream;
   await topUp(employee);
   await expect(text(page, '€13,00')).toBeVisible();

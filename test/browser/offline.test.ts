@@ -7,6 +7,7 @@ import {
   expectAccessible,
   field,
   heading,
+  openAs,
   signIn,
   test,
   text,
@@ -138,7 +139,7 @@ test('a manager can read but not change anything offline, and nothing is sent la
   await given.feed('options', anOption({ name: 'Giga Extra' }));
   const line = await given.line();
   const invoice = await givenInvoice(world, line.companyId);
-  await signIn(page, await given.managerOf(line.companyId), `/invoices/${invoice.id}`);
+  await openAs(page, await given.managerOf(line.companyId), `/invoices/${invoice.id}`);
   const writes = [];
   page.on('request', (request) => request.method() !== 'GET' && writes.push(request.url()));
 
@@ -253,7 +254,7 @@ test('a stored reply that this release cannot draw is fetched again', async ({
 }) => {
   // Not the usual page, which would fail on the error that React logs.
   const page = await context.newPage();
-  await signIn(page, await given.employee());
+  await openAs(page, await given.employee());
   await untilStored(page, 'getLine');
   await page.addInitScript(() => {
     localStorage.replies = localStorage.replies.replaceAll('"usage":', '"formerUsage":');

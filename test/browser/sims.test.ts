@@ -6,7 +6,7 @@ import {
   expectAccessible,
   field,
   heading,
-  signIn,
+  openAs,
   test,
   text,
 } from '../support/browser.ts';
@@ -31,7 +31,7 @@ test('acceptance 2: linked SIM limit', async ({ page, world, given }) => {
   await given.link(employee, await given.line({ companyId }));
   const second = await given.line({ companyId });
 
-  await signIn(page, employee);
+  await openAs(page, employee);
   await button(page, 'Linked SIMs').click();
   await button(page, 'Add SIM').click();
   await field(page, 'Mobile number').fill(second.number);
@@ -56,7 +56,7 @@ test('the chosen SIM survives a reload, and gives way when its holder ends the l
   const holder = await given.employee({ companyId: employee.line.companyId, creditCents: 4200 });
   await given.link(employee, holder.line);
 
-  await signIn(page, employee);
+  await openAs(page, employee);
   await page.getByRole('radio', { name: formatPhone(holder.line.number) }).click();
   await page.reload();
   await expect(text(page, '€42,00')).toBeVisible();

@@ -11,8 +11,6 @@ import { chooseOfferFamily, usePreferences } from '../../app/src/device/preferen
 export const { scene } = globalThis;
 
 configure({ asyncUtilTimeout: 30_000 });
-// React takes a stack trace for each element, and Jest would make each 100 frames deep.
-Error.stackTraceLimit = 10;
 
 const complaints = jest.spyOn(console, 'error');
 

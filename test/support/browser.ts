@@ -5,7 +5,7 @@ import { test as base, expect } from '@playwright/test';
 
 import { startSignedIn } from '../../dev/signed-in-page.ts';
 import { PASSWORD } from './given.ts';
-import { startTestWorld } from './test-world.ts';
+import { NOW, startTestWorld } from './test-world.ts';
 
 export { expect };
 
@@ -18,12 +18,28 @@ const EXPECTED_BY_BROWSER =
   /^Failed to load resource: .*(status of 4\d\d|ERR_INTERNET_DISCONNECTED)/;
 
 export const test = base.extend({
-  /** Each test has a server and a database of its own, so none depends on another. */
-  // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  world: async ({}, provide) => {
-    const world = await startTestWorld({ webRoot });
+  /** Keeps a world for as long as the worker stays in one file. */
+  worldOf: [
+    // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, provide) => {
+      let current;
+      await provide(async (file) => {
+        if (current?.file !== file) {
+          await current?.world.close();
+          current = { file, world: await startTestWorld({ webRoot }) };
+        }
+        return current.world;
+      });
+      await current?.world.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** One world for a whole test file. Its clock goes back to `NOW` before each test. */
+  world: async ({ worldOf }, provide, { file }) => {
+    const world = await worldOf(file);
+    await world.clock.moveTo(NOW);
     await provide(world);
-    await world.close();
   },
 
   given: ({ world }, provide) => provide(world.given),

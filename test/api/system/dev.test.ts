@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 
+import { addDays, dayInRome } from '@telecom/contract/calendar';
 import getPort from 'get-port';
 import { expect, onTestFinished, test } from 'vitest';
 
@@ -59,13 +60,13 @@ test(
       return { today, usage };
     }
 
-    const nextYear = new Date().getFullYear() + 1;
+    const inAnotherCycle = addDays(dayInRome(new Date()), 40);
     const before = await whileRunning(async () => {
-      await panel('/clock', { now: `${nextYear}-02-10T10:00Z` });
+      await panel('/clock', { now: `${inAnotherCycle}T10:00Z` });
       await panel('/settle');
       return demoLine();
     });
-    expect(before.today).toBe(`${nextYear}-02-10`);
+    expect(before.today).toBe(inAnotherCycle);
     expect(await whileRunning(demoLine)).toEqual(before);
   },
 );

@@ -51,10 +51,11 @@ export const alertNewLogins: Sweep = {
           .returning('userId')
           .execute();
         const ids = logins.map(({ userId }) => userId);
-        const managed = sql`select company_id from users where role = 'manager' and id = any(${ids})`;
-        const fleets = sql`select id from lines where company_id = any(array(${managed}))`;
-
         await checkLines(load, sql`select line_id from sim_links where user_id = any(${ids})`);
+
+        const managed = sql`select company_id from users where role = 'manager' and id = any(${ids})`;
+        if ((await managed.execute(load.tx)).rows.length === 0) return;
+        const fleets = sql`select id from lines where company_id = any(array(${managed}))`;
         await raiseRoaming(load.tx, load.clock.now(), fleets);
         await checkCompanies(load, managed);
       });
