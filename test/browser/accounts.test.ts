@@ -120,12 +120,21 @@ test('an expired session leads back to Sign-in, and then to the screen that was 
   const employee = await given.employee();
   await signIn(page, employee);
   await expect(text(page, 'Data left')).toBeVisible();
-  await page.goto('about:blank');
-  await world.clock.moveTo('2027-02-08T10:00Z');
-  await page.goto(`/lines/${employee.line.id}/usage`);
-  await expect(text(page, 'Your session has ended. Sign in again.')).toBeVisible();
+
+  async function followLinkAt(moment) {
+    await page.goto('about:blank');
+    await world.clock.moveTo(moment);
+    await page.goto(`/lines/${employee.line.id}/usage`);
+    await expect(text(page, 'Your session has ended. Sign in again.')).toBeVisible();
+  }
+  await followLinkAt('2027-02-08T10:00Z');
   await enterPassword(page, employee.user);
   await expect(heading(page, 'Usage and charges')).toBeVisible();
+
+  await followLinkAt('2027-03-11T10:00Z');
+  const someoneElse = await given.employee();
+  await enterPassword(page, someoneElse.user);
+  await expect(text(page, 'Data left')).toBeVisible();
 });
 
 test('signing out ends the session, and keeps the chosen language', async ({

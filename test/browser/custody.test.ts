@@ -6,7 +6,6 @@ import {
   expectAccessible,
   field,
   heading,
-  openAs,
   signIn,
   test as base,
   text,
@@ -83,7 +82,7 @@ test('a leaver is out in one step, and Activity says who did it', async ({ page,
   await custodyOf(manager, line).give('Luca Bruno');
   const leaver = await given.holderOf(line);
   await given.link(await given.employee({ companyId: line.companyId }), line);
-  await openAs(page, leaver);
+  await signIn(page, leaver);
 
   await open(desk, manager, `/lines/${line.id}/access`);
   await expect(text(desk, 'Linked this SIM on 8 Jan 2027')).toBeVisible();

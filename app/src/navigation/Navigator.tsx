@@ -45,7 +45,7 @@ export function Navigator({ audience, screens, children: overlay }: Props) {
   useEffect(() =>
     useSession.subscribe(({ ending }, { session }) => {
       const state = session && ending === 'expired' && container.getRootState();
-      if (state) returnAfterSignIn(getPathFromState(state, linking.config));
+      if (state) returnAfterSignIn(session.user.id, getPathFromState(state, linking.config));
     }),
   );
 

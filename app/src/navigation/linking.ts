@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { Platform } from 'react-native';
 
+import { useSession } from '../api/session';
 import { linkSource, readOpeningPath } from '../device/links';
 import type { ScreenDefinition } from './screen';
 
@@ -14,9 +15,13 @@ export async function rememberOpeningLink(): Promise<void> {
   openingPath = await readOpeningPath();
 }
 
-/** Makes the next sign-in lead here. */
-export function returnAfterSignIn(path: string): void {
-  openingPath = path;
+/** Makes the next sign-in lead here, if it is this user's. */
+export function returnAfterSignIn(userId: string, path: string): void {
+  const stopWaiting = useSession.subscribe(({ session }) => {
+    if (!session) return;
+    if (session.user.id === userId) openingPath = path;
+    stopWaiting();
+  });
 }
 
 const pathsOf = (screens: ScreenDefinition[]) =>

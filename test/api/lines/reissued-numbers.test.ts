@@ -48,6 +48,12 @@ test('a reissue that is announced early takes the number only on its day', async
   expect((await given.holderOf(line)).user.primaryLineId).toBe(line.id);
 });
 
+test('a new number that is announced early does not lock its holder out', async () => {
+  const { line, user } = await given.employee();
+  await given.feed('lines', { ...line, number: '+393667778800', numberSince: '2027-01-15' });
+  expect((await given.signIn({ phone: '+393667778800' })).user.id).toBe(user.id);
+});
+
 test('the line in service has the number, even when its ceased forerunner arrives later', async () => {
   const line = await given.line({ cycleStart: '2026-06-01' });
   await given.line({ number: line.number, status: 'ceased', cycleStart: '2026-09-01' });

@@ -6,7 +6,7 @@ import { Linking, Platform } from 'react-native';
 
 import { systemAlerts } from '../../../app/src/device/notifications';
 import { aUsage } from '../../support/records';
-import { launchAs, press, scene } from '../phone';
+import { expectText, launchAs, press, scene } from '../phone';
 
 const openURL = jest.spyOn(Linking, 'openURL');
 const openSettings = jest.spyOn(Linking, 'openSettings');
@@ -70,3 +70,10 @@ if (Platform.OS === 'android') {
     expect(await systemAlerts.permission()).toBe('denied');
   });
 }
+
+test('a tap that starts the app opens its screen', async () => {
+  const request = { identifier: 'an-id', content: { data: { path: '/lines/L-101/usage' } } };
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({ notification: { request } });
+  await launchAs(scene.sessions.employee);
+  await expectText('Dati per giorno');
+});

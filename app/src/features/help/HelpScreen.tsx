@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { MAX_QUESTION_LENGTH } from '@telecom/contract/features/help/rules';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import { useState } from 'react';
 
 import { useIsOnline } from '../../device/network';
 import type { ScreenProps } from '../../navigation/screen';
@@ -14,7 +15,8 @@ import { FaqsByCategory } from './FaqsByCategory';
 export function HelpScreen({ route, navigation }: ScreenProps<'Help'>) {
   const { t } = useLingui();
   const isOnline = useIsOnline();
-  const q = route.params?.q?.slice(0, MAX_QUESTION_LENGTH);
+  // Not in the URL, since people may type a PIN into their question.
+  const [q, setQ] = useState('');
 
   return (
     <Screen title={t`Help`} width="reading">
@@ -33,8 +35,7 @@ export function HelpScreen({ route, navigation }: ScreenProps<'Help'>) {
           isOnline ? undefined : t`Searching needs a connection. You can still browse by topic.`
         }
         maxLength={MAX_QUESTION_LENGTH}
-        defaultValue={q}
-        onSearch={(text) => navigation.setParams({ q: text || undefined })}
+        onSearch={setQ}
       />
       {q && isOnline ? (
         <FaqMatches q={q} />

@@ -7,7 +7,7 @@ import type { ScreenDefinition } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
   interface TabParams {
-    Help: { topic?: string; q?: string } | undefined;
+    Help: { topic?: string } | undefined;
   }
 }
 

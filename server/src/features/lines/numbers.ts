@@ -6,17 +6,19 @@ import type { Db, Tx } from '../../db/database.ts';
 
 /** The mobile line that has this number now, if one does. */
 export function mobileLineWithNumber(db: Db, clock: Clock, number: string) {
-  // Its latest line has it at once, unless billing has stated a day that is still to come.
-  const day = sql`(
-    select greatest(${todayInRome(clock)}::date, max(since) filter (where not since_is_stated))
-    from line_numbers
-    where number = ${number} and upper_inf(period)
+  // Its latest line in service, unless billing has given that one a day that is still to come.
+  const holder = sql<string>`(
+    select line_id
+    from line_numbers as held
+    join lines on lines.id = held.line_id and lines.number = held.number
+    where held.number = ${number} and lines.status <> 'ceased'
+    order by since_is_stated and since > ${todayInRome(clock)}, since desc, arrival desc
+    limit 1
   )`;
+  // A statement that has waited for the line's lock checks only these conditions again.
   return db
-    .selectFrom('lineNumbers')
-    .innerJoin('lines', 'lines.id', 'lineNumbers.lineId')
-    .where('lineNumbers.number', '=', number)
-    .where(sql<boolean>`line_numbers.period @> ${day}`)
+    .selectFrom('lines')
+    .where('lines.id', '=', holder)
     .where('lines.number', '=', number)
     .where('lines.kind', '=', 'mobile')
     .where('lines.status', '<>', 'ceased');
