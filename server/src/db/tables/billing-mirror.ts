@@ -53,7 +53,6 @@ export interface BillingMirrorTables {
     creditAsOf: Date | null;
     cycleStart: string;
   };
-  lineNumbers: { number: string; lineId: string; period: string };
   lineOptions: { lineId: string; optionId: string; activeFrom: string; activeUntil: string | null };
   sims: { lineId: string; iccid: string; pinEnc: string; pukEnc: string; activatedAt: string };
   simKey: { fingerprint: string };
