@@ -1,8 +1,13 @@
 /** The panel page's script. It is sent as text, so it can use nothing from outside itself. */
 export function runInBrowser(): void {
+  let [lastAsked, lastDrawn] = [0, 0];
+
   async function refresh() {
+    const turn = ++lastAsked;
     const response = await fetch('/');
     const fresh = new DOMParser().parseFromString(await response.text(), 'text/html');
+    if (turn < lastDrawn) return;
+    lastDrawn = turn;
     for (const shown of document.querySelectorAll('[data-live]')) {
       const latest = fresh.getElementById(shown.id);
       if (latest && !latest.isEqualNode(shown)) shown.replaceWith(latest);
@@ -19,9 +24,10 @@ export function runInBrowser(): void {
       body: new URLSearchParams(fields),
     });
     if (response.ok) await fetch('/settle', { method: 'POST' });
+    // First, so that nothing moves under the pointer once the outcome shows.
+    await refresh();
     output.className = response.ok ? '' : 'error';
     output.textContent = (await response.json()).message;
-    await refresh();
   }
 
   document.addEventListener('submit', (event) => {

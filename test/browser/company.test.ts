@@ -26,7 +26,7 @@ test('acceptance 10: fixed-line request progress', async ({ page, panel, given }
   const requests = panel.getByRole('region', { name: 'Fixed-line requests' });
   async function moveTo(next) {
     await requests.getByLabel('Step').selectOption(next);
-    await button(requests, 'Move request').click();
+    await button(requests, `Move ${request.address}`).click();
     await expect(requests.getByRole('status')).toHaveText(`${request.address}: ${next}.`);
   }
 

@@ -4,9 +4,10 @@ import { todayInRome } from '@telecom/server/clock';
 import { html } from 'htm/preact';
 import { z } from 'zod';
 
-import { Field } from '../parts.ts';
+import { Field, Table } from '../parts.ts';
 import { PanelError, type Section } from '../section.ts';
 
+const SHOWN = 20;
 const DAYS_TO_THE_VISIT = 7;
 
 const move = z.object({ id: z.string(), step: z.enum(requestSteps) });
@@ -18,29 +19,34 @@ export const fixedLinesSection: Section = {
     const requests = await mirror
       .selectFrom('fixedLineRequests')
       .selectAll()
-      .orderBy('updatedAt', 'desc')
-      .orderBy('id')
-      .limit(50)
+      .orderBy('id', 'desc')
+      .limit(SHOWN)
       .execute();
-    const choices = requests.map(
-      ({ id, companyId, address, step }) =>
-        html`<option value=${id}>${companyId}, ${address}: ${step}</option>`,
-    );
+    const rows = requests.map(({ id, companyId, address, step }) => [
+      companyId,
+      html`${address}: <b>${step}</b>`,
+      html`
+        <button
+          form="move-request"
+          class="quiet"
+          name="id"
+          value=${id}
+          aria-label="Move ${address}"
+        >
+          Move
+        </button>
+      `,
+    ]);
 
     return html`
-      <form action="/fixed-line-requests">
-        <${Field} wide label="Request">
-          <select id="fixed-line-requests" name="id" required data-live>
-            ${choices}
-          </select>
-        <//>
-        <${Field} label="Step">
+      <form id="move-request" action="/fixed-line-requests">
+        <${Field} wide label="Step to move a request to">
           <select name="step">
-            ${requestSteps.map((step) => html`<option>${step}</option>`)}
+            ${requestSteps.map((step) => html`<option selected=${step === 'activated'}>${step}</option>`)}
           </select>
         <//>
-        <button>Move request</button>
       </form>
+      <div id="fixed-line-requests" data-live><${Table} rows=${rows} /></div>
     `;
   },
 
