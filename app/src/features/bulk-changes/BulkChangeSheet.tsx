@@ -33,19 +33,20 @@ export function BulkChangeSheet({ selection, onOrdered, onClose }: Props) {
 
   if (option && catalogue.data) {
     const { id: optionId, name } = option;
+    const { today } = catalogue.data;
     const preview = (endsOn?: string) => (
-      <Preview request={{ selection, type, optionId, endsOn }} onOrdered={onOrdered} />
+      <Preview
+        request={{ selection, type, optionId, endsOn }}
+        today={today}
+        onOrdered={onOrdered}
+      />
     );
     return (
       <Sheet
         title={type === 'addOption' ? t`Activate ${name}` : t`Deactivate ${name}`}
         onClose={onClose}
       >
-        {type === 'addOption' ? (
-          <LastDayPicker today={catalogue.data.today}>{preview}</LastDayPicker>
-        ) : (
-          preview()
-        )}
+        {type === 'addOption' ? <LastDayPicker today={today}>{preview}</LastDayPicker> : preview()}
         <Button
           variant="quiet"
           label={t`Choose another option`}

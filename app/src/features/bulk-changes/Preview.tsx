@@ -28,11 +28,12 @@ const FEW = 3;
 
 interface Props {
   request: BulkRequest;
+  today: string;
   onOrdered: (bulkChangeId: string) => void;
 }
 
 /** What a bulk change costs and leaves out, with the button that orders it. */
-export function Preview({ request, onOrdered }: Props) {
+export function Preview({ request, today, onOrdered }: Props) {
   const { t } = useLingui();
   const describeFailure = useDescribeFailure();
   const preview = useQuery({
@@ -56,7 +57,7 @@ export function Preview({ request, onOrdered }: Props) {
     <QueryView query={preview}>
       {(data) => (
         <>
-          <Terms request={request} preview={data} />
+          <Terms request={request} today={today} preview={data} />
           <Skipped groups={data.skipped} />
           {data.lines > 0 || mayHaveOrdered ? (
             <SubmitButton
@@ -74,14 +75,12 @@ export function Preview({ request, onOrdered }: Props) {
 
 function Terms({
   request: { type, endsOn },
+  today,
   preview,
-}: {
-  request: BulkRequest;
-  preview: BulkPreview;
-}) {
+}: Omit<Props, 'onOrdered'> & { preview: BulkPreview }) {
   const { t } = useLingui();
   const formatDate = useFormatDate();
-  const start = useOrderStart();
+  const start = useOrderStart(today);
   const isAdding = type === 'addOption';
   return (
     <Facts

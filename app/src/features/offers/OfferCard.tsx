@@ -26,7 +26,7 @@ export function OfferCard({ lineId, offer, comparison: { current, hasClosedCycle
   const { t } = useLingui();
   const navigation = useNavigation();
   const line = useLine(lineId).data;
-  const start = useOrderStart();
+  const start = useOrderStart(line?.today);
   const [isChosen, setChosen] = useState(false);
   const isTooSmall = tooSmallFor.length > 0;
   const fee = formatEuros(monthlyFeeCents);

@@ -19,7 +19,7 @@ interface Props {
 
 export function OptionSheet({ line, plan, option, type, onClose }: Props) {
   const { t } = useLingui();
-  const start = useOrderStart();
+  const start = useOrderStart(line.today);
   const isAdding = type === 'addOption';
   const others = plan.options.filter(({ id }) => id !== option.id);
   const totalCents = (isAdding ? [...others, option] : others).reduce(

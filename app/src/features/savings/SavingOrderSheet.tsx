@@ -4,13 +4,14 @@ import { formatEuros } from '@telecom/contract/money';
 import { formatPhone } from '@telecom/contract/phone';
 
 import { call } from '../../api/call';
+import { useLine } from '../lines/queries';
 import { OrderSheet } from '../offers/OrderSheet';
 import { useOrderStart } from '../offers/use-order-start';
 
 export function SavingOrderSheet({ saving, onClose }: { saving: Saving; onClose: () => void }) {
   const { t } = useLingui();
   const { lineId, offer, option, cheaperOffer } = saving;
-  const start = useOrderStart();
+  const start = useOrderStart(useLine(lineId).data?.today);
   const params = { lineId };
   const [line, yearly] = [formatPhone(saving.number), formatEuros(saving.yearlyCents)];
 
