@@ -75,9 +75,24 @@ test('an alert stays while its condition holds, and a removed one never comes ba
   expect(await inboxOf(await given.signIn({ email: manager.user.email }))).toEqual(holding);
 });
 
+test("a ceased line's login goes after 90 days, unless billing takes the cessation back", async () => {
+  const [gone, restored] = [await given.employee(), await given.employee()];
+  const ceased = ({ line }) => ({ ...line, status: 'ceased' });
+  const hasLogin = ({ user }) =>
+    db.selectFrom('users').select('id').where('id', '=', user.id).executeTakeFirst().then(Boolean);
+  await given.feed('lines', ceased(gone), ceased(restored));
+
+  await sweepAfter(89);
+  await given.feed('lines', ceased(gone), restored.line);
+  expect(await hasLogin(gone)).toBe(true);
+
+  await sweepAfter(90);
+  expect([await hasLogin(gone), await hasLogin(restored)]).toEqual([false, true]);
+});
+
 const withoutPeriod = {
   'goes by whole cycles': 'dailyUsage cycleUsage',
-  'goes with its login or its send': `users simLinks notificationSettings mutedThresholds
+  'goes with its login or its send': `simLinks notificationSettings mutedThresholds
     chatThreads invoiceRecipients`,
   'is a queue that a sweep empties': 'linesToRank loginsToAlert',
   'is cleared by what writes it': 'rateLimits invoiceComparisons invoiceChanges',

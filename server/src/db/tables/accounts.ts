@@ -12,6 +12,7 @@ export interface AccountTables {
     consentVersion: string | null;
     consentedAt: Date | null;
     createdAt: Date;
+    lineCeasedAt: Date | null;
   };
   simLinks: {
     userId: string;

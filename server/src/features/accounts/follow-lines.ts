@@ -7,8 +7,8 @@ const loaded = sql`(select * from lines where id in (select id from staged)) as 
 const hasLeft = sql`(line.status = 'ceased' or line.company_id <> users.company_id)`;
 
 /** Brings logins into step with the lines just loaded, in the load's own transaction. */
-export async function followStagedLines(tx: Tx): Promise<void> {
-  // The holder's login itself stays, though nobody can reach it, in case billing corrects itself.
+export async function followStagedLines(tx: Tx, now: Date): Promise<void> {
+  // The holder's login stays for a while, out of reach, in case billing corrects itself.
   await sql`
     delete from sessions
     using ${loaded}, sim_links, users
@@ -35,9 +35,11 @@ export async function followStagedLines(tx: Tx): Promise<void> {
   `.execute(tx);
 
   await sql`
-    update users set company_id = line.company_id
+    update users
+    set company_id = line.company_id,
+      line_ceased_at = case when line.status = 'ceased' then coalesce(line_ceased_at, ${now}) end
     from ${loaded}
     join sim_links on sim_links.line_id = line.id and sim_links.is_primary
-    where users.id = sim_links.user_id and users.company_id <> line.company_id
+    where users.id = sim_links.user_id and (${hasLeft} or line_ceased_at is not null)
   `.execute(tx);
 }

@@ -48,7 +48,7 @@ export const lines = defineKind({
     const changed = await replaceByKey();
     await releaseHolds(tx);
     const regrouped = await trackStagedNumbers(tx, leftNumbers);
-    await followStagedLines(tx);
+    await followStagedLines(tx, clock.now());
     await recountCycles(tx, [...rescheduled, ...regrouped]);
     return changed;
   },

@@ -25,6 +25,7 @@ export const periods = {
   sessions: { days: 0, after: 'expiresAt' },
   // They are fetched from billing again when they are next wanted.
   invoiceFiles: { days: 30, after: 'fetchedAt' },
+  users: { days: 90, after: 'lineCeasedAt' },
   rejectedRecords: { days: 90, after: 'rejectedAt' },
   // The row is what keeps its alert from being raised again.
   notifications: { days: YEAR, after: 'createdAt', unless: stillHoldsOn },

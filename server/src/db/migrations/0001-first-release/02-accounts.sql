@@ -7,8 +7,11 @@ create table users (
   consent_version text,
   consented_at timestamptz,
   created_at timestamptz not null,
+  -- When an employee's primary line was seen to cease.
+  line_ceased_at timestamptz,
   constraint only_agents_have_no_company check ((role = 'agent') = (company_id is null))
 );
+create index on users (line_ceased_at) where line_ceased_at is not null;
 
 -- An employee's login belongs to their primary line, never to its number.
 create table sim_links (
