@@ -27,7 +27,11 @@ export async function createHttpServer(context: Context, api: Api): Promise<Fast
     requestTimeout: 60_000,
     // A request that is already on its way when the server stops is still answered.
     return503OnClosing: false,
-    frameworkErrors: sendProblem,
+    // An address that cannot be decoded would break the app's own router too.
+    frameworkErrors: (error, request, reply) =>
+      webRoot && isScreenAddress(request)
+        ? reply.redirect('/not-found')
+        : sendProblem(error, request, reply),
   });
   app.setErrorHandler(sendProblem);
   serveApi(app, context, api);

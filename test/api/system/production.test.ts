@@ -1,4 +1,3 @@
-import getPort from 'get-port';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { createScratchDatabase } from '../../../dev/databases.ts';
@@ -20,10 +19,9 @@ const settings = {
 };
 
 async function startOn(databaseUrl) {
-  const port = await getPort();
-  const server = start({ ...settings, DATABASE_URL: databaseUrl, PORT: port });
+  const server = start({ ...settings, DATABASE_URL: databaseUrl, PORT: 0 });
   await expect.poll(server.output).toContain('Server listening');
-  return { ...server, url: `http://127.0.0.1:${port}` };
+  return { ...server, url: server.output().match(/Server listening at ([^"]+)/)[1] };
 }
 
 async function emptyDatabase() {
@@ -92,4 +90,5 @@ test('serves the web app at every screen address, compressed and cacheable', asy
   }
   expect((await fetch(`${url}/_expo/gone.js`)).status).toBe(404);
   expect((await fetch(`${url}/api/gone`)).status).toBe(404);
+  expect(await fetch(`${url}/lines/%E0`)).toMatchObject({ status: 200, url: `${url}/not-found` });
 });
