@@ -6,6 +6,7 @@ import pMap from 'p-map';
 
 import { fromNow } from '../../clock.ts';
 import type { Context } from '../../context.ts';
+import { lock } from '../../db/database.ts';
 import type { Sweep } from '../../jobs/sweep.ts';
 import { deliverMail } from '../../mail.ts';
 import { describeUser } from '../accounts/users.ts';
@@ -42,7 +43,7 @@ async function takeDue({ db, clock }: Context, role: CustomerRole): Promise<Due[
   const isDue = sql`
     forward_at <= ${clock.now()} and (select role from users where id = user_id) = ${role}
   `;
-  const { rows } = await sql<Due>`
+  const putOff = sql<Due>`
     update notifications set forward_at = ${fromNow(clock, RETRY_AFTER_MS)}
     where (user_id, id) in (
       select user_id, id from notifications
@@ -53,7 +54,12 @@ async function takeDue({ db, clock }: Context, role: CustomerRole): Promise<Due[
       for update skip locked
     )
     returning *
-  `.execute(db);
+  `;
+  const { rows } = await db.transaction().execute(async (tx) => {
+    // Side by side, two sweeps could each take some of a login's rows, and send two messages.
+    await lock(tx, `forwarding to ${role}`);
+    return putOff.execute(tx);
+  });
   return rows.toSorted((a, b) => b.id - a.id);
 }
 
