@@ -7,6 +7,8 @@ import { jobs, sweeps } from '@telecom/server/features/jobs';
  */
 export async function settle(context: Context, dueSweeps = sweeps): Promise<void> {
   const { queue } = context;
+  // An attempt that is under way may yet fail, and become a retry.
+  await drain(context);
   for (const { name } of jobs) {
     for (const { id } of await queue.findJobs(name, { where: { state: 'retry' } })) {
       await queue.update(name, undefined, { id, startAfter: new Date(0) });

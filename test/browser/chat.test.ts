@@ -100,6 +100,7 @@ test('an unsent message outlasts a restart but not the session, and one whose ac
   network = 'up';
   await write(page, 'hello');
   await expect(text(page, 'The automatic assistant is answering.')).toBeVisible();
+  await expect(said(page, 'Sending…')).toHaveCount(0);
   await page.reload();
   await write(page, 'When does the offer renew?');
   await expect(said(page, /renews on/)).toBeVisible();

@@ -51,13 +51,15 @@ test('a standard SIM shows no credit, and no bar for what is unlimited or not in
 
 test('a line that does not load offers a retry', async ({ page, given }) => {
   const employee = await given.employee();
-  await page.route(`**/api/lines/${employee.line.id}`, (route) =>
-    route.abort('internetdisconnected'),
-  );
+  const line = `**/api/lines/${employee.line.id}`;
+  // A stream that opens would read the line again by itself.
+  for (const url of [line, '**/notifications/stream']) {
+    await page.route(url, (route) => route.abort('internetdisconnected'));
+  }
   await openAs(page, employee);
   await expect(heading(page, 'This did not load')).toBeVisible();
 
-  await page.unrouteAll();
+  await page.unroute(line);
   await button(page, 'Try again').click();
   await expect(text(page, 'Data left')).toBeVisible();
 });

@@ -14,6 +14,7 @@ test("each of a manager's and an agent's screens asks side by side, and is drawn
   given,
   world,
 }) => {
+  test.slow();
   const manager = await givenManager(world);
   const { companyId, line } = manager;
   const [promotion, request, option] = [aPromotion(), aRequest(companyId), anOption()];

@@ -35,9 +35,11 @@ async function holdReplies(page, url) {
 /** Opens the app again an hour later. The API answers nothing until the result is called. */
 async function returnOnSilentNetwork(page) {
   const released = Promise.withResolvers();
+  // Away from the app first, or a reply on its way would be stored under the later time.
+  await page.goto('/manifest.json');
   await page.clock.setSystemTime(Date.now() + 3_600_000);
   await page.route('**/api/**', (route) => released.promise.then(() => route.continue()));
-  await page.reload();
+  await page.goto('/');
   return released.resolve;
 }
 
@@ -156,6 +158,12 @@ test('a manager can read but not change anything offline, and nothing is sent la
 
   await expectDisabledWhileOffline(button(page, 'Send'));
   await expectDisabledWhileOffline(button(page, 'View PDF'));
+
+  await page.goto(`/lines/${line.id}/access`);
+  await expectDisabledWhileOffline(button(page, 'Give to someone'));
+  await expectDisabledWhileOffline(button(page, 'End access'));
+  await page.goto(`/lines/${line.id}/lost-or-stolen`);
+  await expectDisabledWhileOffline(button(page, 'Block the SIM'));
 
   await page.goto(`/lines/${line.id}/offer`);
   await row(page, 'Giga Extra').click();

@@ -35,6 +35,8 @@ async function exportFrom(page) {
   return readExport(await readFile(await (await download).path()));
 }
 
+test.slow();
+
 // One test, since the demo takes longer to fill than either job to do.
 test("the large company's manager explains the bill, and lowers it", async ({
   page,

@@ -70,6 +70,8 @@ test('a manager reads the chart by mouse, by keyboard and in words', async ({ pa
   await openAs(page, await given.managerOf(line.companyId), `/lines/${line.id}/usage`);
 
   const chart = chartOf(page);
+  // The forecast above it moves the chart when it comes.
+  await expect(button(page, 'See options')).toBeVisible();
   await page.mouse.move(...(await barAbroad(page)));
   await expect(chart).toHaveAttribute('aria-valuetext', /5 January.*In Italy 380.*Abroad 500/);
   for (const [key, day] of [

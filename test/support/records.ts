@@ -3,16 +3,16 @@ let serial = 0;
 const next = (digits) => String(++serial).padStart(digits, '0');
 
 export const aCompany = (fields) => ({
-  id: `C-${next(4)}`,
+  id: `C-${next(6)}`,
   name: 'Officina Prova S.r.l.',
   vatNumber: next(11),
-  billingAccount: `BA-${next(4)}`,
+  billingAccount: `BA-${next(6)}`,
   offerFamily: 'A',
   ...fields,
 });
 
 export const anOffer = (fields) => ({
-  id: `O-${next(4)}`,
+  id: `O-${next(6)}`,
   name: 'Prova 10',
   monthlyFeeCents: 999,
   dataMb: 10240,
@@ -24,7 +24,7 @@ export const anOffer = (fields) => ({
 });
 
 export const anOption = (fields) => ({
-  id: `P-${next(4)}`,
+  id: `P-${next(6)}`,
   name: 'Extra 1 GB',
   description: 'Un giga in più.',
   feeCents: 200,
@@ -33,7 +33,7 @@ export const anOption = (fields) => ({
 });
 
 export const aLine = (fields) => ({
-  id: `L-${next(4)}`,
+  id: `L-${next(6)}`,
   kind: 'mobile',
   number: `+39340${next(7)}`,
   simType: 'prepaidBusiness',

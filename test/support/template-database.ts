@@ -10,7 +10,10 @@ export default async function createTemplate() {
   flushCompileCache();
   const variables = readDevVariables();
   const { url, drop } = await createScratchDatabase(variables.DATABASE_URL);
-  const world = await startWorld({ ...variables, DATABASE_URL: url, HOST: '127.0.0.1', PORT: 0 });
+  const world = await startWorld(
+    { ...variables, DATABASE_URL: url, HOST: '127.0.0.1', PORT: 0 },
+    { sweeps: [] },
+  );
   await world.close();
   process.env.TEMPLATE_DATABASE_URL = url;
   return drop;

@@ -14,7 +14,8 @@ const idsOf = async (manager, query) =>
   (await readAllPages(manager, '/lines', query)).map(({ id }) => id);
 
 test('a line is found by its holder, cost centre or ICCID, whatever the accents and case', async () => {
-  const { manager, lines } = await givenFleet(world, [{}, {}, {}]);
+  const fleet = [1, 2, 3].map((last) => ({ number: `347000001${last}` }));
+  const { manager, lines } = await givenFleet(world, fleet);
   const [first, second, unnamed] = lines.map(({ id }) => id);
   await name(manager, lines[0], { holderName: ' Niccolò  D’Angelo ', costCentre: 'Qualità' });
   await name(manager, lines[1], { holderName: 'Éva Bianchi', costCentre: 'acquisti' });

@@ -29,28 +29,22 @@ test(
   'creates its database, keeps the demo current, stops on Ctrl-C and keeps its data',
   { timeout: 180_000 },
   async () => {
-    const env = {
-      DATABASE_URL: await missingDatabase(),
-      PORT: await getPort(),
-      PANEL_PORT: await getPort(),
-    };
-    const origin = `http://127.0.0.1:${env.PORT}`;
-    const panel = (path, fields) =>
-      fetch(`http://127.0.0.1:${env.PANEL_PORT}${path}`, {
-        method: 'POST',
-        body: new URLSearchParams(fields),
-      });
+    const env = { DATABASE_URL: await missingDatabase(), PORT: 0, PANEL_PORT: 0 };
 
     async function whileRunning(work) {
       const dev = startDev(env);
       await expect.poll(dev.output, { timeout: 80_000 }).toContain(DEMO_PASSWORD);
-      const result = await work();
+      const [origin, panel] = dev
+        .output()
+        .match(/http:\/\/[\d.]+:\d+/g)
+        .slice(-2);
+      const result = await work(origin, panel);
       dev.child.kill('SIGINT');
       expect((await dev.result).exitCode).toBe(0);
       return result;
     }
 
-    async function demoLine() {
+    async function demoLine(origin) {
       const login = { phone: demoLogins[0].name, password: DEMO_PASSWORD };
       const { token, user } = bodyOf(await createClient(origin).post('/auth/login', login));
       const { today, lastUsageOn, usage } = await createClient(origin, token).read(
@@ -61,10 +55,11 @@ test(
     }
 
     const inAnotherCycle = addDays(dayInRome(new Date()), 40);
-    const before = await whileRunning(async () => {
-      await panel('/clock', { now: `${inAnotherCycle}T10:00Z` });
-      await panel('/settle');
-      return demoLine();
+    const before = await whileRunning(async (origin, panel) => {
+      const body = new URLSearchParams({ now: `${inAnotherCycle}T10:00Z` });
+      await fetch(`${panel}/clock`, { method: 'POST', body });
+      await fetch(`${panel}/settle`, { method: 'POST' });
+      return demoLine(origin);
     });
     expect(before.today).toBe(inAnotherCycle);
     expect(await whileRunning(demoLine)).toEqual(before);

@@ -25,7 +25,7 @@ test('readiness follows the database, and liveness does not', async () => {
 
 test('the server outlives its database connections', async () => {
   await world.store.pool.query(
-    'select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and usename = current_user and pid <> pg_backend_pid()',
+    'select pg_terminate_backend(pid, 20000) from pg_stat_activity where datname = current_database() and usename = current_user and pid <> pg_backend_pid()',
   );
   await expect.poll(() => world.logs.join()).toContain('database connection lost');
   await expect.poll(async () => (await api.get('/health')).status).toBe(200);

@@ -16,7 +16,7 @@ const NEW = 'n'.repeat(32);
 /** A further server on the same database, with these settings changed. */
 async function restartWith(changes) {
   const variables = { ...old, DATABASE_URL: world.databaseUrl, PORT: 0, LOG_LEVEL: 'silent' };
-  const server = await startWorld({ ...variables, ...changes });
+  const server = await startWorld({ ...variables, ...changes }, { sweeps: [] });
   return {
     ...server,
     as: (token) => createClient(server.url, token),

@@ -6,10 +6,10 @@ import { asManager, expectText, press, receiveLink, type } from '../phone';
 test('a manager gives a line to someone', async () => {
   await asManager('lines/L-104/access');
   await press('Assegna a qualcuno');
-  await type('Nome del nuovo assegnatario', 'Davide Conti');
+  await type('Nome del nuovo assegnatario', 'Sara Gallo');
   await press('Assegna la linea');
   await waitFor(() => expect(screen.queryByText('A chi assegni la linea?')).toBeNull());
-  expect(screen.getByRole('heading', { name: 'Davide Conti' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Sara Gallo' })).toBeOnTheScreen();
 });
 
 test('Activity lists that, and leads back to the line', async () => {

@@ -63,21 +63,19 @@ test('a sheet is never under the keyboard, turns with the phone, and closes on B
 });
 
 test.each([
-  ['a screen', '', '/lines/L-101'],
-  ['a list', 'lines/L-101/top-ups', '/lines/L-101/top-ups'],
-])('pulling %s reads it again', async (_, path, url) => {
+  ['a screen', '', 'Dati rimasti', { url: '/lines/L-101' }],
+  ['a list', 'lines/L-101/top-ups', 'Riuscita', { url: '/lines/L-101/top-ups', params: {} }],
+])('pulling %s reads it again', async (_, path, content, read) => {
   const request = jest.spyOn(axios, 'request');
-  const expectRead = () => expect(request).toHaveBeenCalledWith(expect.objectContaining({ url }));
   await asEmployee(path);
-  await waitFor(expectRead);
-  await expectText(/^€/);
+  await expectText(content);
   const list = nativeViews('RCTScrollView').findLast(({ props }) => props.refreshControl);
   const control = () => list.props.refreshControl.props;
 
   request.mockClear();
   await act(() => {
     control().onRefresh();
-    expectRead();
+    expect(request).toHaveBeenCalledWith(expect.objectContaining(read));
   });
   await waitFor(() => expect(control().refreshing).toBe(false));
 });

@@ -60,17 +60,17 @@ async function measureBacklog({ db, clock, queue }: Context, registry: Registry)
     'The age of the oldest unfinished job.',
     'queue',
   );
-  for (const { name } of [...jobs, ...sweeps]) {
-    let oldest = Date.now();
+  for (const { name } of await queue.getQueues([...jobs, ...sweeps].map((work) => work.name))) {
+    let ageMs = 0;
     for (const state of ['created', 'retry', 'active'] as const) {
       const [job] = await queue.findJobs(name, {
         where: { state },
         orderBy: { createdOn: 'asc' },
         limit: 1,
       });
-      if (job) oldest = Math.min(oldest, job.createdOn.getTime());
+      if (job) ageMs = Math.max(ageMs, Date.now() - job.createdOn.getTime());
     }
-    ages.set({ queue: name }, Math.floor((Date.now() - oldest) / 1000));
+    ages.set({ queue: name }, Math.floor(ageMs / 1000));
   }
 }
 
