@@ -13,6 +13,7 @@ import { aStoreTopUp, cards, takenIn, watchLedger } from '../support/payments.ts
 
 const credit = (page, amount) => page.getByRole('group', { name: `Credit ${amount}` });
 const rows = (page, name) => page.getByRole('button', { name });
+const loseReply = (route) => route.fetch().then(() => route.abort('internetdisconnected'));
 
 test('acceptance 4: successful top-up', async ({ page, given }) => {
   await openAs(page, await given.employee());
@@ -73,8 +74,8 @@ test('€5 twice is two top-ups, but a retry after a lost reply is not a third',
 
   await openPaymentSheet(page, '€5,00');
   await expect(field(page, 'Card number')).toBeEmpty();
-  const loseReply = (route) => route.fetch().then(() => route.abort('internetdisconnected'));
   await page.route('**/api/lines/*/top-ups', loseReply, { times: 1 });
+  await page.route(/top-ups\?attempt=/, (route) => route.abort('internetdisconnected'));
   await enterCard(page, cards.approved);
   await button(page, 'Pay €5,00').click();
   await expect(button(page, 'Try again')).toBeVisible();
@@ -92,6 +93,25 @@ test('€5 twice is two top-ups, but a retry after a lost reply is not a third',
   await expect(rows(page, /€5,00 Succeeded/)).toHaveCount(2);
   await expect(credit(page, '€13,00')).toBeVisible();
   expect(takenIn(await ledger())).toBe(1000);
+});
+
+test('a reload during a payment leads to its receipt, and the next payment is a new one', async ({
+  page,
+  given,
+}) => {
+  await openAs(page, await given.employee());
+  const paid = Promise.withResolvers();
+  await page.route('**/api/lines/*/top-ups', (route) => route.fetch().then(paid.resolve), {
+    times: 1,
+  });
+  await payWith(page, cards.declined);
+  await paid.promise;
+  await page.reload();
+  await expect(heading(page, 'Top-up failed')).toBeVisible();
+
+  await button(page, 'Close').click();
+  await payWith(page, cards.approved);
+  await expect(text(page, 'The credit is now €13,00.')).toBeVisible();
 });
 
 test('a pending top-up survives closing the app, and follows the bank', async ({

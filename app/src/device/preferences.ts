@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { OfferFamily } from '@telecom/contract/features/accounts/rules';
 import type { Language } from '@telecom/contract/language';
+import type { Role } from '@telecom/contract/route';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -10,6 +11,8 @@ interface Preferences {
   language: Language | null;
   /** From the latest sign-in on this install. It names nobody and grants nothing. */
   deviceKey?: string;
+  /** Of the same sign-in. Sign-in opens on it. */
+  role?: Role;
 }
 
 /** What belongs to the install, and outlives a sign-out. */

@@ -23,6 +23,15 @@ test("billing's top-ups join the app's, once each, and add no credit of their ow
   expect((await world.internal.read('/internal/rejected-records')).items).toHaveLength(2);
 });
 
+test('an idempotency key finds its top-up, for the payer alone', async () => {
+  const employee = await given.employee();
+  const { body: paid } = await topUp(employee, { key: 'lost' });
+  await topUp(employee);
+  const path = `/lines/${employee.line.id}/top-ups?attempt=lost`;
+  expect(idsIn(await employee.read(path))).toEqual([paid.id]);
+  expect(idsIn(await (await given.managerOf(employee.line.companyId)).read(path))).toEqual([]);
+});
+
 test('a time is read in its usual spellings, and refused without an offset', async () => {
   const employee = await given.employee();
   const spellings = [

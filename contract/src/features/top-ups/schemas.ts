@@ -68,6 +68,7 @@ export const topUpSchemas = {
     query: pageQuery.extend({
       status: z.enum(topUpStatuses).optional(),
       channel: z.enum(topUpChannels).optional(),
+      attempt: text(200).min(1).optional().describe("An idempotency key of the caller's own."),
     }),
     output: pageOf(topUp),
   },

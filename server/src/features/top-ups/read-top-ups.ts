@@ -36,7 +36,7 @@ export function visibleTopUps(db: Db, caller: Caller) {
 type Filter = Request<'listTopUps'>['query'] & { lineId?: string };
 
 export async function listTopUps(db: Db, caller: Caller, filter: Filter) {
-  const { lineId, status, channel } = filter;
+  const { lineId, status, channel, attempt } = filter;
   let topUps = visibleTopUps(db, caller);
   if (lineId) {
     const line = await requireLine(db, caller, lineId);
@@ -44,6 +44,8 @@ export async function listTopUps(db: Db, caller: Caller, filter: Filter) {
   }
   if (status) topUps = topUps.where('topUps.status', '=', status);
   if (channel) topUps = topUps.where('channel', '=', channel);
+  if (attempt)
+    topUps = topUps.where((eb) => eb.and({ requestedBy: caller.userId, idempotencyKey: attempt }));
   return readPage(topUps, filter, {
     table: 'topUps',
     by: { createdAt: instant, id: billingId },
