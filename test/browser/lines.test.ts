@@ -76,7 +76,12 @@ test('a manager at a desk searches, sorts and opens lines, with the keyboard too
   const row = (name) => page.getByRole('row', { name });
 
   await expect(row(/^347/)).toHaveCount(1);
-  await page.getByRole('radio', { name: 'Any status' }).click();
+  await page.getByRole('radio', { name: 'All', exact: true }).press('Tab');
+  await expect(page.getByRole('radio', { name: 'Suspended' })).toBeFocused();
+  for (const name of ['Active', 'Any status']) {
+    await page.keyboard.press('ArrowLeft');
+    await expect(page.getByRole('radio', { name, checked: true })).toBeFocused();
+  }
   await page.getByRole('searchbox').fill('555 0002');
   await expect(row('347 555 0001')).toBeHidden();
   await row('347 555 0002').click();

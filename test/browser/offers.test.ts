@@ -118,3 +118,18 @@ test('an employee compares offers, is rejected once, and moves', async ({ page, 
   await expect(button(page, 'Change offer')).toHaveCount(0);
   await expect(heading(page, 'Requested changes')).toHaveCount(0);
 });
+
+test('a double click does not confirm what its first half has opened', async ({ page, given }) => {
+  await given.feed('options', anOption({ name: 'Sotto il dito' }));
+  const employee = await given.employee();
+  const writes = [];
+  page.on('request', (request) => request.method() === 'POST' && writes.push(request.url()));
+  await openAs(page, employee, `/lines/${employee.line.id}/offer`);
+
+  await row(page, 'Sotto il dito').click();
+  await button(page, 'Activate option').hover();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await button(page, 'Close').click();
+  expect(writes).toEqual([]);
+});

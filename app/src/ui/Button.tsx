@@ -53,11 +53,11 @@ export function Button(props: Props) {
 }
 
 /** Its label is for screen readers. */
-export function IconButton(props: Props & { icon: LucideIcon }) {
-  const { icon, busy } = props;
+export function IconButton(props: Props & { icon: LucideIcon; repeats?: boolean }) {
+  const { icon, busy, repeats } = props;
   const { pressable } = usePressable(props);
   return (
-    <Touchable {...pressable} style={styles.pill}>
+    <Touchable {...pressable} repeats={repeats} style={styles.pill}>
       {busy ? <Spinner /> : <Icon icon={icon} tone="accent" />}
     </Touchable>
   );

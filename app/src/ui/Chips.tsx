@@ -6,6 +6,7 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { radius, space, useColors, useIsWide } from './theme';
 import { Touchable } from './Touchable';
+import { useRadios } from './use-radios';
 
 /** One of many choices. With `scrolls`, a phone keeps them on one line that slides. */
 export function Chips<Value>({
@@ -16,6 +17,8 @@ export function Chips<Value>({
   scrolls,
 }: ChoiceProps<Value> & { scrolls?: boolean }) {
   const colors = useColors();
+  const values = choices.map((choice) => choice.value);
+  const radio = useRadios(values, value, onChange);
   const slides = !useIsWide() && scrolls;
   const line = useRef<ComponentRef<typeof ScrollView>>(null);
   const window = useWindowDimensions();
@@ -28,7 +31,7 @@ export function Chips<Value>({
 
   const chips = (
     <Stack row wrap={!slides} gap="sm" role="radiogroup" aria-label={label}>
-      {choices.map((choice) => {
+      {choices.map((choice, index) => {
         const isChosen = choice.value === value;
         const look = isChosen
           ? { backgroundColor: colors.accentSoft, borderColor: colors.accent }
@@ -36,10 +39,8 @@ export function Chips<Value>({
         return (
           <Touchable
             key={choice.label}
-            role="radio"
-            aria-checked={isChosen}
+            {...radio(index)}
             onLayout={isChosen ? bringIntoSight : undefined}
-            onPress={() => onChange(choice.value)}
             style={[styles.chip, look]}
           >
             <Text variant="label" tone={isChosen ? 'accent' : 'ink'} align="center">

@@ -154,7 +154,7 @@ export function BackButton() {
   if (!isPushed) return null;
   return (
     <Stack style={styles.back}>
-      <IconButton label={t`Back`} icon={ArrowLeft} onPress={() => navigation.goBack()} />
+      <IconButton repeats label={t`Back`} icon={ArrowLeft} onPress={() => navigation.goBack()} />
     </Stack>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { radius, space, useColors } from './theme';
 import { Touchable } from './Touchable';
+import { useRadios } from './use-radios';
 
 export interface ChoiceProps<Value> {
   /** What is being chosen, for screen readers. */
@@ -15,20 +16,20 @@ export interface ChoiceProps<Value> {
 /** One of two or three choices, side by side. */
 export function Segmented<Value>({ label, choices, value, onChange }: ChoiceProps<Value>) {
   const colors = useColors();
+  const values = choices.map((choice) => choice.value);
+  const radio = useRadios(values, value, onChange);
   return (
     <View
       role="radiogroup"
       aria-label={label}
       style={[styles.track, { backgroundColor: colors.mutedSoft }]}
     >
-      {choices.map((choice) => {
+      {choices.map((choice, index) => {
         const isChosen = choice.value === value;
         return (
           <Touchable
             key={choice.label}
-            role="radio"
-            aria-checked={isChosen}
-            onPress={() => onChange(choice.value)}
+            {...radio(index)}
             style={[
               styles.segment,
               isChosen && { backgroundColor: colors.surface, borderColor: colors.accent },

@@ -1,17 +1,37 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useId } from 'react';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
+import { isSecondTap } from '../device/double-tap';
 import { TOUCH_TARGET, useColors } from './theme';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
+  /** A quick second tap is meant, even if the first went to another such control. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-const toggleRoles = new Set(['checkbox', 'radio', 'switch']);
+const toggleRoles = new Set(['checkbox', 'switch']);
+
+let lastPressedId: string | undefined;
+
+/** A double tap must not also press whatever its first half has put under the finger. */
+function isMeantFor(id: string, press: GestureResponderEvent): boolean {
+  if (!isSecondTap(press)) lastPressedId = id;
+  return lastPressedId === id;
+}
 
 /** The base of all that can be pressed: big enough for a thumb, and it shows a hover and a press. */
-export function Touchable({ role = 'button', style, onPress, ...props }: Props) {
+export function Touchable({ role = 'button', style, onPress, repeats, ...props }: Props) {
   const colors = useColors();
+  const ownId = useId();
+  const id = repeats ? 'repeating' : ownId;
 
   // In a browser, Space presses only buttons by itself.
   const keyboard = toggleRoles.has(role) && {
@@ -25,7 +45,7 @@ export function Touchable({ role = 'button', style, onPress, ...props }: Props) 
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
+      onPress={(press) => isMeantFor(id, press) && onPress()}
       {...keyboard}
       {...props}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [

@@ -1,11 +1,19 @@
-import { test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { asEmployee, expectText, press } from '../phone';
 
-test('an employee sees the price of an option, and of another offer', async () => {
+const tapAt = async (timestamp, name) =>
+  fireEvent.press(await screen.findByRole('button', { name }), {
+    nativeEvent: { pageX: 180, pageY: 700, timestamp },
+  });
+
+test('an employee sees the price of an option, even after a double tap, and of another offer', async () => {
   await asEmployee();
   await press(/Offerta e opzioni/);
-  await press(/Extra 10 GB/);
+  await tapAt(1000, /Extra 10 GB/);
+  await tapAt(1200, /^Attiva/);
+  expect(screen.getByRole('button', { name: /^Attiva/ })).not.toBeBusy();
   await expectText('€17,49');
   await press('Chiudi');
 

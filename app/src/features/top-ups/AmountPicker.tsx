@@ -7,6 +7,7 @@ import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { radius, space, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useRadios } from '../../ui/use-radios';
 
 interface Props {
   value: TopUpAmountCents;
@@ -16,15 +17,14 @@ interface Props {
 export function AmountPicker({ value, onChange }: Props) {
   const { t } = useLingui();
   const colors = useColors();
+  const radio = useRadios(topUpAmountsCents, value, onChange);
   const chosen = { backgroundColor: colors.accentSoft, borderColor: colors.accent };
   return (
     <Stack row wrap gap="sm" role="radiogroup" aria-label={t`Amount`}>
-      {topUpAmountsCents.map((cents) => (
+      {topUpAmountsCents.map((cents, index) => (
         <Touchable
           key={cents}
-          role="radio"
-          aria-checked={cents === value}
-          onPress={() => onChange(cents)}
+          {...radio(index)}
           style={[styles.amount, cents === value ? chosen : { borderColor: colors.line }]}
         >
           <Text variant="heading" tone={cents === value ? 'accent' : 'ink'} align="center">
