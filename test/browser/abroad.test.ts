@@ -26,10 +26,19 @@ test('a traveller with no network finds prices and answers that they never opene
   const employee = await given.employee({ offer: { roamingDataMb: 5120 } });
   await given.feed('usage', aUsage(employee.line, { roaming: true, dataMb: 2048 }));
   await openAs(page, employee);
-  for (const reply of ['getLine', 'getRoaming', 'listFaqs']) await untilStored(page, reply);
+  for (const reply of ['getLine', 'getRoaming', 'listFaqs', 'getPlan', 'getUsage', 'listCharges'])
+    await untilStored(page, reply);
   await page.route('**/api/**', (route) => route.abort('internetdisconnected'));
   await page.reload();
 
+  for (const [name, content] of [
+    ['Offer and options', 'This line has no options.'],
+    ['Usage and charges', 'No charges in this cycle'],
+  ]) {
+    await page.getByRole('button', { name }).click();
+    await expect(text(page, content)).toBeVisible();
+    await button(page, 'Back').click();
+  }
   await page.getByRole('link', { name: 'Help' }).click();
   await expect(button(page, 'Where do I find my PIN and PUK?')).toBeVisible();
   await page.getByRole('link', { name: 'Home' }).click();

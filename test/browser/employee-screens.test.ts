@@ -15,11 +15,11 @@ test("each of an employee's screens asks side by side, and is drawn at once on a
   const employee = await given.employee();
   const { body: paid } = await topUp(employee);
   await given.feed('sims', aSim(employee.line));
+  const linked = await given.line({ companyId: employee.line.companyId });
+  await given.link(employee, linked);
   await openAs(page, employee);
 
   const ofLine = [
-    'usage',
-    'offer',
     'offer/change',
     'top-up',
     `top-up?topUpId=${paid.id}`,
@@ -40,6 +40,8 @@ test("each of an employee's screens asks side by side, and is drawn at once on a
   ];
   await expectRequestsSideBySide(page, [
     ...ofLine.map((end) => `/lines/${employee.line.id}/${end}`),
+    // Home asks ahead for these two of the chosen line.
+    ...['usage', 'offer'].map((end) => `/lines/${linked.id}/${end}`),
     ...others.map((path) => `/${path}`),
   ]);
 });

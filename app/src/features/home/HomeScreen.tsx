@@ -12,8 +12,9 @@ import { usePrefetchForOffline } from './use-prefetch-for-offline';
 export function HomeScreen() {
   const { t } = useLingui();
   const { companyName } = useUser();
-  const query = useLineOverview(useChosenLineId() ?? '');
-  usePrefetchForOffline();
+  const lineId = useChosenLineId() ?? '';
+  const query = useLineOverview(lineId);
+  usePrefetchForOffline(lineId);
   return (
     <Screen
       refreshable

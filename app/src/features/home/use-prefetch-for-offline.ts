@@ -1,4 +1,9 @@
-import { useIsRestoring, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  useIsRestoring,
+  useQueryClient,
+  type FetchQueryOptions,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { DAY_MS } from '@telecom/contract/calendar';
 import { useEffect } from 'react';
 
@@ -6,20 +11,31 @@ import { apiQuery } from '../../api/queries';
 import { useIsOnline } from '../../device/network';
 import { useLanguage } from '../../i18n/language';
 import { faqsQuery } from '../help/queries';
+import { useSimLinks } from '../sims/queries';
+import { chargesQuery, cycleReportQuery } from '../usage/queries';
 
-/** Stores the prices abroad and the FAQs once a day: they are first wanted where there is no network. */
-export function usePrefetchForOffline(): void {
+/** Stores, once a day, what a traveller may first want where there is no network. */
+export function usePrefetchForOffline(lineId: string): void {
   const queryClient = useQueryClient();
   const language = useLanguage();
   const isOnline = useIsOnline();
   const isRestoring = useIsRestoring();
+  const links = useSimLinks().data;
 
   useEffect(() => {
     if (isRestoring || !isOnline) return;
     const isOld = ({ queryKey }: { queryKey: QueryKey }) =>
       Date.now() - (queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0) > DAY_MS;
-    const [roaming, faqs] = [apiQuery('getRoaming'), faqsQuery('', language)];
-    if (isOld(roaming)) void queryClient.prefetchQuery(roaming);
-    if (isOld(faqs)) void queryClient.prefetchQuery(faqs);
-  }, [queryClient, language, isOnline, isRestoring]);
+    function store<Data, Key extends QueryKey>(query: FetchQueryOptions<Data, Error, Data, Key>) {
+      if (isOld(query)) void queryClient.prefetchQuery(query);
+    }
+
+    store(apiQuery('getRoaming'));
+    store(faqsQuery('', language));
+    store(apiQuery('getPlan', { params: { lineId } }));
+    store(cycleReportQuery(lineId));
+    const charges = chargesQuery(lineId);
+    if (isOld(charges)) void queryClient.prefetchInfiniteQuery(charges);
+    for (const link of links ?? []) store(apiQuery('getLine', { params: { lineId: link.lineId } }));
+  }, [queryClient, lineId, links, language, isOnline, isRestoring]);
 }

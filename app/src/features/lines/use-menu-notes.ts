@@ -16,6 +16,8 @@ export function useMenuNotes(lineId: string) {
   const plan = useQuery({ ...apiQuery('getPlan', { params }), enabled }).data;
   const topUp = useQuery({ ...apiQuery('listTopUps', { params, query }), enabled }).data?.items[0];
 
+  // A disabled query still gives what another screen has read, however old.
+  if (!enabled) return {};
   const names = plan?.options.map(({ name }) => name).join(', ');
   const amount = topUp && formatEuros(topUp.amountCents);
   const day = topUp && formatDate(topUp.createdAt, 'date');
