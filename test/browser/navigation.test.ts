@@ -36,7 +36,10 @@ test("a manager's common jobs start on Home, and the keyboard never loses its pl
   await page.keyboard.press('Escape');
   await expect(button(page, 'Find a line')).toBeFocused();
   await page.keyboard.press('Enter');
-  await row(page, '347 556 0001').press('Enter');
+  await page.getByRole('searchbox').pressSequentially('5560009\n');
+  await expect(heading(page, 'No line matches')).toBeVisible();
+  await page.keyboard.press('Backspace');
+  await page.keyboard.type('1\n');
   await expect(heading(page, '347 556 0001')).toBeVisible();
   await page.keyboard.press('Tab');
   await expect(button(page, 'Back')).toBeFocused();

@@ -4,6 +4,7 @@ import { formatPhone } from '@telecom/contract/phone';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 
+import { call } from '../../api/call';
 import { SearchInput } from '../../ui/form/SearchInput';
 import { Message } from '../../ui/Message';
 import { QueryView } from '../../ui/QueryView';
@@ -34,6 +35,20 @@ export function LinePicker({ title, kind, onChoose, onClose }: Props) {
     <Message icon={SearchX} title={t`No lines yet`} />
   );
 
+  function choose(lineId: string) {
+    onClose();
+    onChoose(lineId);
+  }
+
+  /** Enter can come before the suggestions for the last letters do. */
+  async function chooseOnlyMatch(typed: string) {
+    const { items } = await call('listLines', { query: { q: typed, kind, limit: 2 } }).unwrapOr({
+      items: [],
+    });
+    const [first, second] = items;
+    if (first && !second) choose(first.id);
+  }
+
   return (
     <Sheet title={title} onClose={onClose}>
       <SearchInput
@@ -41,6 +56,7 @@ export function LinePicker({ title, kind, onChoose, onClose }: Props) {
         label={t`Search by name or number`}
         hint={query.hasNextPage ? t`Type a name or a number to find other lines.` : undefined}
         onSearch={setQ}
+        onSubmitEditing={({ nativeEvent }) => void chooseOnlyMatch(nativeEvent.text)}
       />
       <Stack>
         <QueryView query={query} empty={empty}>
@@ -51,10 +67,7 @@ export function LinePicker({ title, kind, onChoose, onClose }: Props) {
                 title={formatPhone(number)}
                 subtitle={holderName ?? offerName}
                 trailing={status !== 'active' && <LineStatusBadge status={status} />}
-                onPress={() => {
-                  onClose();
-                  onChoose(id);
-                }}
+                onPress={() => choose(id)}
               />
             ))
           }

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Stack } from '../Stack';
 import { Text } from '../Text';
-import { LARGEST_TEXT_SCALE, radius, space, useColors, useTypography } from '../theme';
+import { LARGEST_TEXT_SCALE, radius, space, useColors, useIsWide, useTypography } from '../theme';
 
 export interface InputProps extends Omit<ComponentProps<typeof TextInput>, 'style'> {
   label: string;
@@ -17,6 +17,8 @@ export interface InputProps extends Omit<ComponentProps<typeof TextInput>, 'styl
 export function Input({ label, hint, error, trailing, ...props }: InputProps) {
   const colors = useColors();
   const noteId = useId();
+  // Enter puts a phone's keyboard away. At a desk it would only lose the user's place.
+  const blurOnSubmit = !useIsWide() && !props.multiline;
   const { fontFamily, fontSize } = useTypography('body');
   const look = {
     fontFamily,
@@ -41,6 +43,7 @@ export function Input({ label, hint, error, trailing, ...props }: InputProps) {
           aria-describedby={(error ?? hint) && noteId}
           autoCapitalize="none"
           autoCorrect={false}
+          blurOnSubmit={blurOnSubmit}
           maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
           placeholderTextColor={colors.muted}
           {...props}
