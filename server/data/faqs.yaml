@@ -713,6 +713,7 @@
 - id: offer-current
   category: offer
   screen: offer
+  fact: renewal
   it:
     question: Qual è l’offerta della linea e cosa comprende?
     answer:

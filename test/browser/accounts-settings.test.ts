@@ -99,5 +99,6 @@ test('a manager registers on the portal, resets by e-mail, and signs out everywh
   const elsewhere = await given.signIn({ email, password: 'grecale58' });
   await button(page, 'End all sessions').click();
   await expect(text(page, 'You are signed out on every device.')).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Manager' })).toBeChecked();
   expect((await elsewhere.get('/lines')).status).toBe(401);
 });

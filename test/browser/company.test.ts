@@ -78,6 +78,7 @@ test("a manager's Home follows the pool, the payment method and the promotions",
 
   await openAs(page, await given.managerOf(companyId));
   await expect(heading(page, 'Officina Prova S.r.l.')).toBeVisible();
+  await expect(text(page, 'No data is left in the shared pool.')).toBeInViewport();
   await expect(text(page, 'Used up')).toBeVisible();
   await expect(button(page, '347 666 0001 2 GB')).toBeVisible();
   await expect(page.getByRole('alert')).toContainText('Your payment method is not valid');

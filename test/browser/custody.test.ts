@@ -87,6 +87,7 @@ test('a leaver is out in one step, and Activity says who did it', async ({ page,
   await open(desk, manager, `/lines/${line.id}/access`);
   await expect(text(desk, 'Linked this SIM on 8 Jan 2027')).toBeVisible();
   await button(desk, 'End access').click();
+  await expect(desk.getByRole('dialog')).toContainText('347 888 0002 · Luca Bruno');
   await button(desk, 'End access now').click();
   await expect(heading(desk, 'Access ended')).toBeVisible();
   await expect(text(desk, /Linked this SIM|Holder, registered/)).toHaveCount(0);
@@ -133,6 +134,9 @@ test('a stolen phone is blocked from another device, and its SIM replaced', asyn
   await expect(heading(page, 'Block requested')).toBeVisible();
   await billingDecides(world, line);
   await expect(heading(page, 'SIM blocked')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(text(page, 'This SIM is blocked')).toBeVisible();
+  await button(page, 'What happens next').click();
 
   await open(desk, manager, '/notifications');
   await row(desk, 'lost or stolen').first().click();

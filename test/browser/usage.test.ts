@@ -39,7 +39,8 @@ test('an employee is warned, touches a day and looks back a month', async ({ pag
     /At this pace your data ends on Thursday,? 21 January/,
     /Your credit will not cover the renewal on Monday,? 1 February: it is €6,99 short/,
   ];
-  await openAs(page, await givenHistory(given));
+  const employee = await givenHistory(given);
+  await openAs(page, employee);
   for (const forecast of forecasts) await expect(text(page, forecast)).toBeVisible();
 
   await button(page, 'Usage and charges').click();
@@ -62,6 +63,13 @@ test('an employee is warned, touches a day and looks back a month', async ({ pag
   await page.reload();
   await expect(text(page, '12 December: 77 MB')).toBeVisible();
   await expect(text(page, /Rimborso|At this pace/)).toHaveCount(0);
+
+  await given.feed('usage', aUsage(employee.line, { dataMb: 10_000 }));
+  await button(page, 'Back').click();
+  await expect(
+    text(page, /No data is left until the renewal on Monday,? 1 February/),
+  ).toBeVisible();
+  await expect(button(page, 'See options')).toBeVisible();
 });
 
 test('a manager reads the chart by mouse, by keyboard and in words', async ({ page, given }) => {

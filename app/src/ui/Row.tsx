@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, IconDisc } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { useColors, useTextScale, radius, space, type Mood } from './theme';
+import { useColors, useTextScale, useWidthForText, radius, space, type Mood } from './theme';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -27,9 +27,10 @@ export function Row({ title, subtitle, icon, mood, trailing, onPress, isOpen }: 
   const colors = useColors();
   // With less room than this for the words, what trails them moves beneath.
   const flexBasis = 100 * useTextScale();
+  const hasRoomForIcon = useWidthForText() >= (trailing ? 340 : 200);
   const content = (
     <>
-      {icon && <IconDisc icon={icon} mood={mood} />}
+      {icon && hasRoomForIcon && <IconDisc icon={icon} mood={mood} />}
       <Stack row wrap grow gap="sm">
         <View style={[styles.words, { flexBasis }]}>
           <Text variant="strong">{title}</Text>

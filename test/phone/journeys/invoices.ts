@@ -9,7 +9,7 @@ test('a manager opens an overdue invoice, views its PDF, sends it and reads its 
   await press('Scadute', 'radio');
   await press(/Scaduta/);
 
-  await press('Apri il PDF');
+  await press('Apri PDF');
   await waitFor(() =>
     expect(openBrowserAsync).toHaveBeenCalledWith(
       expect.stringMatching(/^http.*\/invoice-files\/pdf/),

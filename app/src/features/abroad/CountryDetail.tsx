@@ -72,8 +72,8 @@ function Prices({ country: { zone, services } }: Props) {
     <Section title={zone.isIncluded ? t`Prices beyond the offer` : t`Prices`}>
       <Facts
         facts={[
-          [t`Calls made, a minute`, services.includes('voice') && price(zone.callOutCents)],
-          [t`Calls received, a minute`, services.includes('voice') && price(zone.callInCents)],
+          [t`Calls made, per minute`, services.includes('voice') && price(zone.callOutCents)],
+          [t`Calls received, per minute`, services.includes('voice') && price(zone.callInCents)],
           [t`Each SMS`, services.includes('sms') && price(zone.smsCents)],
           [t`Each GB of data`, services.includes('data') && price(zone.dataGbCents)],
         ]}

@@ -57,7 +57,7 @@ export function CountryList({ countries, openIso2, typed = '', onSearch, onChoos
             <Message
               icon={SearchX}
               title={t`No country matches`}
-              text={t`Check the spelling. A country that is not listed has no roaming.`}
+              text={t`Check the spelling. A foreign country that is not listed has no roaming.`}
             />
           }
           contentContainerStyle={{ paddingHorizontal, paddingVertical: space.sm }}

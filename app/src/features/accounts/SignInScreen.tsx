@@ -22,7 +22,8 @@ import { signIn } from './sign-in';
 
 export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>) {
   const { t } = useLingui();
-  const role = route.params?.role === 'manager' ? 'manager' : 'employee';
+  const lastRole = usePreferences((state) => state.role);
+  const role = (route.params?.role ?? lastRole) === 'manager' ? 'manager' : 'employee';
   const family = usePreferences((state) => state.offerFamily ?? '');
 
   return (

@@ -18,7 +18,7 @@ import { QueryView } from '../../ui/QueryView';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Progress } from './Progress';
-import { obstacleName, outcomes } from './words';
+import { obstacleName, outcomeGroups, outcomes } from './words';
 
 export function BulkChangeScreen({ route: { params }, navigation }: ScreenProps<'BulkChange'>) {
   const { t } = useLingui();
@@ -75,7 +75,7 @@ function OutcomeFilter({ counts, outcome, onChange }: FilterProps) {
     .filter((value) => counts[value] > 0 || value === outcome)
     .map((value) => ({
       value,
-      label: `${t(outcomes[value].label)} · ${formatCount(counts[value])}`,
+      label: `${t(outcomeGroups[value])} · ${formatCount(counts[value])}`,
     }));
   return (
     <Chips

@@ -9,6 +9,13 @@ export const outcomes = {
   skipped: { label: msg`Left out`, mood: 'muted' },
 } as const;
 
+export const outcomeGroups = {
+  pending: orderStatuses.pending.label,
+  done: msg({ message: 'Done', context: 'lines' }),
+  rejected: msg({ message: 'Rejected', context: 'lines' }),
+  skipped: msg({ message: 'Left out', context: 'lines' }),
+};
+
 const obstacles: { [Code in ErrorCode]?: MessageDescriptor } = {
   lineNotMobile: msg`Not a mobile line`,
   lineNotActive: msg`Line not active`,

@@ -8,6 +8,7 @@ import { useChosenLineId } from '../sims/chosen-line';
 import { Bubble } from './Bubble';
 import { Composer } from './Composer';
 import { Conversation } from './Conversation';
+import { InQueue } from './InQueue';
 import { QuickReplies } from './QuickReplies';
 import { StatusBanner } from './StatusBanner';
 import { useChat } from './use-chat';
@@ -15,7 +16,7 @@ import { useChat } from './use-chat';
 export function ChatScreen() {
   const { t } = useLingui();
   const chat = useChat({ lineId: useChosenLineId() ?? undefined });
-  const state = chat.query.data?.state;
+  const { state, threadId = '' } = chat.query.data ?? {};
   const isWithAssistant = state === 'bot' || state === 'closed';
   const askForPerson = t`Talk to a person`;
 
@@ -41,6 +42,7 @@ export function ChatScreen() {
       <StatusBanner chat={chat} />
       <Conversation chat={chat} side="user" opening={welcome}>
         {state === 'bot' && chat.unsent.length === 0 && <QuickReplies chat={chat} />}
+        {state === 'waitingAgent' && <InQueue threadId={threadId} />}
       </Conversation>
       <Composer chat={chat} />
     </Screen>

@@ -12,7 +12,7 @@ import { CompanyCard } from './CompanyCard';
 import { CompanyMenu } from './CompanyMenu';
 import { Counters } from './Counters';
 import { InvalidPaymentNotice, PaymentMethodSection } from './PaymentMethod';
-import { PoolSection } from './PoolSection';
+import { PoolNotice, PoolSection } from './PoolSection';
 import { Promotions } from './Promotions';
 
 export function ManagerHomeScreen() {
@@ -27,6 +27,7 @@ export function ManagerHomeScreen() {
         {(company) => (
           <>
             {company.paymentMethod?.valid === false && <InvalidPaymentNotice />}
+            {company.sharedPool && <PoolNotice pool={company.sharedPool} />}
             <CompanyCard company={company} />
             <Counters counters={company.counters} />
             {!company.sharedPool && savings}

@@ -1,10 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
+import { POOL_LOW_PERCENT } from '@telecom/contract/features/company/rules';
 import type { SharedPool } from '@telecom/contract/features/company/schemas';
 import { formatPhone } from '@telecom/contract/phone';
 import { formatData } from '@telecom/contract/quantity';
 
 import { Figure } from '../../ui/Figure';
+import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
@@ -36,4 +38,14 @@ export function PoolSection({ pool: { usedMb, totalMb, heaviestLines } }: { pool
       )}
     </Section>
   );
+}
+
+/** For the top of Home, which is where the pool's alerts lead. */
+export function PoolNotice({ pool: { usedMb, totalMb } }: { pool: SharedPool }) {
+  const { t } = useLingui();
+  if (totalMb === 0 || usedMb * 100 < totalMb * POOL_LOW_PERCENT) return null;
+  if (usedMb >= totalMb)
+    return <Notice mood="warning" text={t`No data is left in the shared pool.`} />;
+  const left = formatData(totalMb - usedMb);
+  return <Notice mood="warning" text={t`The shared pool has only ${left} left.`} />;
 }

@@ -1,7 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsOnline } from '../../device/network';
+import { Message } from '../../ui/Message';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { useIsWide } from '../../ui/theme';
@@ -16,6 +19,18 @@ export function CoverageScreen() {
   const isWide = useIsWide();
   const [spot, setSpot] = useState<Spot | null>(null);
 
+  if (!useIsOnline() && !spot) {
+    return (
+      <Screen title={t`Coverage`}>
+        <Message
+          icon={WifiOff}
+          mood="muted"
+          title={t`Coverage needs a connection`}
+          text={t`The map and the search come back with it.`}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen title={t`Coverage`}>
       <Stack row={isWide} grow={isWide} gap="lg" align="stretch">

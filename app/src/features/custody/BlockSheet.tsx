@@ -28,6 +28,7 @@ export function BlockSheet({ lineId, action, onClose }: Props & { action: BlockA
   const isReport = action === 'blockSim' || action === 'voidPassword';
   return (
     <ConfirmSheet
+      lineId={lineId}
       isDanger={isReport}
       title={t(label)}
       consequence={t(consequence)}
@@ -53,6 +54,7 @@ function OwnBlockSheet({ lineId, onClose }: Props) {
   }
   return (
     <ConfirmSheet
+      lineId={lineId}
       isDanger
       title={t(label)}
       consequence={t`You stay signed in here, and are signed out everywhere else. Only a manager can unblock the SIM.`}

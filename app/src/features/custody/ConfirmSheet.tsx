@@ -7,8 +7,11 @@ import { SubmitButton } from '../../ui/form/SubmitButton';
 import { useForm, type Form } from '../../ui/form/use-form';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { describeLine } from '../holders/describe';
+import { useLine } from '../lines/queries';
 
 interface Props {
+  lineId: string;
   title: string;
   consequence: string;
   label: string;
@@ -19,7 +22,9 @@ interface Props {
   onClose: () => void;
 }
 
-export function ConfirmSheet({ title, consequence, label, isDanger, field, send, onClose }: Props) {
+export function ConfirmSheet(props: Props) {
+  const { lineId, title, consequence, label, isDanger, field, send, onClose } = props;
+  const line = useLine(lineId).data;
   const queryClient = useQueryClient();
   const form = useForm({
     defaultValues: { answer: '' },
@@ -33,6 +38,7 @@ export function ConfirmSheet({ title, consequence, label, isDanger, field, send,
 
   return (
     <Sheet title={title} onClose={onClose}>
+      {line && <Text variant="strong">{describeLine(line.number, line.holderName)}</Text>}
       <Text tone="muted">{consequence}</Text>
       {field?.(form)}
       <SubmitButton form={form} variant={isDanger ? 'danger' : 'primary'} label={label} />

@@ -17,6 +17,7 @@ export function EndAccessSheet({ lineId, handOvers, onClose }: Props & { handOve
   const [body] = useState({ handOvers });
   return (
     <ConfirmSheet
+      lineId={lineId}
       isDanger
       title={t`End access to this line?`}
       consequence={t`The holder’s login is deleted and every link to the line ends. Nobody can sign in with it until you give it to someone. Calls and data keep working: if the SIM has not come back, block it too.`}
@@ -31,6 +32,7 @@ export function GiveLineSheet({ lineId, onClose }: Props) {
   const { t } = useLingui();
   return (
     <ConfirmSheet
+      lineId={lineId}
       title={t`Who gets this line?`}
       consequence={t`Whoever has the SIM can then register, so make sure that it is in the right hands. They see the credit and this cycle’s totals, but no usage, charge or top-up from before today.`}
       label={t`Give the line`}

@@ -10,7 +10,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 export const stateWords = {
   none: {
     title: msg`Is the phone gone?`,
-    text: msg`Stop anyone else from using its SIM. The number stays, and a manager can undo this.`,
+    text: msg`Stop anyone else from using its SIM. The number stays, and a block can be lifted.`,
   },
   pending: {
     title: msg`Block requested`,

@@ -13,7 +13,7 @@ export const categoryNames: Record<FaqCategory, MessageDescriptor> = {
   roaming: msg`Abroad`,
   coverage: msg`Coverage`,
   'pin-puk': msg`PIN and PUK`,
-  'lost-sim': msg`Loss and theft`,
+  'lost-sim': msg`Lost or stolen`,
   'linked-sims': msg`Linked SIMs`,
   holders: msg`Holders and hand-overs`,
   password: msg`Password and sign-in`,

@@ -10,6 +10,7 @@ import { DeepPanel } from '../../ui/Section';
 import { Skeleton } from '../../ui/Skeleton';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { AskInChat } from '../chat/AskInChat';
 import { DifferenceSection } from '../spend/DifferenceSection';
 import { useDifference } from '../spend/queries';
 import { InvoiceActions } from './InvoiceActions';
@@ -27,6 +28,7 @@ interface Props {
 }
 
 export function InvoiceDetail({ invoiceId, hasTitle, startsSending }: Props) {
+  const { t } = useLingui();
   // Asked for here, so that none waits for the invoice.
   const files = useInvoiceFiles(invoiceId);
   const sends = useSends(invoiceId);
@@ -47,6 +49,9 @@ export function InvoiceDetail({ invoiceId, hasTitle, startsSending }: Props) {
               />
             )}
           </InvoiceActions>
+          {invoice.status === 'overdue' && (
+            <AskInChat question={t`Need help paying this invoice?`} />
+          )}
           <SendHistory query={sends} />
           <DifferenceSection invoiceId={invoiceId} query={difference} />
           <InvoiceBreakdown invoice={invoice} />

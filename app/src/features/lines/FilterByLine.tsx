@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import type { LineKind } from '@telecom/contract/features/lines/rules';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState } from 'react';
 
@@ -10,10 +11,11 @@ import { useLine } from './queries';
 
 interface Props {
   lineId: string | undefined;
+  kind?: LineKind;
   onChange: (lineId?: string) => void;
 }
 
-export function FilterByLine({ lineId, onChange }: Props) {
+export function FilterByLine({ lineId, kind, onChange }: Props) {
   const { t } = useLingui();
   const [isChoosing, setChoosing] = useState(false);
   const open = () => setChoosing(true);
@@ -31,6 +33,7 @@ export function FilterByLine({ lineId, onChange }: Props) {
       {isChoosing && (
         <LinePicker
           title={t`Filter by line`}
+          kind={kind}
           onChoose={onChange}
           onClose={() => setChoosing(false)}
         />

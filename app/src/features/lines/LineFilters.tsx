@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { lineStatuses } from '@telecom/contract/features/lines/rules';
 import type { LineFilter } from '@telecom/contract/features/lines/schemas';
@@ -8,12 +9,18 @@ import { SearchInput } from '../../ui/form/SearchInput';
 import { Segmented } from '../../ui/Segmented';
 import { Stack } from '../../ui/Stack';
 import { CostCentreFilter } from '../holders/CostCentreFilter';
-import { statuses } from './LineStatus';
 
 interface Props {
   filter: LineFilter;
   onChange: (changes: LineFilter) => void;
 }
+
+const statusNames = {
+  active: msg({ message: 'Active', context: 'lines' }),
+  suspended: msg({ message: 'Suspended', context: 'lines' }),
+  pendingActivation: msg`Being activated`,
+  ceased: msg({ message: 'Ceased', context: 'lines' }),
+};
 
 const half = { flexGrow: 1, flexBasis: 240 };
 
@@ -43,7 +50,7 @@ export function LineFilters({ filter, onChange }: Props) {
         label={t`Status`}
         choices={[
           { value: undefined, label: t`Any status` },
-          ...lineStatuses.map((value) => ({ value, label: t(statuses[value].label) })),
+          ...lineStatuses.map((value) => ({ value, label: t(statusNames[value]) })),
         ]}
         value={filter.status}
         onChange={(status) => onChange({ status })}

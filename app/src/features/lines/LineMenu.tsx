@@ -39,7 +39,9 @@ export function LineMenu({ line }: { line: LineSummary }) {
       <Row
         icon={Tag}
         title={t`Offer and options`}
-        subtitle={[t`${line.offerName} · ${fee} a month`, notes.options].filter(Boolean).join('\n')}
+        subtitle={[t`${line.offerName} · ${fee} a month in all`, notes.options]
+          .filter(Boolean)
+          .join('\n')}
         onPress={() => navigation.navigate('Offer', params)}
       />
       <Row

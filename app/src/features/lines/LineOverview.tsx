@@ -6,6 +6,7 @@ import { Columns } from '../../ui/Columns';
 import { useHasRoom } from '../../ui/pane';
 import { QueryView } from '../../ui/QueryView';
 import { Skeleton } from '../../ui/Skeleton';
+import { SuspensionNotice } from '../custody/SuspensionNotice';
 import { LineOrders } from '../offers/LineOrders';
 import { useLatestOrders } from '../offers/queries';
 import { usePendingTopUps } from '../top-ups/queries';
@@ -38,7 +39,11 @@ export function LineOverview({ query, children }: Props) {
     <QueryView query={query} loading={<Skeleton heights={[240, 280]} />}>
       {(line) => (
         <>
-          <LineStatusNotice status={line.status} />
+          {line.status === 'suspended' && line.kind === 'mobile' ? (
+            <SuspensionNotice lineId={line.id} />
+          ) : (
+            <LineStatusNotice status={line.status} />
+          )}
           {line.status !== 'ceased' && <LineHeadline line={line} />}
           <ForecastNotices line={line} />
           <Columns>

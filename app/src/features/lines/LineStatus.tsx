@@ -5,7 +5,7 @@ import type { LineStatus } from '@telecom/contract/features/lines/rules';
 import { Badge } from '../../ui/Badge';
 import { Notice } from '../../ui/Notice';
 
-export const statuses = {
+const statuses = {
   active: { label: msg`Active`, mood: 'positive', notice: undefined },
   suspended: {
     label: msg`Suspended`,

@@ -35,9 +35,9 @@ export function useLineColumns(isSelected?: (id: string) => boolean): Column<Lin
       sort: 'holder',
       cell: ({ holderName, costCentre }) => (
         <Stack grow>
-          {holderName !== null && <Text>{holderName}</Text>}
+          {holderName !== null && <Text numberOfLines={2}>{holderName}</Text>}
           {costCentre !== null && (
-            <Text variant="caption" tone="muted">
+            <Text variant="caption" tone="muted" numberOfLines={1}>
               {costCentre}
             </Text>
           )}

@@ -18,6 +18,7 @@ export function CompanyTopUpsScreen({ route, navigation }: ScreenProps<'CompanyT
     <Screen fixed refreshable title={t`Company top-ups`} subtitle={companyName} width="reading">
       <FilterByLine
         lineId={lineId}
+        kind="mobile"
         onChange={(chosen) => navigation.setParams({ lineId: chosen })}
       />
       <TopUpList query={query} showsNumbers />

@@ -11,7 +11,7 @@ const stages = {
   pending: {
     label: msg({ message: 'Pending', context: 'top-up' }),
     title: msg`Top-up in progress`,
-    mood: 'accent',
+    mood: 'warning',
   },
   succeeded: { label: msg`Succeeded`, title: msg`Top-up succeeded`, mood: 'positive' },
   failed: {
@@ -19,7 +19,7 @@ const stages = {
     title: msg`Top-up failed`,
     mood: 'danger',
   },
-  refunded: { label: msg`Refunded`, title: msg`Top-up refunded`, mood: 'warning' },
+  refunded: { label: msg`Refunded`, title: msg`Top-up refunded`, mood: 'muted' },
 } as const;
 
 export function stageOf({ status, refundedAt }: TopUp) {

@@ -19,11 +19,13 @@ interface Props {
   report: CycleReport;
   /** Scrolls away with the list. */
   above: ReactNode;
+  /** Follows the totals. */
+  children: ReactNode;
 }
 
 const withSign = (amountCents: number) => (amountCents > 0 ? '+' : '') + formatEuros(amountCents);
 
-export function ChargeList({ query, report, above }: Props) {
+export function ChargeList({ query, report, above, children }: Props) {
   const { t } = useLingui();
   const formatDate = useFormatDate();
   const header = (
@@ -34,6 +36,7 @@ export function ChargeList({ query, report, above }: Props) {
           <Figure label={t`Charged`} value={withSign(report.chargedCents)} />
           <Figure label={t`Credited`} value={withSign(report.creditedCents)} />
         </Stack>
+        {children}
       </Section>
     </>
   );

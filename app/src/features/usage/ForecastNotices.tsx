@@ -8,7 +8,7 @@ import { useFormatDate } from '../../i18n/use-format-date';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 
-/** What will go wrong by the renewal if nothing changes. Mostly, nothing. */
+/** What will not last until the renewal if nothing changes. Mostly, nothing. */
 export function ForecastNotices({ line }: { line: LineSummary }) {
   const { t } = useLingui();
   const navigation = useNavigation();
@@ -18,13 +18,19 @@ export function ForecastNotices({ line }: { line: LineSummary }) {
   const day = endsOn && formatDate(endsOn, 'fullDay');
   const renewal = formatDate(line.renewsOn, 'fullDay');
   const missing = formatEuros(shortfallCents);
+  const { used, total } = line.usage.data;
+  const hasRunOut = line.status === 'active' && used >= (total || Infinity);
 
   return (
     <>
-      {day && (
+      {(day || hasRunOut) && (
         <Notice
           mood="warning"
-          text={t`At this pace your data ends on ${day}.`}
+          text={
+            day
+              ? t`At this pace your data ends on ${day}.`
+              : t`No data is left until the renewal on ${renewal}.`
+          }
           action={
             <Button
               variant="quiet"

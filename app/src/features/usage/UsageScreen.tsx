@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '../../navigation/screen';
 import { QueryView } from '../../ui/QueryView';
+import { Row } from '../../ui/Row';
 import { Skeleton } from '../../ui/Skeleton';
 import { Stack } from '../../ui/Stack';
 import { space, useIsWide } from '../../ui/theme';
@@ -49,7 +50,14 @@ export function UsageScreen({ route, navigation }: ScreenProps<'Usage'>) {
                   </ScrollView>
                 )}
                 <Stack grow>
-                  <ChargeList query={charges} report={report} above={!isWide && overview} />
+                  <ChargeList query={charges} report={report} above={!isWide && overview}>
+                    {line?.simType === 'prepaidBusiness' && (
+                      <Row
+                        title={t`Top-ups are listed apart`}
+                        onPress={() => navigation.navigate('TopUps', { lineId })}
+                      />
+                    )}
+                  </ChargeList>
                 </Stack>
               </Stack>
             </>

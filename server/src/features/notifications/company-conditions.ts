@@ -1,5 +1,6 @@
-// Alerts to managers about what holds now, for the companies that `companyIds` selects.
 import { dayInRome } from '@telecom/contract/calendar';
+// Alerts to managers about what holds now, for the companies that `companyIds` selects.
+import { POOL_LOW_PERCENT } from '@telecom/contract/features/company/rules';
 import type { NotificationType } from '@telecom/contract/features/notifications/rules';
 import { sql, type RawBuilder } from 'kysely';
 
@@ -8,8 +9,6 @@ import { isOverdueOn, isOwed } from '../invoices/status.ts';
 import { joinManagersOf, raise, rearm } from './raise.ts';
 
 type Sql = RawBuilder<unknown>;
-
-const POOL_LOW_PERCENT = 80;
 
 /** For a query on `notifications`: whether it would be raised again if it were removed. */
 export const stillHoldsOn = (today: string) => sql<boolean>`

@@ -22,7 +22,7 @@ export function OfferFamilyRow() {
     <SheetRow
       icon={ArrowLeftRight}
       title={t`Switch offer family`}
-      subtitle={t`Now family ${family}`}
+      subtitle={t`Currently family ${family}`}
     >
       {() => (
         <>

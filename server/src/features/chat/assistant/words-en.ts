@@ -50,8 +50,8 @@ export const en = {
     `${country}: your offer applies as in Italy${dataLeft ? `, with ${dataLeft} left to use there` : ''}. Prices beyond the offer:`,
   countryNotIncluded: (country: string) => `${country}: not included in your offer. Prices:`,
   prices: {
-    callOutCents: 'Calls made, a minute',
-    callInCents: 'Calls received, a minute',
+    callOutCents: 'Calls made, per minute',
+    callInCents: 'Calls received, per minute',
     smsCents: 'Each SMS',
     dataGbCents: 'Each GB of data',
   },

@@ -51,8 +51,8 @@ export const it: Words = {
     `${country}: la tua offerta vale come in Italia${dataLeft ? `, con ${dataLeft} ancora da usare` : ''}. Prezzi oltre l’offerta:`,
   countryNotIncluded: (country) => `${country}: Paese non incluso nella tua offerta. Prezzi:`,
   prices: {
-    callOutCents: 'Chiamare, al minuto',
-    callInCents: 'Ricevere, al minuto',
+    callOutCents: 'Chiamate effettuate, al minuto',
+    callInCents: 'Chiamate ricevute, al minuto',
     smsCents: 'Ogni SMS',
     dataGbCents: 'Ogni GB di dati',
   },
