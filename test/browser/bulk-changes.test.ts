@@ -1,5 +1,6 @@
 import { button, expect, expectAccessible, field, openAs, test, text } from '../support/browser.ts';
 import { givenFleet, importFile } from '../support/fleet.ts';
+import { loseReply } from '../support/offline.ts';
 import { anOption } from '../support/records.ts';
 
 test('a travel pass for a week on 30 lines, with a reply that gets lost', async ({
@@ -28,7 +29,6 @@ test('a travel pass for a week on 30 lines, with a reply that gets lost', async 
   }
   await expectAccessible(page);
 
-  const loseReply = (route) => route.fetch().then(() => route.abort('internetdisconnected'));
   await page.route('**/api/bulk-changes', loseReply, { times: 1 });
   await button(page, 'Confirm and order').click();
   await button(page.getByRole('dialog'), 'Try again').click();

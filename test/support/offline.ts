@@ -20,3 +20,6 @@ export function cachedPaths(page) {
     return requests.flat().map(({ url }) => new URL(url).pathname);
   });
 }
+
+/** A route's handler: the server does the work, and the page hears nothing of it. */
+export const loseReply = (route) => route.fetch().then(() => route.abort('internetdisconnected'));

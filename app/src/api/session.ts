@@ -20,12 +20,7 @@ interface SessionState {
   /** The SIM on show, or null for the user's own. It is stored and wiped with the session. */
   chosenLineId: string | null;
   /** A top-up that was sent, and may have been paid, but got no reply. */
-  unansweredPayment: {
-    lineId: string;
-    attempt: string;
-    amountCents: number;
-    sentAt: number;
-  } | null;
+  unansweredPayment: { lineId: string; attempt: string; sentAt: number } | null;
   /** Why the last session ended, for Sign-in to explain. */
   ending: Ending | null;
 }

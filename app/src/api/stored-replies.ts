@@ -93,10 +93,10 @@ const decisions: Record<ReadName, 'stored' | 'never'> = {
 /** Android cannot read back a value of more than 2 MB, and a character takes up to three bytes. */
 export const MAX_STORED_CHARACTERS = 600_000;
 
-/** A search is never stored, whatever its endpoint. */
+/** A search, also for a payment's attempt, is never stored, whatever its endpoint. */
 export function isStored(queryKey: QueryKey): boolean {
-  const [name, input] = queryKey as [ReadName, { query?: { q?: string } }?];
-  return decisions[name] === 'stored' && !input?.query?.q;
+  const [name, input] = queryKey as [ReadName, { query?: { q?: string; attempt?: string } }?];
+  return decisions[name] === 'stored' && !input?.query?.q && !input?.query?.attempt;
 }
 
 type Reply = DehydratedState['queries'][number];

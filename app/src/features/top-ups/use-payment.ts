@@ -1,13 +1,14 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Card } from '@telecom/contract/features/top-ups/card';
 import type { TopUpAmountCents } from '@telecom/contract/features/top-ups/rules';
 import type { TopUp } from '@telecom/contract/features/top-ups/schemas';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { call } from '../../api/call';
+import { apiQuery } from '../../api/queries';
 import { useForm } from '../../ui/form/use-form';
 import { topUpQuery } from './queries';
-import { notePaymentAnswered, notePaymentSent, useMissedAnswer } from './unanswered-payment';
+import { useUnansweredPayment } from './use-unanswered-payment';
 
 /**
  * One attempt to pay. A lost reply never leads to a second charge, even after leaving the screen or
@@ -19,10 +20,11 @@ export function usePayment(
   onAnswer: (topUp: TopUp) => void,
 ) {
   const queryClient = useQueryClient();
+  const unanswered = useUnansweredPayment(lineId);
   const [sentCents, setSentCents] = useState<number>();
 
   function answer(topUp: TopUp) {
-    notePaymentAnswered();
+    unanswered.noteAnswered();
     queryClient.setQueryData(topUpQuery(topUp.id).queryKey, topUp);
     onAnswer(topUp);
   }
@@ -33,7 +35,7 @@ export function usePayment(
       setSentCents(amountCents);
       return call('createTopUp', {
         params: { lineId },
-        headers: { 'idempotency-key': notePaymentSent(lineId, amountCents) },
+        headers: { 'idempotency-key': unanswered.noteSent() },
         body: { amountCents, method },
       })
         .map(answer)
@@ -42,7 +44,10 @@ export function usePayment(
     },
   });
 
-  const missed = useMissedAnswer(lineId, { enabled: !form.isBusy });
+  const missed = useQuery({
+    ...apiQuery('listTopUps', { params: { lineId }, query: { attempt: unanswered.key ?? '' } }),
+    enabled: unanswered.key !== undefined && !form.isBusy,
+  }).data?.items[0];
   const answerLate = useEffectEvent((topUp: TopUp) => {
     answer(topUp);
     void queryClient.invalidateQueries();

@@ -1,8 +1,8 @@
 export const topUpErrors = {
   idempotencyKeyReused: {
     status: 409,
-    en: 'This request was already used for a different top-up. Start a new one.',
-    it: 'Questa richiesta è già stata usata per un’altra ricarica. Iniziane una nuova.',
+    en: 'An earlier try has already made a different top-up. Nothing more was charged.',
+    it: 'Un tentativo precedente ha già creato un’altra ricarica. Nessun nuovo addebito.',
   },
   tooManyUnpaidTopUps: {
     status: 429,
