@@ -130,6 +130,7 @@ test('a double click does not confirm what its first half has opened', async ({ 
   await button(page, 'Activate option').hover();
   await page.mouse.down({ clickCount: 2 });
   await page.mouse.up({ clickCount: 2 });
+  await expect(button(page, 'Activate option')).not.toBeFocused();
   await button(page, 'Close').click();
   expect(writes).toEqual([]);
 });

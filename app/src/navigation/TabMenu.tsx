@@ -8,6 +8,7 @@ import { Brand } from '../ui/Brand';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { radius, space, useColors } from '../ui/theme';
+import { usePress } from '../ui/use-press';
 import type { TabDefinition } from './screen';
 
 interface MenuProps {
@@ -38,9 +39,11 @@ function TabLink({ name, path, isActive, style, children }: LinkProps) {
   const colors = useColors();
   // With `merge`, a tab keeps its filters while another is on show.
   const action = CommonActions.navigate('Tabs', { screen: name, merge: true }, { pop: true });
+  const { onPress, ...link } = useLinkProps({ href: `/${path}`, action });
   return (
     <Pressable
-      {...useLinkProps({ href: `/${path}`, action })}
+      {...link}
+      {...usePress(onPress)}
       aria-current={isActive && 'page'}
       accessibilityState={{ selected: isActive }}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [

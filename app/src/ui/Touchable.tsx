@@ -1,14 +1,7 @@
-import { useId } from 'react';
-import {
-  Pressable,
-  type GestureResponderEvent,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
-import { isSecondTap } from '../device/double-tap';
 import { TOUCH_TARGET, useColors } from './theme';
+import { usePress } from './use-press';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -19,19 +12,10 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
 
 const toggleRoles = new Set(['checkbox', 'switch']);
 
-let lastPressedId: string | undefined;
-
-/** A double tap must not also press whatever its first half has put under the finger. */
-function isMeantFor(id: string, press: GestureResponderEvent): boolean {
-  if (!isSecondTap(press)) lastPressedId = id;
-  return lastPressedId === id;
-}
-
 /** The base of all that can be pressed: big enough for a thumb, and it shows a hover and a press. */
 export function Touchable({ role = 'button', style, onPress, repeats, ...props }: Props) {
   const colors = useColors();
-  const ownId = useId();
-  const id = repeats ? 'repeating' : ownId;
+  const press = usePress(() => onPress(), { repeats });
 
   // In a browser, Space presses only buttons by itself.
   const keyboard = toggleRoles.has(role) && {
@@ -45,7 +29,7 @@ export function Touchable({ role = 'button', style, onPress, repeats, ...props }
   return (
     <Pressable
       role={role}
-      onPress={(press) => isMeantFor(id, press) && onPress()}
+      {...press}
       {...keyboard}
       {...props}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [

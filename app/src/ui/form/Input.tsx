@@ -1,5 +1,5 @@
 import { useId, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { Stack } from '../Stack';
 import { Text } from '../Text';
@@ -18,7 +18,7 @@ export function Input({ label, hint, error, trailing, ...props }: InputProps) {
   const colors = useColors();
   const noteId = useId();
   // Enter puts a phone's keyboard away. At a desk it would only lose the user's place.
-  const blurOnSubmit = !useIsWide() && !props.multiline;
+  const isAtDesk = useIsWide() && Platform.OS === 'web';
   const { fontFamily, fontSize } = useTypography('body');
   const look = {
     fontFamily,
@@ -43,7 +43,7 @@ export function Input({ label, hint, error, trailing, ...props }: InputProps) {
           aria-describedby={(error ?? hint) && noteId}
           autoCapitalize="none"
           autoCorrect={false}
-          blurOnSubmit={blurOnSubmit}
+          blurOnSubmit={isAtDesk ? false : undefined}
           maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
           placeholderTextColor={colors.muted}
           {...props}
