@@ -129,14 +129,14 @@ test('a stolen phone is blocked from another device, and its SIM replaced', asyn
   await billingDecides(world, line, 'Sistema in manutenzione');
   await expect(heading(page, 'Block rejected')).toBeVisible();
   await expect(page.getByRole('alert')).toHaveText('Sistema in manutenzione');
+  await button(page, 'Back').click();
+  await expect(text(page, 'its block was rejected. It may still work.')).toBeVisible();
+  await button(page, 'What happens next').click();
   await row(page, 'Send the request again').click();
   await block(PASSWORD);
   await expect(heading(page, 'Block requested')).toBeVisible();
   await billingDecides(world, line);
   await expect(heading(page, 'SIM blocked')).toBeVisible();
-  await button(page, 'Back').click();
-  await expect(text(page, 'This SIM is blocked')).toBeVisible();
-  await button(page, 'What happens next').click();
 
   await open(desk, manager, '/notifications');
   await row(desk, 'lost or stolen').first().click();

@@ -9,7 +9,13 @@ import { Button } from '../../ui/Button';
 import { EndAccessSheet, GiveLineSheet } from './HandOverSheets';
 import { StatePanel } from './StatePanel';
 
-export function HandOver({ lineId, access }: { lineId: string; access: LineAccess }) {
+interface Props {
+  lineId: string;
+  access: LineAccess;
+  isSimLost: boolean;
+}
+
+export function HandOver({ lineId, access, isSimLost }: Props) {
   const { t } = useLingui();
   const formatDate = useFormatDate();
   const [step, setStep] = useState<'end' | 'give'>();
@@ -22,6 +28,8 @@ export function HandOver({ lineId, access }: { lineId: string; access: LineAcces
       const date = formatDate(closedAt, 'date');
       return t`Since ${date} nobody can sign in with this line, even with its SIM in hand.`;
     }
+    if (!hasLogin && isSimLost)
+      return t`No login yet. Nobody can register while the SIM is reported lost.`;
     if (!hasLogin) return t`No login yet. Whoever has the SIM can register with its number.`;
     if (!givenOn) return t`Signs in with this line. When they leave, end their access here.`;
     const date = formatDate(givenOn, 'date');

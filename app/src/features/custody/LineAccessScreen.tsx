@@ -9,12 +9,15 @@ import { LineFrame } from '../lines/LineFrame';
 import { LineStatusNotice } from '../lines/LineStatus';
 import { useLine } from '../lines/queries';
 import { HandOver } from './HandOver';
+import { LostSimNotice } from './LostSimNotice';
+import { useBlockStatus } from './queries';
 import { WhoHasAccess } from './WhoHasAccess';
 
 export function LineAccessScreen({ route }: ScreenProps<'LineAccess'>) {
   const { t } = useLingui();
   const { lineId } = route.params;
   const hasCeased = useLine(lineId).data?.status === 'ceased';
+  const block = useBlockStatus(lineId);
   const query = useQuery(apiQuery('getLineAccess', { params: { lineId } }));
 
   return (
@@ -25,7 +28,8 @@ export function LineAccessScreen({ route }: ScreenProps<'LineAccess'>) {
             <LineStatusNotice status="ceased" />
           ) : (
             <>
-              <HandOver lineId={lineId} access={access} />
+              {block && <LostSimNotice lineId={lineId} status={block} />}
+              <HandOver lineId={lineId} access={access} isSimLost={block !== undefined} />
               <WhoHasAccess logins={access.logins} />
             </>
           )

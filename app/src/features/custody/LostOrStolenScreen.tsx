@@ -3,7 +3,6 @@ import { useQuery } from '@tanstack/react-query';
 import type { BlockAction } from '@telecom/contract/features/custody/rules';
 import { useState } from 'react';
 
-import { apiQuery } from '../../api/queries';
 import type { ScreenProps } from '../../navigation/screen';
 import { Button } from '../../ui/Button';
 import { QueryView } from '../../ui/QueryView';
@@ -15,12 +14,13 @@ import { actionWords, stateWords } from './block-words';
 import { BlockEffects } from './BlockEffects';
 import { BlockNotices } from './BlockNotices';
 import { BlockSheet } from './BlockSheet';
+import { simBlockQuery } from './queries';
 import { StatePanel } from './StatePanel';
 
 export function LostOrStolenScreen({ route }: ScreenProps<'LostOrStolen'>) {
   const { t } = useLingui();
   const { lineId } = route.params;
-  const query = useQuery(apiQuery('getSimBlock', { params: { lineId } }));
+  const query = useQuery(simBlockQuery(lineId));
   const [chosen, choose] = useState<BlockAction>();
 
   function actionRow(action: BlockAction) {

@@ -6,7 +6,8 @@ import { Columns } from '../../ui/Columns';
 import { useHasRoom } from '../../ui/pane';
 import { QueryView } from '../../ui/QueryView';
 import { Skeleton } from '../../ui/Skeleton';
-import { SuspensionNotice } from '../custody/SuspensionNotice';
+import { LostSimNotice } from '../custody/LostSimNotice';
+import { useBlockStatus } from '../custody/queries';
 import { LineOrders } from '../offers/LineOrders';
 import { useLatestOrders } from '../offers/queries';
 import { usePendingTopUps } from '../top-ups/queries';
@@ -20,6 +21,7 @@ import { useMenuNotes } from './use-menu-notes';
 
 /** The line, asked for together with what the overview's parts would ask for only after it. */
 export function useLineOverview(lineId: string) {
+  useBlockStatus(lineId);
   useLatestOrders(lineId);
   usePendingTopUps(lineId);
   useMenuNotes(lineId);
@@ -39,11 +41,7 @@ export function LineOverview({ query, children }: Props) {
     <QueryView query={query} loading={<Skeleton heights={[240, 280]} />}>
       {(line) => (
         <>
-          {line.status === 'suspended' && line.kind === 'mobile' ? (
-            <SuspensionNotice lineId={line.id} />
-          ) : (
-            <LineStatusNotice status={line.status} />
-          )}
+          <Standing line={line} />
           {line.status !== 'ceased' && <LineHeadline line={line} />}
           <ForecastNotices line={line} />
           <Columns>
@@ -61,4 +59,11 @@ export function LineOverview({ query, children }: Props) {
       )}
     </QueryView>
   );
+}
+
+/** Billing calls a lost SIM's line active or suspended, which would tell its holder too little. */
+function Standing({ line: { id, status } }: { line: LineSummary }) {
+  const block = useBlockStatus(id);
+  if (block && status !== 'ceased') return <LostSimNotice lineId={id} status={block} />;
+  return <LineStatusNotice status={status} />;
 }
