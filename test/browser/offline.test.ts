@@ -246,6 +246,7 @@ test('what the server has refused does not come back offline, nor outlive a sign
   await holder.request('DELETE', `/linkers/${employee.user.id}`);
   await button(page, 'Refresh').click();
   await expect.poll(() => storage(page)).not.toContain(holdersCredit);
+  await expect.poll(() => page.evaluate(() => localStorage.replies)).not.toContain(holder.line.id);
 
   const otherTab = await context.newPage();
   await otherTab.goto('/settings');

@@ -7,6 +7,7 @@ import { LineOverview, useLineOverview } from '../lines/LineOverview';
 import { InboxButton } from '../notifications/InboxButton';
 import { useChosenLineId } from '../sims/chosen-line';
 import { SimSwitcher } from '../sims/SimSwitcher';
+import { useForgetUnlinkedLines } from '../sims/use-forget-unlinked-lines';
 import { usePrefetchForOffline } from './use-prefetch-for-offline';
 
 export function HomeScreen() {
@@ -15,6 +16,7 @@ export function HomeScreen() {
   const lineId = useChosenLineId() ?? '';
   const query = useLineOverview(lineId);
   usePrefetchForOffline(lineId);
+  useForgetUnlinkedLines();
   return (
     <Screen
       refreshable

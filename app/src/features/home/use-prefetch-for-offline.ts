@@ -20,7 +20,8 @@ export function usePrefetchForOffline(lineId: string): void {
   const language = useLanguage();
   const isOnline = useIsOnline();
   const isRestoring = useIsRestoring();
-  const links = useSimLinks().data;
+  // They are read again whenever the app comes back, which is when the rest may have grown old.
+  const { data: links, dataUpdatedAt } = useSimLinks();
 
   useEffect(() => {
     if (isRestoring || !isOnline) return;
@@ -36,6 +37,8 @@ export function usePrefetchForOffline(lineId: string): void {
     store(cycleReportQuery(lineId));
     const charges = chargesQuery(lineId);
     if (isOld(charges)) void queryClient.prefetchInfiniteQuery(charges);
-    for (const link of links ?? []) store(apiQuery('getLine', { params: { lineId: link.lineId } }));
-  }, [queryClient, lineId, links, language, isOnline, isRestoring]);
+    for (const other of links?.filter((link) => link.lineId !== lineId) ?? []) {
+      store(apiQuery('getLine', { params: { lineId: other.lineId } }));
+    }
+  }, [queryClient, lineId, links, dataUpdatedAt, language, isOnline, isRestoring]);
 }

@@ -3,6 +3,7 @@ import type { Context } from '../../context.ts';
 import type { Request } from '../../http/handler.ts';
 import { found } from '../../http/refusal.ts';
 import { ownLineOf } from '../accounts/users.ts';
+import { announceLine } from '../notifications/changes.ts';
 
 export async function listLinkers({ db }: Context, { caller }: Request<'listLinkers'>) {
   const { lineId } = await ownLineOf(db, caller);
@@ -21,11 +22,15 @@ export async function listLinkers({ db }: Context, { caller }: Request<'listLink
 
 export async function removeLinker({ db }: Context, { caller, params }: Request<'removeLinker'>) {
   const { lineId } = await ownLineOf(db, caller);
-  found(
-    await db
-      .deleteFrom('simLinks')
-      .where((eb) => eb.and({ lineId, userId: params.linkerId, isPrimary: false }))
-      .returning('userId')
-      .executeTakeFirst(),
-  );
+  await db.transaction().execute(async (tx) => {
+    // First, so that it reaches the linker too. It is heard on commit.
+    await announceLine(tx, lineId);
+    found(
+      await tx
+        .deleteFrom('simLinks')
+        .where((eb) => eb.and({ lineId, userId: params.linkerId, isPrimary: false }))
+        .returning('userId')
+        .executeTakeFirst(),
+    );
+  });
 }
