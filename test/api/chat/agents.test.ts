@@ -151,3 +151,10 @@ test('removing an agent ends their session and puts their chats back in the queu
   await desk.closed;
   expect(await leaver.get('/agent/chats')).toMatchObject(refusal(401, 'unauthenticated'));
 });
+
+test("an agent's room closes when the customer deletes their login", async () => {
+  const customer = await given.employee();
+  const desk = await claimedRoom(world, await given.agent(), await waitingRoom(world, customer));
+  await customer.post('/account/deletion', { password: PASSWORD });
+  expect(await desk.closed).toEqual({ code: 1008, reason: 'notFound' });
+});

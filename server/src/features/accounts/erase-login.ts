@@ -3,7 +3,9 @@ import pRetry from 'p-retry';
 
 import type { Tx } from '../../db/database.ts';
 import { Refusal } from '../../http/refusal.ts';
+import { announce } from '../../live/hub.ts';
 import { errorCode } from '../../setup-error.ts';
+import { topicOf } from '../chat/threads.ts';
 
 const isLocked = (error: unknown) => errorCode(error) === '55P03';
 
@@ -12,6 +14,14 @@ const isLocked = (error: unknown) => errorCode(error) === '55P03';
  * those rows first and then needs the login. So rather than deadlock, this lets go and tries again.
  */
 export async function eraseLogin(tx: Tx, userId: string): Promise<void> {
+  // An agent may be in their chat.
+  const threads = await tx
+    .selectFrom('chatThreads')
+    .where('userId', '=', userId)
+    .select('id')
+    .execute();
+  await announce(tx, threads.map(topicOf));
+
   await sql`set local lock_timeout = '50ms'; savepoint erasing`.execute(tx);
   await pRetry(() => tx.deleteFrom('users').where('id', '=', userId).execute(), {
     retries: Infinity,
