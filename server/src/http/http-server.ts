@@ -27,7 +27,7 @@ export async function createHttpServer(context: Context, api: Api): Promise<Fast
     requestTimeout: 60_000,
     // A request that is already on its way when the server stops is still answered.
     return503OnClosing: false,
-    // An address that cannot be decoded would break the app's own router too.
+    // An address that cannot be decoded reaches no route, not even the one for unknown pages.
     frameworkErrors: (error, request, reply) =>
       webRoot && isScreenAddress(request)
         ? reply.redirect('/not-found')

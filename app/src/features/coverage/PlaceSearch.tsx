@@ -13,10 +13,12 @@ import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Skeleton } from '../../ui/Skeleton';
 import { Stack } from '../../ui/Stack';
+import { useIsWide } from '../../ui/theme';
 import { formatPlace } from './spot';
 
 export function PlaceSearch({ onChoose }: { onChoose: (place: Place) => void }) {
   const { t } = useLingui();
+  const isWide = useIsWide();
   const [typed, setTyped] = useState('');
   const [answered, setAnswered] = useState('');
 
@@ -27,7 +29,7 @@ export function PlaceSearch({ onChoose }: { onChoose: (place: Place) => void }) 
 
   function choose(place: Place, q: string) {
     setAnswered(q);
-    Keyboard.dismiss();
+    if (!isWide || Keyboard.isVisible()) Keyboard.dismiss();
     onChoose(place);
   }
 

@@ -2,9 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import type { LineKind } from '@telecom/contract/features/lines/rules';
 import { formatPhone } from '@telecom/contract/phone';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import { call } from '../../api/call';
 import { SearchInput } from '../../ui/form/SearchInput';
 import { Message } from '../../ui/Message';
 import { QueryView } from '../../ui/QueryView';
@@ -28,6 +27,7 @@ interface Props {
 export function LinePicker({ title, kind, onChoose, onClose }: Props) {
   const { t } = useLingui();
   const [q, setQ] = useState('');
+  const [entered, setEntered] = useState<string>();
   const query = useLines({ q, kind, limit: SUGGESTED });
   const empty = q ? (
     <Message icon={SearchX} title={t`No line matches`} text={t`Try a shorter search.`} />
@@ -40,14 +40,13 @@ export function LinePicker({ title, kind, onChoose, onClose }: Props) {
     onChoose(lineId);
   }
 
-  /** Enter can come before the suggestions for the last letters do. */
-  async function chooseOnlyMatch(typed: string) {
-    const { items } = await call('listLines', { query: { q: typed, kind, limit: 2 } }).unwrapOr({
-      items: [],
-    });
-    const [first, second] = items;
-    if (first && !second) choose(first.id);
-  }
+  // Enter chooses the only match, and can come before the matches for the last letters do.
+  const isAnswered = entered === q && !query.isPlaceholderData;
+  const onlyId = isAnswered && query.data?.length === 1 ? query.data[0]?.id : undefined;
+  const chooseOnly = useEffectEvent(choose);
+  useEffect(() => {
+    if (onlyId) chooseOnly(onlyId);
+  }, [onlyId]);
 
   return (
     <Sheet title={title} onClose={onClose}>
@@ -56,7 +55,7 @@ export function LinePicker({ title, kind, onChoose, onClose }: Props) {
         label={t`Search by name or number`}
         hint={query.hasNextPage ? t`Type a name or a number to find other lines.` : undefined}
         onSearch={setQ}
-        onSubmitEditing={({ nativeEvent }) => void chooseOnlyMatch(nativeEvent.text)}
+        onSubmitEditing={({ nativeEvent }) => setEntered(nativeEvent.text.trim())}
       />
       <Stack>
         <QueryView query={query} empty={empty}>

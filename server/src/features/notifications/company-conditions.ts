@@ -1,5 +1,5 @@
-import { dayInRome } from '@telecom/contract/calendar';
 // Alerts to managers about what holds now, for the companies that `companyIds` selects.
+import { dayInRome } from '@telecom/contract/calendar';
 import { POOL_LOW_PERCENT } from '@telecom/contract/features/company/rules';
 import type { NotificationType } from '@telecom/contract/features/notifications/rules';
 import { sql, type RawBuilder } from 'kysely';
