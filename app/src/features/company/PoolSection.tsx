@@ -46,6 +46,9 @@ export function PoolNotice({ pool: { usedMb, totalMb } }: { pool: SharedPool }) 
   if (totalMb === 0 || usedMb * 100 < totalMb * POOL_LOW_PERCENT) return null;
   if (usedMb >= totalMb)
     return <Notice mood="warning" text={t`No data is left in the shared pool.`} />;
+  const percent = Math.floor((100 * usedMb) / totalMb);
   const left = formatData(totalMb - usedMb);
-  return <Notice mood="warning" text={t`The shared pool has only ${left} left.`} />;
+  return (
+    <Notice mood="warning" text={t`The shared pool is ${percent}% used, with ${left} left.`} />
+  );
 }
