@@ -276,3 +276,17 @@ test('a stored reply that this release cannot draw is fetched again', async ({
   await expect(text(page, 'Data left')).toBeVisible();
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
+
+test('while the device claims to have no network, the server has the last word, both ways', async ({
+  page,
+  given,
+}) => {
+  await page.clock.install();
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await openAs(page, await given.employee());
+  await expect(button(page, 'Top up')).toBeEnabled();
+
+  await page.route('**/api/**', (route) => route.abort('internetdisconnected'));
+  await page.clock.fastForward(5000);
+  await expect(button(page, 'Top up')).toBeDisabled();
+});

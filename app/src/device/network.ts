@@ -12,23 +12,28 @@ const PROBE_EVERY_MS = 5000;
 
 const subscribe = (listener: () => void) => onlineManager.subscribe(listener);
 
-// Behind some VPNs a device says that it has no network when it has, and iOS tells a suspended app
-// of no change. So our server has the last word.
 let probing: ReturnType<typeof setInterval> | undefined;
-subscribe(() => {
-  clearInterval(probing);
-  if (isOnline()) return;
-  probing = setInterval(probe, PROBE_EVERY_MS);
-  probe();
-});
-onlineManager.setEventListener(watchConnection);
 
-function probe(): void {
-  fetch(PROBE_URL, { signal: AbortSignal.timeout(PROBE_EVERY_MS) }).then(
-    () => onlineManager.setOnline(true),
-    () => {},
-  );
+// Behind some VPNs a device says that it has no network when it has, and iOS tells a suspended app
+// of no change. So for as long as the device says no, our server has the last word.
+function followDevice(isConnected: boolean): void {
+  clearInterval(probing);
+  probing = isConnected ? undefined : setInterval(probe, PROBE_EVERY_MS);
+  onlineManager.setOnline(isConnected);
+  if (!isConnected) void probe();
 }
+
+async function probe(): Promise<void> {
+  const spell = probing;
+  const signal = AbortSignal.timeout(PROBE_EVERY_MS);
+  const reply = await fetch(PROBE_URL, { signal }).catch(() => null);
+  // What the device has said since is newer.
+  if (probing === spell) onlineManager.setOnline(reply !== null);
+}
+
+// In place of the manager's own listener.
+onlineManager.setEventListener(() => undefined);
+watchConnection(followDevice);
 
 export function isOnline(): boolean {
   return onlineManager.isOnline();
